@@ -1,0 +1,3 @@
+import type { Notice } from '../notifications/notice';
+
+export const chatNotices = {} satisfies Record<string, Notice>;

@@ -1,0 +1,3 @@
+export const filesCommands = {};
+
+export type FilesRefusal = never;

@@ -1,0 +1,3 @@
+export const learningCommands = {};
+
+export type LearningRefusal = never;

@@ -1,0 +1,3 @@
+import type { Notice } from '../notifications/notice';
+
+export const learningNotices = {} satisfies Record<string, Notice>;

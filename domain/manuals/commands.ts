@@ -1,0 +1,3 @@
+export const manualsCommands = {};
+
+export type ManualsRefusal = never;

@@ -1,0 +1,3 @@
+export const newsCommands = {};
+
+export type NewsRefusal = never;

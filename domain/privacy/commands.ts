@@ -1,0 +1,3 @@
+export const privacyCommands = {};
+
+export type PrivacyRefusal = never;

@@ -1,0 +1,3 @@
+import type { Notice } from '../notifications/notice';
+
+export const privacyNotices = {} satisfies Record<string, Notice>;

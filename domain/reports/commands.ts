@@ -1,0 +1,3 @@
+export const reportsCommands = {};
+
+export type ReportsRefusal = never;

@@ -1,0 +1,3 @@
+export const ticketsCommands = {};
+
+export type TicketsRefusal = never;

@@ -1,0 +1,68 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import type { Command, ResultOf } from '@domain/common/command';
+import type { User } from '@domain/people/user';
+
+import type { Mailer, MailKind } from '../mail/mail-kind';
+import type { PushSender } from '../notifications/push-sender';
+
+/** What an entry point hands in. */
+export interface Services {
+  db: Firestore;
+  auth: Auth;
+  mailer: Mailer;
+  pushSender?: PushSender;
+  /** The web build's address without a trailing slash; links in mails start with it. */
+  appUrl: string;
+  now: () => number;
+}
+
+/** What every handler receives. Areas reach each other through `areas`, so that none imports another in a circle. */
+export interface Context extends Services {
+  areas: readonly Area[];
+}
+
+/** The handlers of one area's command table. The caller's roles are those in both the token and the user document. */
+export type Handlers<Table extends Record<string, Command>> = {
+  [Name in keyof Table]: (
+    ctx: Context,
+    input: z.output<Table[Name]['input']>,
+    caller: Table[Name]['access'] extends 'anyone' ? null : User,
+  ) => Promise<ResultOf<Table[Name]>>;
+};
+
+/** Arrives at least once and in any order, so it gets only ids: it reads the document as it is now. */
+export interface Trigger {
+  /** A path whose last wildcard is `{id}`, such as `tickets/{id}`. */
+  document: string;
+  on: 'create' | 'write';
+  run: (ctx: Context, id: string, params: Record<string, string>) => Promise<void>;
+}
+
+/** Timed work: a plain function of `ctx.now()`, called every minute, sometimes twice at once. */
+export type Sweep = (ctx: Context) => Promise<unknown>;
+
+/** Long work that goes a page at a time; made by `defineJob`. */
+export interface JobKind {
+  kind: string;
+  advance: (ctx: Context, state: unknown) => Promise<unknown>;
+}
+
+export interface Area {
+  /** By the name under which each is deployed. */
+  triggers?: Record<string, Trigger>;
+  sweeps?: Sweep[];
+  jobs?: JobKind[];
+  mails?: MailKind<Context>[];
+  /** Brings the area's records in line with these people as they are now: their status, roles or location changed. */
+  followPeople?: (ctx: Context, people: User[]) => Promise<void>;
+  /**
+   * Removes a disabled person from the area's records, putting `aliasId` where a record stays. It does a bounded
+   * amount of work and returns how many records it changed; it is called again until that is zero.
+   */
+  erase?: (ctx: Context, userId: string, aliasId: string) => Promise<number>;
+  /** The queries that find a person's own records for "Download my data", by the name of their section. */
+  ownRecords?: (ctx: Context, userId: string) => Record<string, FirebaseFirestore.Query>;
+}

@@ -1,0 +1,49 @@
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { Refusal, type RefusalKey } from '@domain/refusal';
+
+import { areas } from './areas';
+import type { Context, Services, Trigger } from './core/context';
+import { sweep } from './core/sweep';
+import { dispatch } from './dispatch';
+
+const longRunning = { timeoutSeconds: 540, memory: '512MiB' } as const;
+
+const statusOf: Partial<Record<RefusalKey, FunctionsErrorCode>> = {
+  'common.refusals.signedOut': 'unauthenticated',
+  'common.refusals.staleToken': 'permission-denied',
+  'common.refusals.forbidden': 'permission-denied',
+  'common.refusals.invalidInput': 'invalid-argument',
+  'common.refusals.notFound': 'not-found',
+  'common.refusals.tooOften': 'resource-exhausted',
+};
+
+/** Every deployed function. Settings can be read only once a function runs, so `connect` is called then. */
+export function createFunctions(connect: () => Services) {
+  let connected: Context | undefined;
+  const context = () => (connected ??= { ...connect(), areas });
+
+  const deploy = ({ document, on, run }: Trigger) => {
+    const options = { document, retry: true, ...longRunning };
+    const handle = ({ params }: { params: Record<string, string> }) =>
+      run(context(), params.id ?? '', params);
+    return on === 'create' ? onDocumentCreated(options, handle) : onDocumentWritten(options, handle);
+  };
+  const triggers = areas.flatMap((area) => Object.entries(area.triggers ?? {}));
+
+  return {
+    ...Object.fromEntries(triggers.map(([name, trigger]) => [name, deploy(trigger)])),
+    sweep: onSchedule({ schedule: 'every 1 minutes', ...longRunning }, () => sweep(context())),
+    command: onCall({ ...longRunning, memory: '1GiB' }, async ({ data, auth }) => {
+      try {
+        return await dispatch(context(), data, auth?.token);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const { key, params } = error;
+        throw new HttpsError(statusOf[key] ?? 'failed-precondition', key, { key, params });
+      }
+    }),
+  };
+}

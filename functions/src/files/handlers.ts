@@ -1,0 +1,5 @@
+import type { filesCommands } from '@domain/files/commands';
+
+import type { Handlers } from '../core/context';
+
+export const filesHandlers: Handlers<typeof filesCommands> = {};

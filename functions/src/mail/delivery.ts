@@ -1,0 +1,78 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { DAY, HOUR, MINUTE } from '@domain/common/fields';
+import { queuedMail, type QueuedMail } from '@domain/notifications/mail';
+
+import type { Area, Context } from '../core/context';
+import { deletePage, parseDocs, stamp, won, type Writer } from '../core/documents';
+import { defineJob, LEASE } from '../core/jobs';
+import { layOut } from './layout';
+
+/** Mail servers limit how many connections one sender may hold. */
+const AT_ONCE = 5;
+const GIVE_UP_AFTER = 3 * DAY;
+const SWEEP_BUDGET = 45_000;
+
+const recipientRejected = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+
+function afterFailure(mail: QueuedMail, failure: unknown, now: number) {
+  const hopeless = recipientRejected.safeParse(failure).success || now - mail.createdAt > GIVE_UP_AFTER;
+  return {
+    attempts: mail.attempts + 1,
+    error: failure instanceof Error ? failure.message : String(failure),
+    dueAt: hopeless ? null : stamp(now + Math.min(2 ** mail.attempts * (MINUTE / 2), HOUR / 4)),
+  };
+}
+
+async function deliver(ctx: Context, snapshot: QueryDocumentSnapshot): Promise<void> {
+  const { ref, updateTime } = snapshot;
+  const claim = ref.update({ dueAt: stamp(ctx.now() + LEASE) }, { lastUpdateTime: updateTime });
+  const [mail] = parseDocs(queuedMail, [snapshot]);
+  if (!(await won(claim)) || !mail) return;
+  // A mail that is queued again while this attempt runs must outlive it.
+  const unchanged = { lastUpdateTime: (await claim).writeTime };
+
+  const kind = ctx.areas.flatMap((area) => area.mails ?? []).find((known) => known.kind === mail.kind);
+  let sent = false;
+  try {
+    if (!kind) throw new Error(`No area writes mails of the kind ${mail.kind}`);
+    const letter = await kind.write(ctx, mail.to, mail.params);
+    if (letter) await ctx.mailer.send(layOut(letter, mail.to));
+    sent = letter !== null;
+  } catch (failure) {
+    await won(ref.update(afterFailure(mail, failure, ctx.now()), unchanged));
+    return kind?.report?.(ctx, mail.to, 'failed');
+  }
+  await won(ref.delete(unchanged));
+  if (sent) await kind.report?.(ctx, mail.to, 'sent');
+}
+
+/** Sends a few of the mails that are due, and says whether there were any. */
+async function deliverSome(ctx: Context): Promise<boolean> {
+  const { docs } = await ctx.db
+    .collection('mail')
+    .where('dueAt', '<=', stamp(ctx.now()))
+    .limit(AT_ONCE)
+    .get();
+  await Promise.all(docs.map((snapshot) => deliver(ctx, snapshot)));
+  return docs.length > 0;
+}
+
+const delivery = defineJob('mail.deliver', z.object({}), async (ctx) =>
+  (await deliverSome(ctx)) ? {} : null,
+);
+
+/** Starts sending as soon as the caller's commit lands. Once a commit is enough. */
+export const sendMailSoon = (ctx: Context, writer: Writer) => delivery.enqueue(ctx, writer, {});
+
+async function deliverOverdue(ctx: Context): Promise<void> {
+  const deadline = performance.now() + SWEEP_BUDGET;
+  while (performance.now() < deadline && (await deliverSome(ctx)));
+}
+
+export const mailArea: Area = {
+  jobs: [delivery],
+  sweeps: [deliverOverdue],
+  erase: (ctx, userId) => deletePage(ctx.db.collection('mail').where('to.id', '==', userId)),
+};

@@ -1,0 +1,3 @@
+import type { Area } from '../core/context';
+
+export const newsArea: Area = {};

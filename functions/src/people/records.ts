@@ -1,0 +1,65 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { fold, searchKeys } from '@domain/common/text';
+import { audienceKeysOf } from '@domain/news/audience';
+import { user, type PersonDetails, type User } from '@domain/people/user';
+import { Refusal } from '@domain/refusal';
+
+import type { Context } from '../core/context';
+import { parseDoc, stamp, type Writer } from '../core/documents';
+
+export const userRef = (ctx: Context, id: string) => ctx.db.collection('users').doc(id);
+
+export async function findUser(ctx: Context, id: string | null): Promise<User | null> {
+  return id ? parseDoc(user, await userRef(ctx, id).get()) : null;
+}
+
+export async function requireUser(ctx: Context, tx: Transaction, id: string): Promise<User> {
+  const person = parseDoc(user, await tx.get(userRef(ctx, id)));
+  if (!person) throw new Refusal('common.refusals.notFound');
+  return person;
+}
+
+export const usersWithEmail = (ctx: Context, email: string) =>
+  ctx.db.collection('users').where('email', '==', email).limit(1);
+
+/** Someone who is about to be invited. The id exists before the login does, so a crash in between can be resumed. */
+export function newPerson(ctx: Context, details: PersonDetails): User {
+  return {
+    ...details,
+    id: ctx.db.collection('users').doc().id,
+    photoUrl: null,
+    status: 'invited',
+    notifyPrefs: { news: true, chat: true, tickets: true, learning: true },
+    createdAt: ctx.now(),
+    activatedAt: null,
+    inviteState: 'queued',
+    claimsVersion: 0,
+    claimedRoles: [],
+  };
+}
+
+/** Writes a person's user document and directory entry together, with the fields that queries and rules rely on. */
+export function writePerson(ctx: Context, writer: Writer, person: User): void {
+  const { id, createdAt, activatedAt, ...fields } = person;
+  const { displayName, photoUrl, roles, locationId, status, email } = person;
+  const sortName = fold(displayName);
+  writer.set(userRef(ctx, id), {
+    ...fields,
+    createdAt: stamp(createdAt),
+    activatedAt: activatedAt === null ? null : stamp(activatedAt),
+    sortName,
+    searchKeys: searchKeys(displayName, email),
+    audienceKeys: audienceKeysOf(person),
+  });
+  writer.set(ctx.db.collection('directory').doc(id), {
+    displayName,
+    photoUrl,
+    roles,
+    locationId,
+    status,
+    sortName,
+    searchKeys: searchKeys(displayName),
+    staff: !roles.includes('guest'),
+  });
+}

@@ -1,0 +1,5 @@
+import type { reportsCommands } from '@domain/reports/commands';
+
+import type { Handlers } from '../core/context';
+
+export const reportsHandlers: Handlers<typeof reportsCommands> = {};
