@@ -1,0 +1,51 @@
+import { useLinkTo } from '@react-navigation/native';
+import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
+import IconNews from '@tabler/icons-react-native/IconNews';
+import IconSchool from '@tabler/icons-react-native/IconSchool';
+import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
+import IconTicket from '@tabler/icons-react-native/IconTicket';
+import { useTranslation } from 'react-i18next';
+
+import type { InboxEntry } from '@domain/notifications/inbox';
+import { notices } from '@domain/notifications/notices';
+
+import { useMe } from '@/hooks/auth/use-me';
+import { markRead } from '@/hooks/notifications/use-inbox';
+import { usePerson } from '@/hooks/people/use-person';
+import { formatAgo } from '@/lib/format';
+
+import { Badge } from '../ui/badge';
+import { Card } from '../ui/card';
+import { IconTile } from '../ui/icon';
+import { ListRow } from '../ui/list-row';
+import { Text } from '../ui/text';
+
+const icons = { news: IconNews, chat: IconMessageCircle, tickets: IconTicket, learning: IconSchool };
+
+export function InboxRow({ entry }: { entry: InboxEntry }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const { locale } = useMe();
+  const { name: actor } = usePerson(entry.actorId);
+  const notice = notices[entry.kind];
+  const { title, body } = notice[locale]({ subject: entry.subject, actor });
+  return (
+    <Card flush>
+      <ListRow
+        title={title}
+        subtitle={body}
+        highlighted={!entry.read}
+        leading={<IconTile icon={notice.toggle ? icons[notice.toggle] : IconShieldLock} round />}
+        trailing={entry.read ? undefined : <Badge color="green" label={t('notifications.new')} />}
+        onPress={() => {
+          if (!entry.read) markRead([entry]);
+          linkTo(entry.path);
+        }}
+      >
+        <Text kind="caption" ink="muted">
+          {formatAgo(entry.createdAt)}
+        </Text>
+      </ListRow>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useKeyboardShown } from '@/hooks/ui/use-keyboard-shown';
+import { useLeaveGuard } from '@/hooks/ui/use-leave-guard';
+import { useSubmit } from '@/hooks/ui/use-submit';
+
+import { Button, type ButtonProps } from '../ui/button';
+import { Callout } from '../ui/callout';
+import { Steps } from '../ui/steps';
+import { Page, type Measure } from './page';
+import { Screen, type ScreenProps } from './screen';
+
+interface Props extends Omit<ScreenProps, 'footer'> {
+  /** Whether leaving would lose something. The buttons below may navigate without that question. */
+  unsaved: boolean;
+  /** The green button. Its failure stays above the buttons, and the form keeps what was typed. */
+  submit: ButtonProps;
+  /** The buttons before it, in place of Cancel. */
+  others?: ButtonProps[];
+  steps?: { labels: string[]; current: number };
+  width?: Measure;
+  children: ReactNode;
+}
+
+export function FormScreen({ unsaved, submit, others, steps, width, children, ...screen }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const unguarded = useLeaveGuard(unsaved);
+  const sending = useSubmit(() => unguarded(() => submit.onPress?.()));
+  const typing = useKeyboardShown();
+
+  const footer = (
+    <>
+      {!!sending.failure && (
+        <View style={{ width: '100%' }}>
+          <Callout accent="danger" message={sending.failure} />
+        </View>
+      )}
+      {/* With the keyboard up, a phone has room for one row of buttons. */}
+      {!typing && !others && (
+        <Button grow kind="secondary" label={t('common.cancel')} onPress={() => navigation.goBack()} />
+      )}
+      {!typing &&
+        others?.map((other) => (
+          <Button
+            key={other.label}
+            grow
+            kind="secondary"
+            disabled={sending.busy}
+            {...other}
+            onPress={() => unguarded(() => other.onPress?.())}
+          />
+        ))}
+      <Button grow {...submit} busy={sending.busy} onPress={sending.submit} />
+    </>
+  );
+  return (
+    <Screen {...screen} footer={footer}>
+      {/* Each step starts at the top. */}
+      <Page key={steps?.current} width={width}>
+        {steps && <Steps {...steps} />}
+        {children}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/tokens';
+import type { Loading } from '@/hooks/data/use-live';
+import type { Paged } from '@/hooks/data/use-paged-list';
+import { usePress } from '@/hooks/ui/use-press';
+import { useOnline } from '@/stores/connection';
+
+import { Button } from '../ui/button';
+import { Divider } from '../ui/card';
+import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
+import { Pending } from './loaded';
+import { column } from './page';
+
+/** Long enough for the person to see that their pull was noticed. */
+const REFRESH_SHOWN = 500;
+
+/** Room under the last row for the floating button. */
+const END_ROOM = 88;
+
+export const refresh = (query: Pick<Loading<unknown>, 'refetch'>) =>
+  Promise.all([query.refetch(), new Promise((resolve) => setTimeout(resolve, REFRESH_SHOWN))]);
+
+export interface RecordListProps<Row> {
+  query: Loading<Row[]> & Partial<Paged<Row>>;
+  /** Rows are recycled while scrolling, so they keep no state of their own. */
+  renderRow: (row: Row, index: number) => ReactElement;
+  empty: EmptyStateProps;
+  /** `cards` spaces rows out in a centred column; `rows` runs them edge to edge between rules. */
+  layout?: 'cards' | 'rows';
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+}
+
+/** A long list with its loading, empty, failed and offline states, paging and pull to refresh. */
+export function RecordList<Row extends { id: string }>({
+  query,
+  renderRow,
+  empty,
+  layout = 'cards',
+  header,
+}: RecordListProps<Row>) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const pull = usePress(() => refresh(query));
+  const cell = layout === 'cards' && [styles.card, column('reading')];
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View style={cell}>
+          {renderRow(item, index)}
+          {layout === 'rows' && <Divider />}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={cell}>{header}</View> : null}
+      ListEmptyComponent={
+        query.data ? query.hasMore ? null : <EmptyState {...empty} /> : <Pending query={query} />
+      }
+      ListFooterComponent={
+        <View style={styles.end}>
+          {query.hasMore && online && (
+            <Button kind="quiet" label={t('common.showMore')} onPress={query.loadMore} />
+          )}
+        </View>
+      }
+      onEndReached={() => query.hasMore && query.loadMore?.()}
+      onEndReachedThreshold={0.3}
+      onRefresh={() => void pull.press()}
+      refreshing={pull.busy}
+      // New rows arrive at the top, and should come into view there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.md, paddingTop: space.snug },
+  end: { minHeight: END_ROOM, alignItems: 'center', paddingTop: space.sm },
+});

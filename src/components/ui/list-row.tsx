@@ -1,0 +1,75 @@
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { space } from '@/constants/tokens';
+import { themedStyles } from '@/lib/theme';
+
+import { Icon } from './icon';
+import { Stack } from './stack';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Takes the place of the chevron. */
+  trailing?: ReactNode;
+  /** Washed in green: unread, or open in the other pane. */
+  highlighted?: boolean;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  highlighted,
+  children,
+  style,
+  ...rest
+}: Props) {
+  const styles = useStyles();
+  const look = [styles.row, highlighted && styles.highlighted, style];
+  const content = (
+    <>
+      {leading}
+      <Stack gap="xxs" grow>
+        <Text kind="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text kind="small" ink="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </Stack>
+      {trailing ?? (rest.onPress && <Icon icon={IconChevronRight} ink="muted" />)}
+    </>
+  );
+  return rest.onPress ? (
+    <Touchable {...rest} style={look}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={rest.testID} style={look}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  highlighted: { backgroundColor: colors.brandWash },
+}));

@@ -1,0 +1,1 @@
+export type LearningRoutes = Record<never, undefined>;

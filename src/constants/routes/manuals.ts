@@ -1,0 +1,1 @@
+export type ManualsRoutes = Record<never, undefined>;

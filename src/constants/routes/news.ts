@@ -1,0 +1,1 @@
+export type NewsRoutes = Record<never, undefined>;

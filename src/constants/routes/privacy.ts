@@ -1,0 +1,1 @@
+export type PrivacyRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type SearchRoutes = Record<never, undefined>;

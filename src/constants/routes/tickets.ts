@@ -1,0 +1,1 @@
+export type TicketsRoutes = Record<never, undefined>;

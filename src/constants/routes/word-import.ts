@@ -1,0 +1,1 @@
+export type WordImportRoutes = Record<never, undefined>;

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { markRead, useUnreadEntries } from './use-inbox';
+
+const showing = new Set<string>();
+
+export const isShowing = (path: string) => showing.has(path);
+
+/** Whether the person can see this screen: it is in front, and so is the app. */
+export function useInView(): boolean {
+  const appInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useIsFocused() && appInFront;
+}
+
+/** For the screen of a record that notices point to: while it is in view, they count as read and raise no banner. */
+export function useShowing(path: string): void {
+  const inView = useInView();
+  const { data: unread } = useUnreadEntries();
+
+  useEffect(() => {
+    if (!inView) return;
+    showing.add(path);
+    return () => void showing.delete(path);
+  }, [inView, path]);
+
+  useEffect(() => {
+    const seen = unread?.filter((entry) => entry.path === path) ?? [];
+    if (inView && seen.length > 0) markRead(seen);
+  }, [inView, path, unread]);
+}

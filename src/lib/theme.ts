@@ -1,0 +1,23 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { palettes, type Palette } from '@/constants/palette';
+
+import { usePreferences } from './preferences';
+
+export function useTheme(): { scheme: 'light' | 'dark'; colors: Palette } {
+  const chosen = usePreferences((preferences) => preferences.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+  return { scheme, colors: palettes[scheme] };
+}
+
+/** Makes a hook for a style sheet that depends on the palette. Both sheets are built once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useTheme().scheme];
+  };
+}

@@ -1,0 +1,3 @@
+import type { manuals as english } from '../en/manuals';
+
+export const manuals: typeof english = {};

@@ -1,0 +1,3 @@
+import type { video as english } from '../en/video';
+
+export const video: typeof english = {};

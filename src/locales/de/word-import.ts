@@ -1,0 +1,3 @@
+import type { wordImport as english } from '../en/word-import';
+
+export const wordImport: typeof english = {};

@@ -1,0 +1,3 @@
+import type { AppArea } from '../area';
+
+export const learning: AppArea = {};

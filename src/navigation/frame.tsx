@@ -1,0 +1,42 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MeContext } from '@/hooks/auth/use-me';
+import { useLayout } from '@/hooks/ui/use-layout';
+
+import { tabOf } from './destinations';
+import { SideRail } from './tab-links';
+
+interface Props {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+}
+
+/** Puts the side rail beside every screen of a wide window. */
+export function Frame({ state, navigation, children }: Props) {
+  const { wide } = useLayout();
+  const top = state.routes[state.index];
+  const current = (top?.name === 'Tabs' ? getFocusedRouteNameFromRoute(top) : tabOf(top?.name)) ?? 'Home';
+  return (
+    <View style={styles.frame}>
+      {wide && use(MeContext) && (
+        <SideRail
+          current={current}
+          onOpen={(screen) => navigation.navigate('Tabs', { screen, merge: true }, { pop: true })}
+        />
+      )}
+      <View role="main" style={styles.main}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' }, main: { flex: 1 } });

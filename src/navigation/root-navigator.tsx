@@ -1,0 +1,69 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import { Ground } from '@/components/templates/page';
+import type { Routes } from '@/constants/routes';
+import { MeContext } from '@/hooks/auth/use-me';
+import { useTheme } from '@/lib/theme';
+import { EnteringScreen } from '@/screens/auth/entering-screen';
+import type { PushGateway } from '@/services/push/gateway';
+import { useSession } from '@/stores/session';
+
+import { Background } from './background';
+import { linking, stateAfterSignIn } from './linking';
+import { RootStack } from './root-stack';
+
+// In the browser this takes hidden tabs out of the page, and so out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+function Navigation({ pushGateway }: { pushGateway: PushGateway }) {
+  const { scheme, colors } = useTheme();
+  const user = useSession((session) => session.user);
+  const container = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+
+  const userId = user?.id;
+  const shownTo = useRef(userId);
+  useEffect(() => {
+    if (!ready) return;
+    if (userId && userId !== shownTo.current) container.resetRoot(stateAfterSignIn());
+    shownTo.current = userId;
+  }, [container, ready, userId]);
+
+  return (
+    <MeContext value={user}>
+      <NavigationContainer
+        ref={container}
+        linking={linking}
+        onReady={() => setReady(true)}
+        theme={{
+          ...DefaultTheme,
+          dark: scheme === 'dark',
+          colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+        }}
+        documentTitle={{ formatter: (options) => [options?.title, 'Branchline'].filter(Boolean).join(' · ') }}
+      >
+        <RootStack />
+        {user && ready && <Background pushGateway={pushGateway} />}
+      </NavigationContainer>
+    </MeContext>
+  );
+}
+
+export function RootNavigator({ pushGateway }: { pushGateway: PushGateway }) {
+  const phase = useSession((session) => session.phase);
+  return (
+    <Ground>
+      {phase !== 'starting' && (
+        <View style={phase === 'entering' ? styles.hidden : styles.fill}>
+          <Navigation pushGateway={pushGateway} />
+        </View>
+      )}
+      {phase === 'entering' && <EnteringScreen />}
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

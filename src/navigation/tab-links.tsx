@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CountBubble } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Logo } from '@/components/ui/logo';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Tabs } from '@/constants/routes';
+import { radius, space } from '@/constants/tokens';
+import { useMe } from '@/hooks/auth/use-me';
+import { themedStyles } from '@/lib/theme';
+
+import { allowed, type TabEntry } from './area';
+import { tabs } from './destinations';
+
+interface Props {
+  current: string | undefined;
+  onOpen: (name: keyof Tabs) => void;
+}
+
+const noBadge = () => 0;
+
+function TabLink({ tab, inRail, current, onOpen }: Props & { tab: TabEntry; inRail?: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { name, title, icon, useBadge = noBadge } = tab;
+  const badge = useBadge();
+  const selected = name === current;
+  const ink = selected ? 'brand' : inRail ? 'text' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={badge ? t('common.tabWithBadge', { name: t(title), badge }) : t(title)}
+      onPress={() => onOpen(name)}
+      style={inRail ? [styles.railLink, selected && styles.selected] : styles.barLink}
+    >
+      <Icon icon={icon} size={24} ink={ink} />
+      <Text
+        kind={selected ? 'strong' : 'label'}
+        ink={ink}
+        numberOfLines={1}
+        grow={inRail}
+        maxFontSizeMultiplier={inRail ? 2 : 1.2}
+        style={!inRail && styles.barLabel}
+      >
+        {t(title)}
+      </Text>
+      <CountBubble count={badge} style={!inRail && styles.barBadge} />
+    </Touchable>
+  );
+}
+
+function TabLinks(props: Props & { inRail?: boolean }) {
+  return allowed(tabs, useMe().roles).map((tab) => <TabLink key={tab.name} tab={tab} {...props} />);
+}
+
+export function TabBar(props: Props) {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      <TabLinks {...props} />
+    </View>
+  );
+}
+
+export function SideRail(props: Props) {
+  const styles = useStyles();
+  const { top, left } = useSafeAreaInsets();
+  return (
+    <View role="navigation" style={[styles.rail, { paddingTop: top, paddingLeft: left }]}>
+      <View style={styles.logo}>
+        <Logo />
+      </View>
+      <ScrollView>
+        <View role="tablist" style={styles.railLinks}>
+          <TabLinks {...props} inRail />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  barLink: { flexGrow: 1, alignItems: 'center', gap: space.xxs, paddingTop: space.sm, paddingBottom: 6 },
+  barLabel: { fontSize: 11, lineHeight: 16 },
+  barBadge: { position: 'absolute', top: 3, left: '54%' },
+  rail: { width: 220, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  logo: { minHeight: 57, justifyContent: 'center', paddingHorizontal: space.md },
+  railLinks: { padding: space.sm, gap: space.xs },
+  railLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingHorizontal: space.snug,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.brandWash },
+}));

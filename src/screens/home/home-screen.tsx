@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Greeting } from '@/components/home/greeting';
+import { Shortcuts, type Shortcut } from '@/components/home/shortcuts';
+import { Page } from '@/components/templates/page';
+import { Screen } from '@/components/templates/screen';
+import { Row, Stack } from '@/components/ui/stack';
+import { useLayout } from '@/hooks/ui/use-layout';
+
+export function HomeScreen({ widgets, shortcuts }: { widgets: ComponentType[]; shortcuts: Shortcut[] }) {
+  const { t } = useTranslation();
+  const columns = useLayout().tablet && widgets.length > 1 ? [0, 1] : [0];
+  return (
+    <Screen title={t('home.title')}>
+      <Page width="table">
+        <Greeting />
+        <Row gap="md" align="flex-start">
+          {columns.map((column) => (
+            <Stack key={column} grow>
+              {widgets.map(
+                (AreaWidget, index) => index % columns.length === column && <AreaWidget key={index} />,
+              )}
+            </Stack>
+          ))}
+        </Row>
+        <Shortcuts shortcuts={shortcuts} />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { DocSource, Identified, ListSource } from '@/api-client/sources';
+import { codeOf } from '@/lib/errors';
+import { queryClient } from '@/lib/query-client';
+
+import { keepListening, type Listenable, type Listener } from './listen';
+import { mirror } from './mirror';
+import { onTeardown } from './teardown';
+
+/** A listener outlives its last screen by this long, since subscribing again is billed afresh. */
+const LINGER = 30_000;
+
+export interface LiveState<T> {
+  data?: T;
+  error?: unknown;
+  /** Whether the query reached its limit. */
+  full?: boolean;
+  /** Whether the server has confirmed this data since the app started, as against the mirror's copy. */
+  confirmed?: boolean;
+}
+
+/** A source, and how it is kept for offline use. */
+export interface Feed<T> extends Listenable<T> {
+  key: string;
+  restore: () => Promise<LiveState<T>>;
+  keep: (data: T) => Promise<void>;
+  /** What the data is when the rules refuse it. */
+  refused?: T;
+}
+
+export function docFeed<Row>(source: DocSource<Row>, mirrored: boolean): Feed<Row | null> {
+  return {
+    ...source,
+    refused: null,
+    // A record that came with a mirrored list opens offline too, and leaves the mirror when it is gone.
+    restore: async () => ({ data: await mirror.readDoc(source) }),
+    keep: async (row) => (mirrored || !row ? mirror.writeDoc(source, row) : undefined),
+  };
+}
+
+export function listFeed<Row extends Identified>(source: ListSource<Row>, mirrored: boolean): Feed<Row[]> {
+  return {
+    ...source,
+    async restore() {
+      const data = await mirror.readList(source);
+      return { data, full: data?.length === source.limit };
+    },
+    keep: async (rows) => (mirrored ? mirror.writeList(source, rows) : undefined),
+  };
+}
+
+export const liveKey = (key: string | undefined) => ['live', key] as const;
+
+const watched = new Map<
+  string,
+  { listener: Listener; users: number; linger?: ReturnType<typeof setTimeout> }
+>();
+
+function start<T>(feed: Feed<T>): Listener {
+  const update = (change: (state: LiveState<T>) => LiveState<T>) =>
+    queryClient.setQueryData<LiveState<T>>(liveKey(feed.key), (state) => change(state ?? {}));
+  // A full device loses the offline copy, not the screen.
+  const keep = (data: T) => void feed.keep(data).catch(console.warn);
+
+  const listener = keepListening(
+    feed,
+    ({ data, full, metadata }, complete) => {
+      if (!complete) return;
+      update((state) =>
+        state.data === data && state.confirmed && !state.error ? state : { data, full, confirmed: true },
+      );
+      if (!metadata.fromCache && !metadata.hasPendingWrites) keep(data);
+    },
+    (error) => {
+      if (codeOf(error) !== 'permission-denied' || feed.refused === undefined) {
+        return void update((state) => ({ ...state, error }));
+      }
+      update(() => ({ data: feed.refused, confirmed: true }));
+      keep(feed.refused);
+    },
+  );
+  void feed.restore().then((stored) => {
+    if (stored.data === undefined || watched.get(feed.key)?.listener !== listener) return;
+    update((state) => (state.data === undefined ? { ...state, ...stored } : state));
+  });
+  return listener;
+}
+
+/** Feeds the query cache from one shared listener for as long as anyone watches. Returns the way to stop. */
+export function watch<T>(feed: Feed<T>): () => void {
+  const entry = watched.get(feed.key) ?? { listener: start(feed), users: 0 };
+  watched.set(feed.key, entry);
+  clearTimeout(entry.linger);
+  entry.users++;
+  return () => {
+    if (--entry.users > 0 || watched.get(feed.key) !== entry) return;
+    entry.linger = setTimeout(() => {
+      entry.listener.stop();
+      watched.delete(feed.key);
+    }, LINGER);
+  };
+}
+
+export const rewatch = (key: string) => watched.get(key)?.listener.restart();
+
+onTeardown(() => {
+  for (const { listener, linger } of watched.values()) {
+    clearTimeout(linger);
+    listener.stop();
+  }
+  watched.clear();
+});
