@@ -1,0 +1,7 @@
+import '../emulator-env';
+
+import { createFunctions } from '@server/create-functions';
+
+import { localServices } from '../services';
+
+module.exports = createFunctions(() => localServices());

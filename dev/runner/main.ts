@@ -1,0 +1,74 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+
+import { ports } from '../emulator-env';
+
+import { sweep } from '@server/core/sweep';
+
+import { connectBackend } from '../backend';
+import logins from '../logins.json';
+import { LOOPBACK } from '../ports';
+import { addSampleFranchise } from '../sample';
+import { addAdmin } from '../sample/people';
+import { SetupError } from './checks';
+import { forward } from './forward';
+import { startMetro } from './metro';
+import { runProgram } from './processes';
+import { bundleDevFunctions, checkMachine, startStack } from './stack';
+
+const SWEEP_EVERY = 10_000;
+
+function readOptions() {
+  try {
+    return parseArgs({ options: { empty: { type: 'boolean' }, host: { type: 'string' } } }).values;
+  } catch {
+    throw new SetupError('Usage: npm run dev [-- --empty] [-- --host ADDRESS]');
+  }
+}
+
+function announce(host: string, folder: string, shown: typeof logins): void {
+  const lines = [
+    'Branchline is ready. Ctrl-C stops it and keeps the data.',
+    '',
+    `  App         http://${host}:${ports.app}`,
+    `  Phone       exp://${host}:${ports.app}`,
+    `  Mail inbox  http://${host}:${ports.inbox}`,
+    `  Emulators   Auth ${host}:${ports.auth}, Firestore ${host}:${ports.firestore}, Functions ${host}:${ports.functions}`,
+    `  Data, logs  ${folder}`,
+    '',
+    ...shown.map(({ role, email, password }) => `  ${role.padEnd(12)}${email.padEnd(22)}${password}`),
+  ];
+  console.log(`\n${lines.join('\n')}\n`);
+}
+
+runProgram(async () => {
+  const { empty, host } = readOptions();
+  const folder = join('.work', empty ? 'empty' : 'sample');
+  const data = join(folder, 'data');
+
+  await checkMachine();
+  if (host && ![LOOPBACK, 'localhost'].includes(host)) {
+    process.env.BRANCHLINE_HOST = host;
+    for (const port of [ports.app, ports.auth, ports.firestore, ports.functions, ports.inbox])
+      await forward(host, port);
+  }
+
+  console.log('Starting the emulators, the mail server and the app…');
+  const backend = connectBackend();
+  async function startServer() {
+    const keep = ['--export-on-exit', data, ...(existsSync(data) ? ['--import', data] : [])];
+    await startStack(folder, await bundleDevFunctions({ watch: true }), keep);
+    if ((await backend.db.collection('users').limit(1).get()).empty)
+      await (empty ? addAdmin(backend) : addSampleFranchise());
+  }
+  await Promise.all([startServer(), startMetro(folder, host)]);
+  announce(host ?? 'localhost', folder, empty ? logins.filter(({ role }) => role === 'admin') : logins);
+
+  // The emulator never fires scheduled functions.
+  for (;;) {
+    await sweep(backend.ctx).catch(console.error);
+    await sleep(SWEEP_EVERY);
+  }
+}, 0);

@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { resolve } from 'node:path';
+
+import sirv from 'sirv';
+
+import { offlineExpo } from '../../scripts/expo-env';
+import { runTool } from '../../scripts/run-tool';
+import { LOOPBACK } from '../ports';
+
+/** Makes the optimised web build of the dev entry, and returns its folder. */
+export async function exportDevApp(): Promise<string> {
+  await runTool('expo', ['export', '-p', 'web'], {
+    cwd: 'dev',
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: offlineExpo,
+  });
+  return resolve('dev/dist');
+}
+
+/** Serves a folder as a single-page app until the program ends. */
+export async function serveFolder(folder: string, port: number): Promise<void> {
+  await once(createServer(sirv(folder, { single: true, etag: true })).listen(port, LOOPBACK), 'listening');
+}

@@ -1,0 +1,1 @@
+export async function addManuals(): Promise<void> {}
