@@ -1,1 +1,6 @@
-export type ChatRoutes = Record<never, undefined>;
+export type ChatRoutes = {
+  Conversation: { id: string };
+  ChatDetails: { id: string };
+  NewChat: undefined;
+  NewGroup: undefined;
+};

@@ -1,1 +1,3 @@
-export type WordImportRoutes = Record<never, undefined>;
+export type WordImportRoutes = {
+  ManualImport: undefined;
+};
