@@ -1,7 +1,34 @@
+import { z } from 'zod';
+
+import { id } from '../common/fields';
+import { LOCATIONS_MAX } from '../people/location';
+import { STAFF_ROLES } from '../people/roles';
 import type { User } from '../people/user';
 
+/** Whom a post is for: anyone with a listed role or at a listed location, and guests if they are let in. */
+export const audience = z.object({
+  roles: z.array(z.enum(STAFF_ROLES)).max(STAFF_ROLES.length),
+  locationIds: z.array(id).max(LOCATIONS_MAX),
+  guests: z.boolean(),
+});
+export type Audience = z.infer<typeof audience>;
+
+export const ALL_STAFF: Audience = { roles: [...STAFF_ROLES], locationIds: [], guests: false };
+
+type Placed = Pick<User, 'roles' | 'locationId'>;
+
+const locationKey = (locationId: string) => `location:${locationId}`;
+
 /** The keys under which posts reach a person. A guest's location never opens a post. */
-export function audienceKeysOf({ roles, locationId }: Pick<User, 'roles' | 'locationId'>): string[] {
+export function audienceKeysOf({ roles, locationId }: Placed): string[] {
   if (roles.includes('guest')) return ['guest'];
-  return locationId ? [...roles, `location:${locationId}`] : [...roles];
+  return locationId ? [...roles, locationKey(locationId)] : [...roles];
 }
+
+/** The keys that an audience opens. A post reaches whoever holds one of them. */
+export function keysOfAudience({ roles, locationIds, guests }: Audience): string[] {
+  return [...new Set([...roles, ...locationIds.map(locationKey), ...(guests ? ['guest'] : [])])];
+}
+
+export const reaches = (audienceKeys: readonly string[], person: Placed) =>
+  audienceKeysOf(person).some((key) => audienceKeys.includes(key));
