@@ -12,7 +12,7 @@ import { themedStyles } from '@/lib/theme';
 import { Button } from './button';
 import { Divider } from './card';
 import { choose, isChosen, type Choice } from './chips';
-import { Icon } from './icon';
+import { Icon, type Glyph } from './icon';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -66,29 +66,59 @@ function Options<Value>({ choice, onClose }: { choice: Choice<Value>; onClose: (
   );
 }
 
-/** A choice among many options, made in a sheet with a search. */
-export function Picker<Value>(props: Choice<Value> & { placeholder?: string }) {
+interface TriggerProps {
+  label: string;
+  /** Empty while nothing is chosen. */
+  chosen: string;
+  placeholder?: string;
+  icon?: Glyph;
+  open: boolean;
+  onPress: () => void;
+}
+
+/** Looks like an input, shows what is chosen, and opens the place to choose. */
+export function PickerTrigger({
+  label,
+  chosen,
+  placeholder,
+  icon = IconChevronDown,
+  open,
+  onPress,
+}: TriggerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const shown = chosen || (placeholder ?? t('common.choose'));
+  return (
+    <Touchable
+      aria-label={`${label}: ${shown}`}
+      aria-expanded={open}
+      onPress={onPress}
+      style={styles.trigger}
+    >
+      <Text ink={chosen ? 'text' : 'muted'} numberOfLines={2} grow>
+        {shown}
+      </Text>
+      <Icon icon={icon} ink="muted" />
+    </Touchable>
+  );
+}
+
+/** A choice among many options, made in a sheet with a search. */
+export function Picker<Value>(props: Choice<Value> & { placeholder?: string }) {
   const [open, setOpen] = useState(false);
   const chosen = props.options
     .filter(({ value }) => isChosen(props, value))
     .map(({ label }) => label)
     .join(', ');
-  const shown = chosen || (props.placeholder ?? t('common.choose'));
   return (
     <>
-      <Touchable
-        aria-label={`${props.label}: ${shown}`}
-        aria-expanded={open}
+      <PickerTrigger
+        label={props.label}
+        chosen={chosen}
+        placeholder={props.placeholder}
+        open={open}
         onPress={() => setOpen(true)}
-        style={styles.trigger}
-      >
-        <Text ink={chosen ? 'text' : 'muted'} numberOfLines={2} grow>
-          {shown}
-        </Text>
-        <Icon icon={IconChevronDown} ink="muted" />
-      </Touchable>
+      />
       {open && <Options choice={props} onClose={() => setOpen(false)} />}
     </>
   );

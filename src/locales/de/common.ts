@@ -18,6 +18,7 @@ export const common: typeof english = {
   choose: 'Auswählen …',
   search: 'Suchen',
   clearSearch: 'Suche leeren',
+  clearDate: 'Datum entfernen',
   noMatches: 'Keine Treffer.',
   loading: 'Wird geladen …',
   slow: 'Das dauert länger als sonst.',

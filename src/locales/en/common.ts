@@ -16,6 +16,7 @@ export const common = {
   choose: 'Choose…',
   search: 'Search',
   clearSearch: 'Clear the search',
+  clearDate: 'Remove the date',
   noMatches: 'Nothing matches.',
   loading: 'Loading…',
   slow: 'This is taking longer than usual.',
