@@ -1,0 +1,48 @@
+import type { CourseState } from './standing';
+
+export type StateCounts = Record<CourseState, number>;
+
+export interface MissedQuestion {
+  id: string;
+  text: string;
+  missed: number;
+  asked: number;
+}
+
+export interface CourseSummary {
+  title: string;
+  hasTest: boolean;
+  counts: StateCounts;
+}
+
+export interface LocationRow {
+  /** `NO_LOCATION` for the people who have none. */
+  id: string;
+  name: string;
+  counts: StateCounts;
+}
+
+export const NO_LOCATION = 'none';
+
+export interface LearnerRow {
+  id: string;
+  name: string;
+  locationId: string | null;
+  state: CourseState;
+  lessonsDone: number;
+  lessons: number;
+  bestScore: number | null;
+  attempts: number;
+  lastAttemptAt: number | null;
+}
+
+export interface ReportPage<Row, Cursor> {
+  rows: Row[];
+  /** Where the next page starts; null after the last. */
+  next: Cursor | null;
+}
+
+export const headCount = (counts: StateCounts) =>
+  Object.values(counts).reduce((sum, count) => sum + count, 0);
+
+export const finishedCount = (counts: StateCounts) => counts.complete + counts.passed;
