@@ -1,3 +1,18 @@
-export const privacyCommands = {};
+import { z } from 'zod';
 
-export type PrivacyRefusal = never;
+import { command } from '../common/command';
+import { id } from '../common/fields';
+import { rejection } from './deletion';
+
+const person = z.object({ userId: id });
+
+export const privacyCommands = {
+  'privacy.withdraw': command('signedIn', z.object({})).returns(),
+  /** Files a request for someone else, unless they have one. */
+  'privacy.file': command('admin', person).returns(),
+  /** Disables the person and starts the job that deletes them. */
+  'privacy.process': command('admin', person).returns(),
+  'privacy.reject': command('admin', rejection.extend(person.shape)).returns(),
+};
+
+export type PrivacyRefusal = 'noRequest' | 'beingDeleted';

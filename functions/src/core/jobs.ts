@@ -34,7 +34,8 @@ export function defineJob<S extends z.ZodType>(
   };
 }
 
-async function work(ctx: Context, snapshot: DocumentSnapshot): Promise<void> {
+/** Runs a job to its end, unless someone is working on it. */
+export async function runJob(ctx: Context, snapshot: DocumentSnapshot): Promise<void> {
   const job = parseDoc(jobRecord, snapshot);
   if (!job || job.dueAt > ctx.now()) return;
   const lease = () => ({ dueAt: stamp(ctx.now() + LEASE) });
@@ -53,7 +54,7 @@ async function work(ctx: Context, snapshot: DocumentSnapshot): Promise<void> {
 /** Runs the jobs that nobody is working on, and returns their number. One that fails holds up no other. */
 export async function runDueJobs(ctx: Context): Promise<number> {
   const { docs } = await ctx.db.collection('jobs').where('dueAt', '<=', stamp(ctx.now())).limit(100).get();
-  await runEach(docs, (snapshot) => work(ctx, snapshot));
+  await runEach(docs, (snapshot) => runJob(ctx, snapshot));
   return docs.length;
 }
 
@@ -70,7 +71,7 @@ export const jobsArea: Area = {
     jobCreated: {
       document: 'jobs/{id}',
       on: 'create',
-      run: async (ctx, id) => work(ctx, await ctx.db.collection('jobs').doc(id).get()),
+      run: async (ctx, id) => runJob(ctx, await ctx.db.collection('jobs').doc(id).get()),
     },
   },
   sweeps: [runDueJobs],

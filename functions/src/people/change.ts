@@ -9,6 +9,7 @@ import { Refusal } from '@domain/refusal';
 import type { Context } from '../core/context';
 import { readMany } from '../core/documents';
 import { defineJob, runEach } from '../core/jobs';
+import { undecidedRequest } from '../privacy/records';
 import { syncLogin } from './login';
 import { requireUser, writePerson } from './records';
 
@@ -50,6 +51,8 @@ export async function changePerson(
 ): Promise<void> {
   const needsFollowUp = await ctx.db.runTransaction(async (tx) => {
     const before = await requireUser(ctx, tx, userId);
+    // Refuses for someone whose deletion has begun: they must not come back half erased.
+    if (before.status === 'disabled') await undecidedRequest(ctx, tx, userId);
     const after = { ...before, ...(await decide(before, tx)) };
     if (
       isActiveAdmin(before) &&
