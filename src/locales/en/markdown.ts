@@ -1,1 +1,28 @@
-export const markdown = {};
+export const markdown = {
+  write: 'Write',
+  preview: 'Preview',
+  nothingYet: 'Nothing to preview yet.',
+  formatting: 'Formatting',
+  sampleText: 'text',
+  column: 'Column {{number}}',
+  tools: {
+    bold: 'Bold',
+    italic: 'Italic',
+    heading: 'Heading',
+    subheading: 'Subheading',
+    bullets: 'Bulleted list',
+    numbers: 'Numbered list',
+    link: 'Insert a link',
+    table: 'Insert a table',
+    image: 'Insert an image',
+  },
+  image: 'Image',
+  foreignImage: '“{{name}}” is not shown, because it was not uploaded to Branchline.',
+  linkFailed: 'This link cannot be opened.',
+  changes: {
+    added: 'New',
+    removed: 'Removed',
+    none: 'The words of the text are unchanged.',
+    cut: 'More has changed than is shown here. Please read the whole text.',
+  },
+};
