@@ -1,9 +1,14 @@
 import type { Notice } from '../notifications/notice';
 
+const titled = (english: string, german: string): Notice => ({
+  toggle: 'news',
+  en: ({ subject }) => ({ title: english, body: subject }),
+  de: ({ subject }) => ({ title: german, body: subject }),
+});
+
 export const newsNotices = {
-  'news.published': {
-    toggle: 'news',
-    en: ({ subject }) => ({ title: 'News', body: subject }),
-    de: ({ subject }) => ({ title: 'Neuigkeit', body: subject }),
-  },
+  'news.published': titled('News', 'Neuigkeit'),
+  'news.required': titled('Please read and confirm', 'Bitte lesen und bestätigen'),
+  'news.corrected': titled('Updated: please confirm', 'Aktualisiert: bitte bestätigen'),
+  'news.reminder': titled('Reminder: please confirm', 'Erinnerung: bitte bestätigen'),
 } satisfies Record<string, Notice>;

@@ -36,6 +36,8 @@ export const requiredRead = z.object({
   archived: z.boolean(),
   /** When the automatic reminder is due; null once it is sent or needless. */
   remindAt: instant.nullable(),
+  /** The last reminder, automatic or by hand. */
+  remindedAt: instant.nullable().default(null),
   periods: z.array(period),
   /** Copied from the receipt. */
   confirmations,
