@@ -1,3 +1,10 @@
-export const filesCommands = {};
+import { z } from 'zod';
 
-export type FilesRefusal = never;
+import { command } from '../common/command';
+import { fileUrl } from './url';
+
+export const filesCommands = {
+  'files.setPhoto': command('signedIn', z.object({ photoUrl: fileUrl.nullable() })).returns(),
+};
+
+export type FilesRefusal = 'empty' | 'tooLarge' | 'unreadable' | 'notAnImage' | 'tooManyPixels';

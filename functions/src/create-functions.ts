@@ -1,5 +1,5 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/https';
+import { HttpsError, onCall, onRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { Refusal, type RefusalKey } from '@domain/refusal';
@@ -8,6 +8,7 @@ import { areas } from './areas';
 import type { Context, Services, Trigger } from './core/context';
 import { sweep } from './core/sweep';
 import { dispatch } from './dispatch';
+import { serveFiles } from './files/endpoint';
 
 const longRunning = { timeoutSeconds: 540, memory: '512MiB' } as const;
 
@@ -36,6 +37,10 @@ export function createFunctions(connect: () => Services) {
   return {
     ...Object.fromEntries(triggers.map(([name, trigger]) => [name, deploy(trigger)])),
     sweep: onSchedule({ schedule: 'every 1 minutes', ...longRunning }, () => sweep(context())),
+    // Each request may hold a decoded photo, so an instance takes few at once. Tokens, not cookies, say who asks.
+    files: onRequest({ ...longRunning, memory: '1GiB', concurrency: 16, cors: true }, (request, response) =>
+      serveFiles(context(), request, response),
+    ),
     command: onCall({ ...longRunning, memory: '1GiB' }, async ({ data, auth }) => {
       try {
         return await dispatch(context(), data, auth?.token);

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { commands, type CommandName } from '@domain/commands';
 import type { Command } from '@domain/common/command';
 import type { User } from '@domain/people/user';
-import { Refusal } from '@domain/refusal';
 
 import { handlers } from './areas';
 import { requireCaller, type Token } from './core/caller';
 import type { Context } from './core/context';
+import { accept } from './core/input';
 
 const envelope = z.object({
   name: z.custom<CommandName>(
@@ -18,16 +18,6 @@ const envelope = z.object({
 });
 
 type Handler = (ctx: Context, input: unknown, caller: User | null) => Promise<unknown>;
-
-function accept<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {
-  const parsed = schema.safeParse(value);
-  if (parsed.success) return parsed.data;
-  const [issue] = parsed.error.issues;
-  throw new Refusal('common.refusals.invalidInput', {
-    field: issue?.path.join('.') ?? '',
-    cause: issue?.message ?? '',
-  });
-}
 
 /** The one door for commands: checks the caller, then the input, then runs the handler. */
 export async function dispatch(ctx: Context, request: unknown, token: Token | undefined): Promise<unknown> {

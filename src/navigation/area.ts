@@ -6,6 +6,7 @@ import { hasAccess, type Access, type Role } from '@domain/people/roles';
 import type { Shortcut } from '@/components/home/shortcuts';
 import type { Glyph } from '@/components/ui/icon';
 import type { RouteProps, Routes, TabProps, Tabs } from '@/constants/routes';
+import type { OutboxKind } from '@/services/outbox/kind';
 
 interface Gated {
   access: Access;
@@ -41,6 +42,8 @@ export interface AppArea {
   shortcuts?: (Gated & Shortcut)[];
   /** Hooks that run for as long as someone is signed in, such as keeping a mirror current. */
   background?: (Gated & { useWork: () => unknown })[];
+  /** Its kinds of queued writes. */
+  outbox?: OutboxKind[];
 }
 
 export const allowed = <T extends Gated>(entries: T[], roles: readonly Role[]) =>

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useMe } from '@/hooks/auth/use-me';
 import { usePush } from '@/hooks/notifications/use-push';
+import { openOutbox } from '@/services/outbox/outbox';
 import type { PushGateway } from '@/services/push/gateway';
 
 import { allowed } from './area';
@@ -13,6 +14,7 @@ import { preloadScreens } from './lazy-screen';
 const PRELOAD_AFTER = 1000;
 
 const work = areas.flatMap((area) => area.background ?? []);
+const outboxKinds = areas.flatMap((area) => area.outbox ?? []);
 
 function Work({ useWork }: { useWork: () => unknown }) {
   useWork();
@@ -28,7 +30,9 @@ export function Background({ pushGateway }: { pushGateway: PushGateway }) {
     const timer = setTimeout(() => preloadScreens().catch(console.warn), PRELOAD_AFTER);
     return () => clearTimeout(timer);
   }, []);
-  const { roles } = useMe();
+  const { id, roles } = useMe();
+  // Before the screens' effects, which may queue something.
+  useLayoutEffect(() => openOutbox(id, outboxKinds), [id]);
   // Losing a role empties the mirror, so the work starts afresh when roles change.
   return allowed(work, roles).map(({ useWork }, index) => (
     <Work key={`${roles.join()}${index}`} useWork={useWork} />

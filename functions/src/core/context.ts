@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { Command, ResultOf } from '@domain/common/command';
+import type { FileScope, ScopeKind } from '@domain/files/scope';
 import type { User } from '@domain/people/user';
 
 import type { Mailer, MailKind } from '../mail/mail-kind';
@@ -50,12 +51,25 @@ export interface JobKind {
   advance: (ctx: Context, state: unknown) => Promise<unknown>;
 }
 
+type Verdict = boolean | Promise<boolean>;
+
+/** Who may do what with the files of one kind of record. A file always opens for its uploader. */
+export interface FileScopeRules {
+  /** The record need not exist yet: attachments are uploaded before it is written. */
+  mayUpload: (ctx: Context, scope: FileScope, caller: User) => Verdict;
+  /** Whether the caller can read a record in this scope that lists `url` now. */
+  mayRead: (ctx: Context, scope: FileScope, url: string, caller: User) => Verdict;
+  /** Whether any record in this scope lists `url`, drafts and old versions included. If not, the sweep removes the file. */
+  isListed: (ctx: Context, scope: FileScope, url: string) => Verdict;
+}
+
 export interface Area {
   /** By the name under which each is deployed. */
   triggers?: Record<string, Trigger>;
   sweeps?: Sweep[];
   jobs?: JobKind[];
   mails?: MailKind<Context>[];
+  fileScopes?: Partial<Record<ScopeKind, FileScopeRules>>;
   /** Brings the area's records in line with these people as they are now: their status, roles or location changed. */
   followPeople?: (ctx: Context, people: User[]) => Promise<void>;
   /**

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { personDetails } from '@domain/people/user';
 
 import { useMe } from '@/hooks/auth/use-me';
+import { useUpload } from '@/hooks/files/use-upload';
 import { useLocationName } from '@/hooks/people/use-locations';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { runCommand } from '@/services/commands';
 
+import { UploadProgress } from '../files/upload-progress';
 import { PersonAvatar } from '../people/person-avatar';
 import { RoleBadges } from '../people/role-badges';
 import { LeadCard } from '../templates/detail-screen';
@@ -16,6 +18,7 @@ import { FormSheet } from '../templates/form-sheet';
 import { Button } from '../ui/button';
 import { FormText } from '../ui/form-fields';
 import { Row } from '../ui/stack';
+import { PhotoButtons } from './photo-buttons';
 
 const ownName = personDetails.pick({ displayName: true });
 
@@ -52,6 +55,9 @@ export function IdentityCard() {
   const me = useMe();
   const locationName = useLocationName();
   const [renaming, setRenaming] = useState(false);
+  const upload = useUpload({ kind: 'person', id: me.id }, ({ url }) =>
+    runCommand('files.setPhoto', { photoUrl: url }),
+  );
   return (
     <LeadCard
       leading={<PersonAvatar userId={me.id} size={72} />}
@@ -66,7 +72,9 @@ export function IdentityCard() {
           label={t('profile.changeName')}
           onPress={() => setRenaming(true)}
         />
+        <PhotoButtons onPicked={upload.start} />
       </Row>
+      <UploadProgress upload={upload} />
       {renaming && <RenameSheet onClose={() => setRenaming(false)} />}
     </LeadCard>
   );

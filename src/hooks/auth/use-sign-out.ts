@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/services/session';
 import { confirm } from '@/stores/confirm';
+import { useOutbox } from '@/stores/outbox';
 
 /** Signs out, after saying what leaves the device. */
 export function useSignOut() {
   const { t } = useTranslation();
   return async () => {
+    const count = useOutbox.getState().items.length;
+    const unsent = count > 0 ? `${t('outbox.lostBySigningOut', { count })} ` : '';
     const question = {
       title: t('auth.signOut.title'),
-      message: t('auth.signOut.message'),
+      message: unsent + t('auth.signOut.message'),
       action: t('auth.signOut.action'),
     };
     if (await confirm({ ...question, destructive: true })) await signOut();

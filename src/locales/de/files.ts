@@ -1,3 +1,48 @@
 import type { files as english } from '../en/files';
 
-export const files: typeof english = {};
+export const files: typeof english = {
+  attachment: 'Anhang',
+  photo: 'Foto',
+  imageNumber: 'Bild {{number}}',
+  attach: 'Datei anhängen',
+  attachPhoto: 'Foto anhängen',
+  addImage: 'Bild hinzufügen',
+  limits_one: 'Eine Datei mit höchstens {{limit}} MB.',
+  limits_other: 'Bis zu {{count}} Dateien mit je {{limit}} MB.',
+  remove: '{{name}} entfernen',
+  download: '{{name}} herunterladen',
+  uploading: '{{name}} wird hochgeladen',
+  cancel: 'Hochladen von {{name}} abbrechen',
+  progress: '{{sent}} von {{size}}',
+  enlarge: 'Bild vergrößern',
+  enlargeNamed: '{{name}} vergrößern',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  previous: 'Vorheriges Bild',
+  next: 'Nächstes Bild',
+  imageUnavailable: 'Dieses Bild ist gerade nicht verfügbar',
+  tooMany_one: 'Es ist nur noch Platz für eine Datei.',
+  tooMany_other: 'Es ist nur noch Platz für {{count}} Dateien.',
+  cameraDenied: 'Branchline darf die Kamera nicht verwenden. Erlauben Sie es in den Geräteeinstellungen.',
+  noPhoto: 'Das ließ sich nicht als Foto öffnen. Wählen Sie ein JPEG-, PNG-, WebP- oder GIF-Bild.',
+  sources: {
+    camera: 'Foto aufnehmen',
+    gallery: 'Aus der Galerie wählen',
+    documents: 'Datei wählen',
+  },
+  portrait: {
+    add: 'Foto hinzufügen',
+    change: 'Foto ändern',
+    remove: 'Foto entfernen',
+    question: 'Ihr Foto entfernen?',
+    consequence: 'Andere sehen dann Ihre Initialen.',
+  },
+  refusals: {
+    empty: '„{{name}}“ ist leer.',
+    tooLarge: '„{{name}}“ ist größer als {{limit}} MB.',
+    unreadable:
+      '„{{name}}“ lässt sich nicht lesen. Die Datei ist beschädigt oder nicht mehr auf diesem Gerät.',
+    notAnImage: '„{{name}}“ ist kein JPEG-, PNG-, WebP- oder GIF-Bild.',
+    tooManyPixels: '„{{name}}“ hat mehr als {{limit}} Megapixel. Speichern Sie das Bild kleiner.',
+  },
+};

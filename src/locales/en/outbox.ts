@@ -1,1 +1,14 @@
-export const outbox = {};
+export const outbox = {
+  waiting: 'Waiting to be sent',
+  failed: 'Not sent yet. {{reason}}',
+  refused: 'A change could not be saved. {{reason}}',
+  rescued: 'This could not be sent, so it was kept as a draft. {{reason}}',
+  damaged: 'An unsent item on this device was damaged and could not be sent.',
+  deviceFull: 'This device has no storage left. Free some space and try again.',
+  lostBySigningOut_one: '1 item has not been sent yet and will be lost.',
+  lostBySigningOut_other: '{{count}} items have not been sent yet and will be lost.',
+  discard: {
+    title: 'Delete without sending?',
+    message: 'Its text and attachments will be removed from this device.',
+  },
+};

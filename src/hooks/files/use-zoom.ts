@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+import { useWindowDimensions, type GestureResponderEvent, type ViewProps } from 'react-native';
+
+export const ZOOM_MAX = 6;
+
+const within = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
+
+/** The middle of the fingers, and how far apart they are: zero for one finger or a mouse. */
+function gripOf({ nativeEvent }: GestureResponderEvent) {
+  const [a = nativeEvent, b = a] = nativeEvent.touches;
+  const spread = Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY);
+  return { x: (a.pageX + b.pageX) / 2, y: (a.pageY + b.pageY) / 2, spread };
+}
+
+/** Pinching and dragging for content that fills the window. */
+export function useZoom() {
+  const { width, height } = useWindowDimensions();
+  const [{ scale, x, y }, setView] = useState({ scale: 1, x: 0, y: 0 });
+  const grip = useRef({ x: 0, y: 0, spread: 0 });
+
+  const zoomBy = (factor: number, dx = 0, dy = 0) =>
+    setView((view) => {
+      const next = within(view.scale * factor, 1, ZOOM_MAX);
+      const shift = (from: number, by: number, extent: number) =>
+        within((from * next) / view.scale + by, (extent * (1 - next)) / 2, (extent * (next - 1)) / 2);
+      return { scale: next, x: shift(view.x, dx, width), y: shift(view.y, dy, height) };
+    });
+
+  const regrip = (event: GestureResponderEvent) => void (grip.current = gripOf(event));
+  const handlers: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderStart: regrip,
+    onResponderEnd: regrip,
+    onResponderMove(event) {
+      const [before, now] = [grip.current, gripOf(event)];
+      grip.current = now;
+      zoomBy(
+        before.spread && now.spread ? now.spread / before.spread : 1,
+        now.x - before.x,
+        now.y - before.y,
+      );
+    },
+  };
+
+  return { scale, zoomBy, handlers, transform: [{ translateX: x }, { translateY: y }, { scale }] };
+}

@@ -1,0 +1,9 @@
+import { MB } from '@domain/files/scope';
+
+import { formatNumber } from './format';
+
+/** 340 kB, or 2.4 MB */
+export const formatFileSize = (bytes: number) =>
+  bytes < MB
+    ? `${formatNumber(Math.ceil(bytes / 1024))} kB`
+    : `${formatNumber(Math.round((bytes / MB) * 10) / 10)} MB`;
