@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { LOOPBACK, PROJECT_ID, type Ports } from '../ports';
 import { atExit, startService } from './processes';
@@ -32,11 +32,19 @@ export interface EmulatorOptions {
   ports: Ports;
   /** The folder with the functions' package.json. Without it, only Auth and Firestore start. */
   functions?: string;
+  /** The folder with firebase.json and the rules. */
+  root?: string;
   log: string;
   args?: string[];
 }
 
-export async function startEmulators({ ports, functions, log, args = [] }: EmulatorOptions): Promise<void> {
+export async function startEmulators({
+  ports,
+  functions,
+  root = '.',
+  log,
+  args = [],
+}: EmulatorOptions): Promise<void> {
   const at = (port: number) => ({ host: LOOPBACK, port });
   const emulators = {
     auth: at(ports.auth),
@@ -50,12 +58,13 @@ export async function startEmulators({ ports, functions, log, args = [] }: Emula
     singleProjectMode: false,
   };
   // The CLI reads rules only from beneath its config, so this file has to sit at the root.
-  const config = `firebase.${ports.hub}.json`;
+  const config = resolve(root, `firebase.${ports.hub}.json`);
+  const deployed = JSON.parse(await readFile(join(root, 'firebase.json'), 'utf8')) as { functions: object };
   writeFileSync(
     config,
     JSON.stringify({
       firestore: { rules: 'firestore.rules' },
-      functions: functions && { source: functions },
+      functions: functions && { ...deployed.functions, source: functions },
       emulators,
     }),
   );
@@ -75,6 +84,7 @@ export async function startEmulators({ ports, functions, log, args = [] }: Emula
       ...args,
     ],
     env: offlineFirebase(ports),
+    cwd: root,
     log,
     isReady: async () => (await readFile(log, 'utf8')).includes('All emulators ready'),
   });

@@ -17,7 +17,7 @@ export async function checkMachine(): Promise<void> {
   for (const [use, port] of Object.entries(ports)) await requireFreePort(LOOPBACK, port, use);
 }
 
-function startMailServer(folder: string): Promise<void> {
+export function startMailServer(folder: string): Promise<void> {
   const mail = join(folder, 'mail');
   mkdirSync(mail, { recursive: true });
   return startService({
