@@ -2,6 +2,7 @@ import type { CommonRefusal } from './common/command';
 import type { AuthRefusal } from './auth/commands';
 import type { ChatRefusal } from './chat/commands';
 import type { FilesRefusal } from './files/commands';
+import type { VideoRefusal } from './files/video';
 import type { LearningRefusal } from './learning/commands';
 import type { ManualsRefusal } from './manuals/commands';
 import type { NewsRefusal } from './news/commands';
@@ -16,6 +17,7 @@ export type RefusalKey =
   | `auth.refusals.${AuthRefusal}`
   | `chat.refusals.${ChatRefusal}`
   | `files.refusals.${FilesRefusal}`
+  | `video.refusals.${VideoRefusal}`
   | `learning.refusals.${LearningRefusal}`
   | `manuals.refusals.${ManualsRefusal}`
   | `news.refusals.${NewsRefusal}`

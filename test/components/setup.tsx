@@ -18,6 +18,7 @@ jest.mock('expo-linking', () => ({
   createURL: () => 'branchline://',
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-video', () => jest.requireActual('./fake-video'));
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
 // The server, which the browser tests use for real.

@@ -1,5 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
-
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -10,6 +8,7 @@ import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
 import { parseDoc, parseDocs, stamp, type Writer } from '../core/documents';
+import { hashOf, newSecret } from '../core/secrets';
 import type { Recipient } from '../mail/mail-kind';
 import { defineMail } from '../mail/queue';
 import { ensureLogin } from '../people/login';
@@ -20,8 +19,6 @@ import { inviteLetter } from './letters';
 export const invite = z.object({ id, expiresAt: instant, redeemed: z.boolean().default(false) });
 
 export const inviteRef = (ctx: Context, userId: string) => ctx.db.collection('invites').doc(userId);
-
-const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
 
 /** Writes only if the recipient is still invited under this address, and then returns them. */
 function whileInvited(
@@ -41,7 +38,7 @@ export const inviteMail = defineMail(
   'invite',
   z.object({}),
   async (ctx, to) => {
-    const token = randomBytes(24).toString('hex');
+    const token = newSecret();
     // An attempt that seemed to fail may have been delivered, so a retry adds its link beside the earlier one.
     const link = {
       tokenHashes: FieldValue.arrayUnion(hashOf(token)),

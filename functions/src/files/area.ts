@@ -7,6 +7,7 @@ import type { Area, Context, FileScopeRules } from '../core/context';
 import { parseDoc, stamp, updatePage, won } from '../core/documents';
 import { runEach } from '../core/jobs';
 import { findUser } from '../people/records';
+import { dropExpiredGrants, dropGrantsOf } from '../video/grants';
 import { rulesOf } from './access';
 import { bytesOf, ORIGINAL } from './byte-store';
 import { fileRecord, FILES_PAGE, isStored, removeFile, removeFilePage, uploadsOf } from './records';
@@ -52,11 +53,15 @@ async function sweepFiles(ctx: Context): Promise<void> {
 
 export const filesArea: Area = {
   fileScopes: { person, temporary },
-  sweeps: [sweepFiles],
+  sweeps: [sweepFiles, dropExpiredGrants],
   async erase(ctx, userId, aliasId) {
     // Their photos and temporary files go; what they attached to a record stays with it.
     const removed = await removeFilePage(ctx, uploadsOf(ctx, userId).where('scope.id', '==', userId));
-    return removed || updatePage(uploadsOf(ctx, userId), { uploaderId: aliasId });
+    return (
+      removed ||
+      (await dropGrantsOf(ctx, userId)) ||
+      updatePage(uploadsOf(ctx, userId), { uploaderId: aliasId })
+    );
   },
   ownRecords: (ctx, userId) => ({ files: uploadsOf(ctx, userId) }),
 };

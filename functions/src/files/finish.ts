@@ -9,6 +9,7 @@ import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
 import { won } from '../core/documents';
+import { repackage } from '../video/repackage';
 import { bytesOf, ORIGINAL, type ByteStore } from './byte-store';
 import { IMAGE_TYPES, storeRenditions } from './image';
 import { fileRef, findFile, removeFile, type FileRecord } from './records';
@@ -25,6 +26,7 @@ async function prepare(file: FileRecord, store: ByteStore): Promise<FileInfo> {
   const { takes } = scopeLimits[file.scope.kind];
   const plain = { url: fileUrlOf(file.id), name, size, type: await typeOf(file, store) };
 
+  if (takes === 'video') return { ...plain, form: 'video', ...(await repackage(store, size)) };
   if (takes !== 'bytes' && IMAGE_TYPES.includes(plain.type)) {
     const original = await buffer(store.read(ORIGINAL, 0, size));
     return { ...plain, form: 'image', ...(await storeRenditions(file, original, store)) };

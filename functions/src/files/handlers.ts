@@ -4,10 +4,13 @@ import { Refusal } from '@domain/refusal';
 
 import type { Handlers } from '../core/context';
 import { changePerson } from '../people/change';
+import { grantVideo } from '../video/grants';
 import { openFile } from './access';
 import { removeFile } from './records';
 
 export const filesHandlers: Handlers<typeof filesCommands> = {
+  'files.grantVideo': grantVideo,
+
   async 'files.setPhoto'(ctx, { photoUrl }, caller) {
     if (photoUrl) {
       const { scope } = await openFile(ctx, photoUrl, caller);

@@ -5,6 +5,7 @@ import { Refusal, type RefusalKey } from '@domain/refusal';
 import { requireCaller, type Token } from '../core/caller';
 import type { Context } from '../core/context';
 import { accept } from '../core/input';
+import { streamPiece } from '../video/grants';
 import { openFile } from './access';
 import { filePart, smallImage, wholeFile } from './download';
 import { jsonReply, type Reply } from './reply';
@@ -33,6 +34,7 @@ async function route(ctx: Context, { method, path, token, body }: FileRequest): 
   const [, fileId = '', ...rest] = path.split('/');
   const url = fileUrlOf(fileId);
   if (!fileIdOf(url)) throw new Refusal('common.refusals.notFound');
+  if (method === 'GET' && rest[0] === 'stream') return streamPiece(ctx, fileId, rest[1], rest[2]);
 
   const caller = await requireCaller(ctx, token, 'signedIn');
   const open = () => openFile(ctx, url, caller);

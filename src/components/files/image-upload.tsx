@@ -1,6 +1,5 @@
 import IconPhotoPlus from '@tabler/icons-react-native/IconPhotoPlus';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,9 +28,7 @@ interface Props extends FieldProps {
 /** A form's images, uploaded as soon as they are chosen. */
 export function ImageUploadField({ scope, value, onChange, most, onBusyChange, ...field }: Props) {
   const { t } = useTranslation();
-  const upload = useUpload(scope, ({ url }) => onChange([...value, url]));
-  const busy = !!upload.file;
-  useEffect(() => void onBusyChange?.(busy), [busy, onBusyChange]);
+  const upload = useUpload(scope, ({ url }) => onChange([...value, url]), onBusyChange);
   const room = most - value.length;
   return (
     <Field hint={t('files.limits', { count: most, limit: FILE_MAX / MB })} {...field}>
@@ -63,7 +60,7 @@ export function ImageUploadField({ scope, value, onChange, most, onBusyChange, .
                 kind="secondary"
                 icon={IconPhotoPlus}
                 label={t('files.addImage')}
-                disabled={busy || room <= 0}
+                disabled={!!upload.file || room <= 0}
                 onPress={open}
               />
             )}

@@ -28,7 +28,11 @@ export interface Upload {
 }
 
 /** Direct uploads for editors that work online. Show the result with `UploadProgress`. Leaving the screen ends them. */
-export function useUpload(scope: FileScope, onUploaded: (info: FileInfo) => unknown): Upload {
+export function useUpload(
+  scope: FileScope,
+  onUploaded: (info: FileInfo) => unknown,
+  onBusyChange?: (busy: boolean) => void,
+): Upload {
   const [[job], setJobs] = useState<Job[]>([]);
   const [state, setState] = useState<{ job?: Job; share: number; failure?: unknown }>({ share: 0 });
   const { share, failure } = state.job === job ? state : { share: 0, failure: undefined };
@@ -55,6 +59,14 @@ export function useUpload(scope: FileScope, onUploaded: (info: FileInfo) => unkn
       );
     return () => attempt.abort();
   }, [job, failure]);
+
+  const busy = !!job && !isRefusal(failure);
+  const tellBusy = useEffectEvent((now: boolean) => onBusyChange?.(now));
+  useEffect(() => {
+    if (!busy) return;
+    tellBusy(true);
+    return () => tellBusy(false);
+  }, [busy]);
 
   const resume = useEffectEvent(() => void (isRefusal(failure) || retry()));
   useEffect(() => onReconnect(() => resume()), []);

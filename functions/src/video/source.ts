@@ -1,0 +1,33 @@
+import { buffer } from 'node:stream/consumers';
+
+import { CHUNK } from '@domain/files/file';
+import { MB } from '@domain/files/scope';
+
+import { ORIGINAL, type ByteStore } from '../files/byte-store';
+
+/** Picture and sound are read at different places, so a few chunks stay at hand. */
+const CHUNKS_HELD = 8;
+
+/** No frame, and no index of a real video, is larger. */
+export const READ_MAX = 32 * MB;
+
+/** Reads an upload at any place, fetching each chunk about once. */
+export function originalReader(store: ByteStore, size: number) {
+  const held = new Map<number, Promise<Buffer>>();
+
+  function chunkAt(offset: number): Promise<Buffer> {
+    const chunk = held.get(offset) ?? buffer(store.read(ORIGINAL, offset, Math.min(offset + CHUNK, size)));
+    held.delete(offset);
+    held.set(offset, chunk);
+    for (const oldest of [...held.keys()].slice(0, -CHUNKS_HELD)) held.delete(oldest);
+    return chunk;
+  }
+
+  return async (start: number, end: number): Promise<Uint8Array> => {
+    const bytes = new Uint8Array(end - start);
+    for (let at = start - (start % CHUNK); at < end; at += CHUNK) {
+      bytes.set((await chunkAt(at)).subarray(Math.max(start - at, 0), end - at), Math.max(at - start, 0));
+    }
+    return bytes;
+  };
+}
