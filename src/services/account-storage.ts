@@ -6,8 +6,23 @@ const OWNER = `${ROOT}owner`;
 /** Part of every key. A change to a stored shape raises it and migrates the keys of the version before. */
 const FORMAT = 1;
 
+/** Items by name, with a running total for each group: adding up on every write would make a large download quadratic. */
+class Items {
+  readonly texts = new Map<string, string>();
+  /** Characters, by what their names start with up to the first colon. */
+  readonly sizes = new Map<string, number>();
+
+  put(name: string, text: string | undefined): void {
+    const group = name.slice(0, name.indexOf(':') + 1);
+    const size = (held?: string) => (held === undefined ? 0 : name.length + held.length);
+    this.sizes.set(group, (this.sizes.get(group) ?? 0) + size(text) - size(this.texts.get(name)));
+    if (text === undefined) this.texts.delete(name);
+    else this.texts.set(name, text);
+  }
+}
+
 let prefix: string | null = null;
-let items = new Map<string, string>();
+let items = new Items();
 
 const storedKeys = async (start: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
@@ -29,17 +44,22 @@ export const accountStorage = {
 
   async open(userId: string): Promise<void> {
     prefix = `${ROOT}v${FORMAT}:${userId}:`;
-    items = new Map(await load(''));
+    const stored = await load('');
+    items = new Items();
+    for (const [name, text] of stored) items.put(name, text);
     await AsyncStorage.setItem(OWNER, userId).catch(console.warn);
   },
 
   /** Differs from one account to the next, for work that must not outlive its session. */
   current: () => prefix,
 
-  get: (name: string) => items.get(name),
+  get: (name: string) => items.texts.get(name),
+
+  /** How many characters the items named `group:…` take. */
+  sizeOf: (group: string) => items.sizes.get(`${group}:`) ?? 0,
 
   /** The items whose name starts like this, as this tab knows them. */
-  list: (start: string) => [...items].filter(([name]) => name.startsWith(start)),
+  list: (start: string) => [...items.texts].filter(([name]) => name.startsWith(start)),
 
   /** The same from the device, where another browser tab may have changed them. */
   load,
@@ -48,13 +68,12 @@ export const accountStorage = {
   async set(name: string, text: string): Promise<void> {
     if (!prefix) return;
     const held = items;
-    const before = held.get(name);
-    held.set(name, text);
+    const before = held.texts.get(name);
+    held.put(name, text);
     try {
       await AsyncStorage.setItem(prefix + name, text);
     } catch (error) {
-      if (before === undefined) held.delete(name);
-      else held.set(name, before);
+      held.put(name, before);
       throw error;
     }
   },
@@ -62,13 +81,13 @@ export const accountStorage = {
   async remove(names: string[]): Promise<void> {
     const account = prefix;
     if (!account || names.length === 0) return;
-    for (const name of names) items.delete(name);
+    for (const name of names) items.put(name, undefined);
     await AsyncStorage.multiRemove(names.map((name) => account + name));
   },
 
   async wipe(): Promise<void> {
     prefix = null;
-    items = new Map();
+    items = new Items();
     const keys = await storedKeys(ROOT);
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },

@@ -16,8 +16,6 @@ const LARGEST_INLINE = 50_000;
  */
 export function createShelf(group: string, budget: number) {
   const root = `${group}:`;
-  const used = () =>
-    accountStorage.list(root).reduce((sum, [name, text]) => sum + name.length + text.length, 0);
 
   return {
     names: (start = '') => accountStorage.list(root + start).map(([name]) => name.slice(root.length)),
@@ -39,8 +37,9 @@ export function createShelf(group: string, budget: number) {
       const before = accountStorage.get(key);
       const account = accountStorage.current();
       if (text === before || !account) return;
+      const fits = text.length <= LARGEST_INLINE && accountStorage.sizeOf(group) + text.length <= budget;
       // An item that is in a file stays there, so that two quick writes cannot overtake each other.
-      if (before !== IN_FILE && text.length <= LARGEST_INLINE && used() + text.length <= budget) {
+      if (before !== IN_FILE && fits) {
         return accountStorage.set(key, text);
       }
       await localFiles.writeText(key, text);

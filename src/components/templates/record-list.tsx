@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,8 @@ export interface RecordListProps<Row> {
   layout?: 'cards' | 'rows';
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** The list returns to its top whenever this changes, such as the text of a search. */
+  topWith?: string;
 }
 
 /** A long list with its loading, empty, failed and offline states, paging and pull to refresh. */
@@ -42,13 +44,19 @@ export function RecordList<Row extends { id: string }>({
   empty,
   layout = 'cards',
   header,
+  topWith,
 }: RecordListProps<Row>) {
   const { t } = useTranslation();
   const online = useOnline();
   const pull = usePress(() => refresh(query));
   const cell = layout === 'cards' && [styles.card, column('reading')];
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    if (topWith !== undefined) list.current?.scrollToTop();
+  }, [topWith]);
   return (
     <FlashList
+      ref={list}
       data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
