@@ -22,6 +22,8 @@ import { InListPane } from './split-view';
 export interface ScreenProps {
   title: string;
   subtitle?: string;
+  /** Stands before the title, such as an avatar. */
+  leading?: ReactNode;
   /** Icon buttons in the header. */
   actions?: ReactNode;
   /** Pinned under the content and above the keyboard, as a row that wraps. */
@@ -32,6 +34,7 @@ export interface ScreenProps {
 export function Screen({
   title,
   subtitle,
+  leading,
   actions,
   footer,
   children,
@@ -62,6 +65,7 @@ export function Screen({
             onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'))}
           />
         )}
+        {!!leading && <View style={isTab && styles.leading}>{leading}</View>}
         <Stack gap="none" grow style={styles.titles}>
           <Text kind="title" level={1} numberOfLines={1}>
             {title || 'Branchline'}
@@ -91,6 +95,7 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.card },
   header: { minHeight: 57, paddingHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.border },
+  leading: { paddingLeft: space.sm },
   titles: { paddingHorizontal: space.sm },
   content: { flex: 1, backgroundColor: colors.page },
   footer: { borderTopWidth: 1, borderColor: colors.border },
