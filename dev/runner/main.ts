@@ -12,13 +12,14 @@ import logins from '../logins.json';
 import { LOOPBACK } from '../ports';
 import { addSampleFranchise } from '../sample';
 import { addAdmin } from '../sample/people';
-import { SetupError } from './checks';
+import { requireFreePort, SetupError } from './checks';
 import { forward } from './forward';
 import { startMetro } from './metro';
 import { runProgram } from './processes';
 import { bundleDevFunctions, checkMachine, startStack } from './stack';
 
 const SWEEP_EVERY = 10_000;
+const FOR_PHONES = ['app', 'auth', 'firestore', 'functions', 'inbox'] as const;
 
 function readOptions() {
   try {
@@ -45,15 +46,17 @@ function announce(host: string, folder: string, shown: typeof logins): void {
 
 runProgram(async () => {
   const { empty, host } = readOptions();
-  const folder = join('.work', empty ? 'empty' : 'sample');
+  const folder = join(
+    '.work',
+    [empty ? 'empty' : 'sample', process.env.BRANCHLINE_PORT_OFFSET].filter(Boolean).join('-'),
+  );
   const data = join(folder, 'data');
 
   await checkMachine();
-  if (host && ![LOOPBACK, 'localhost'].includes(host)) {
-    process.env.BRANCHLINE_HOST = host;
-    for (const port of [ports.app, ports.auth, ports.firestore, ports.functions, ports.inbox])
-      await forward(host, port);
-  }
+  const outside =
+    host && ![LOOPBACK, 'localhost'].includes(host) ? FOR_PHONES.map((use) => ({ host, use })) : [];
+  for (const { host, use } of outside) await requireFreePort(host, ports[use], use);
+  process.env.BRANCHLINE_HOST = host ?? 'localhost';
 
   console.log('Starting the emulators, the mail server and the app…');
   const backend = connectBackend();
@@ -64,6 +67,8 @@ runProgram(async () => {
       await (empty ? addAdmin(backend) : addSampleFranchise());
   }
   await Promise.all([startServer(), startMetro(folder, host)]);
+  // Only now, because Expo would take a forwarded port for a busy one.
+  for (const { host, use } of outside) await forward(host, ports[use]);
   announce(host ?? 'localhost', folder, empty ? logins.filter(({ role }) => role === 'admin') : logins);
 
   // The emulator never fires scheduled functions.
