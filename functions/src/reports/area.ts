@@ -1,3 +1,11 @@
 import type { Area } from '../core/context';
+import { noteArrivals } from './arrivals';
+import { reminderRound } from './remind';
+import { keepTalliesReady } from './tally';
 
-export const reportsArea: Area = {};
+/** It stores only numbers by place, so it has nothing of a person to erase or hand over. */
+export const reportsArea: Area = {
+  sweeps: [keepTalliesReady],
+  jobs: [reminderRound],
+  followPeople: noteArrivals,
+};

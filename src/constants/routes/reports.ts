@@ -1,1 +1,6 @@
-export type ReportsRoutes = Record<never, undefined>;
+/** `asOf` is a past moment in milliseconds; without it the report is live. */
+export type ReportsRoutes = {
+  ReadReport: { postId: string; asOf?: string };
+  PlaceReaders: { postId: string; placeId: string; asOf?: string };
+  Overview: undefined;
+};

@@ -1,3 +1,45 @@
-import type { AppArea } from '../area';
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 
-export const reports: AppArea = {};
+import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
+
+export const reports: AppArea = {
+  screens: [
+    {
+      name: 'ReadReport',
+      path: 'news/:postId/readers',
+      title: 'reports.title',
+      access: 'editor',
+      tab: 'News',
+      component: lazyScreen(
+        async () => (await import('@/screens/reports/read-report-screen')).ReadReportScreen,
+      ),
+    },
+    {
+      name: 'PlaceReaders',
+      path: 'news/:postId/readers/:placeId',
+      title: 'reports.title',
+      access: 'editor',
+      tab: 'News',
+      component: lazyScreen(
+        async () => (await import('@/screens/reports/place-readers-screen')).PlaceReadersScreen,
+      ),
+    },
+    {
+      name: 'Overview',
+      path: 'overview',
+      title: 'reports.overview.title',
+      access: 'editor',
+      component: lazyScreen(async () => (await import('@/screens/reports/overview-screen')).OverviewScreen),
+    },
+  ],
+  shortcuts: [
+    {
+      title: 'reports.overview.title',
+      hint: 'reports.overview.hint',
+      icon: IconChartBar,
+      path: '/overview',
+      access: 'editor',
+    },
+  ],
+};
