@@ -3,17 +3,23 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { FileScope } from '@domain/files/scope';
+import { image } from '@domain/markdown/edits';
+
 import { radius, space } from '@/constants/tokens';
+import { useUpload } from '@/hooks/files/use-upload';
 import { useEdits } from '@/hooks/markdown/use-edits';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
+import { UploadProgress } from '../files/upload-progress';
 import { Field, type FieldProps } from '../ui/field';
 import type { Bound } from '../ui/form-fields';
 import { Segments } from '../ui/segments';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { TextBox } from '../ui/text-box';
+import { ImageTool } from './image-tool';
 import { LongMarkdown } from './long-markdown';
 import { Toolbar } from './toolbar';
 
@@ -23,14 +29,20 @@ const MODES = ['write', 'preview'] as const;
 const BOX_HEIGHT = { phone: 240, roomy: 380 };
 
 interface Props extends FieldProps {
+  /** The record that inserted images belong to. */
+  scope: FileScope;
   placeholder?: string;
+  /** Tells the form while an image is not in the text yet. */
+  onBusyChange?: (busy: boolean) => void;
 }
 
 /** A form's Markdown field, with a toolbar and a preview. */
 export function FormMarkdown<Values extends FieldValues, Output>({
   control,
   name,
+  scope,
   placeholder,
+  onBusyChange,
   ...labels
 }: Bound<Values, Output> & Props) {
   const { t } = useTranslation();
@@ -43,6 +55,11 @@ export function FormMarkdown<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const body: string = value ?? '';
   const { apply, attach, inputProps } = useEdits(body, onChange);
+  const upload = useUpload(
+    scope,
+    (file) => apply(image(file.name.replace(/\.\w+$/, ''), file.url)),
+    onBusyChange,
+  );
 
   return (
     <Field {...labels} error={error?.message}>
@@ -56,10 +73,13 @@ export function FormMarkdown<Values extends FieldValues, Output>({
         </View>
         {mode === 'write' && (
           <View style={styles.tools}>
-            <Toolbar apply={apply} />
+            <Toolbar apply={apply}>
+              <ImageTool upload={upload} />
+            </Toolbar>
           </View>
         )}
       </Row>
+      <UploadProgress upload={upload} />
       {mode === 'write' ? (
         <TextBox
           {...inputProps}
