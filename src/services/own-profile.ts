@@ -9,6 +9,7 @@ import { backoff } from '@/lib/backoff';
 import { useSession } from '@/stores/session';
 
 import { reportServerAnswers } from './connection';
+import { forgetAllFiles } from './files/cache';
 import { keepListening } from './listen';
 import { mirror } from './mirror';
 
@@ -37,7 +38,7 @@ export function followOwnProfile(userId: string, end: (reason: unknown) => void)
 
     const before = useSession.getState().user;
     const lostRole = before?.roles.some((role) => !user.roles.includes(role));
-    if (lostRole) mirror.forgetAllBut(source).catch(console.warn);
+    if (lostRole) Promise.all([mirror.forgetAllBut(source), forgetAllFiles()]).catch(console.warn);
     if (confirmed) mirror.writeDoc(source, user).catch(console.warn);
     useSession.setState({ phase: 'signedIn', user });
   }

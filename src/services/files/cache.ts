@@ -4,6 +4,7 @@ import { fileInfo, type FileInfo } from '@domain/files/file';
 import { MB, type Rendition } from '@domain/files/scope';
 
 import { fetchFile, fetchFileInfo, fetchSmallImage } from '@/api-client/files';
+import { queryClient } from '@/lib/query-client';
 import { isRefusal } from '@/lib/refusals';
 
 import { accountStorage } from '../account-storage';
@@ -29,8 +30,9 @@ function sessionGuard(): () => void {
 }
 
 async function forget(names: string[]): Promise<void> {
-  await Promise.all(names.map(localFiles.remove));
-  await images.remove(names);
+  if (names.length === 0) return;
+  await Promise.all([images.remove(names), ...names.map(localFiles.remove)]);
+  await queryClient.invalidateQueries({ queryKey: ['file'], refetchType: 'none' });
 }
 
 async function note(name: string, size: number, pinned = false): Promise<void> {
@@ -46,6 +48,9 @@ async function note(name: string, size: number, pinned = false): Promise<void> {
   );
   await forget(surplus.map((image) => image.name));
 }
+
+const inlined = (bytes: Uint8Array) =>
+  `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
 
 export const peekFileInfo = (url: string) => infos.peek(url, fileInfo);
 
@@ -70,9 +75,12 @@ export async function loadImage(url: string, rendition: Rendition): Promise<stri
   requireOnline();
   const bytes = await (rendition === 'small' ? fetchSmallImage(url) : loadFileInfo(url).then(fetchFile));
   stillSignedIn();
-  await localFiles.writeBytes(name, bytes);
-  await note(name, bytes.length).catch(console.warn);
-  return (await localFiles.uri(name)) ?? Promise.reject(new Error('The image was not saved'));
+  await localFiles
+    .writeBytes(name, bytes)
+    .then(() => note(name, bytes.length))
+    .catch(() => localFiles.remove(name));
+  // A full device loses the offline copy, not the picture.
+  return (await localFiles.uri(name)) ?? inlined(bytes);
 }
 
 /** Whichever size of an image the device holds. */
@@ -91,7 +99,7 @@ export async function prefetchImages(urls: string[], rendition: Rendition = 'ful
     try {
       await loadImage(url, rendition);
       stillSignedIn();
-      await note(name, 0, true);
+      if (await localFiles.uri(name)) await note(name, 0, true);
     } catch (error) {
       if (!isRefusal(error)) throw error;
     }
@@ -102,6 +110,11 @@ export async function prefetchImages(urls: string[], rendition: Rendition = 'ful
 export async function forgetImages(urls: string[]): Promise<void> {
   await forget(urls.flatMap((url) => [nameOf(url, 'small'), nameOf(url, 'full')]));
   await infos.remove(urls);
+}
+
+/** For when the person may no longer see what they could. */
+export async function forgetAllFiles(): Promise<void> {
+  await Promise.all([forget(images.names()), infos.remove(infos.names())]);
 }
 
 /** Call it when an upload starts, and its result when that ends: one's own image then shows without a download. */

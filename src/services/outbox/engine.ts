@@ -144,7 +144,7 @@ export function createOutbox(setup: OutboxSetup) {
     async reload(): Promise<void> {
       await entries.reload();
       const held = new Set(entries.all().map(({ key }) => key));
-      for (const [thread, { key, pausing }] of [...busy]) if (pausing && !held.has(key)) free(thread);
+      for (const [thread, { key }] of [...busy]) if (!held.has(key)) free(thread);
       advance();
     },
 
