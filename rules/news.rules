@@ -36,7 +36,7 @@
             'publishAt', 'status', 'authorId', 'updatedAt'])
           && isText(post.title, 1, 200)
           && isText(post.body, 0, 200000)
-          && isListOf(post.imageUrls, '.{1,500}', 10)
+          && areFileUrls(post.imageUrls, 10)
           && isAudience(post.audience)
           && post.requiresReceipt is bool
           && (post.confirmBy == null || post.confirmBy is timestamp)

@@ -15,6 +15,8 @@ export type Audience = z.infer<typeof audience>;
 
 export const ALL_STAFF: Audience = { roles: [...STAFF_ROLES], locationIds: [], guests: false };
 
+export const isAllStaff = ({ roles }: Audience) => STAFF_ROLES.every((role) => roles.includes(role));
+
 type Placed = Pick<User, 'roles' | 'locationId'>;
 
 const locationKey = (locationId: string) => `location:${locationId}`;

@@ -32,6 +32,8 @@ export const newsCommands = {
 
 export type NewsRefusal =
   | 'notYours'
+  | 'noLongerDraft'
+  | 'noLongerAsked'
   | 'alreadyPublished'
   | 'notPublished'
   | 'publishTimePassed'

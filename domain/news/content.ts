@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { BODY_MAX, line, millis, problem, TITLE_MAX } from '../common/fields';
+import { fileUrl } from '../files/url';
 import { audience, keysOfAudience } from './audience';
 import { OPENING_MAX, type Post } from './post';
 
 export const IMAGES_MAX = 10;
-export const IMAGE_URL_MAX = 500;
 
 /** What an editor may save unfinished. */
 export const draftContent = z.object({
   title: line(1, TITLE_MAX),
   body: z.string().max(BODY_MAX),
-  imageUrls: z.array(z.string().min(1).max(IMAGE_URL_MAX)).max(IMAGES_MAX),
+  imageUrls: z.array(fileUrl).max(IMAGES_MAX),
   audience,
   requiresReceipt: z.boolean(),
   confirmBy: millis.nullable(),

@@ -14,7 +14,7 @@ import {
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { BODY_MAX, TITLE_MAX } from '@domain/common/fields';
-import { IMAGE_URL_MAX, IMAGES_MAX } from '@domain/news/content';
+import { IMAGES_MAX } from '@domain/news/content';
 import { LOCATIONS_MAX } from '@domain/people/location';
 
 import { audienceOf, publish, samplePost } from '../../dev/news';
@@ -120,7 +120,7 @@ describe('posts', () => {
     const largest = {
       title: 'ä'.repeat(TITLE_MAX),
       body: 'ä'.repeat(BODY_MAX),
-      imageUrls: Array(IMAGES_MAX).fill('x'.repeat(IMAGE_URL_MAX)),
+      imageUrls: Array(IMAGES_MAX).fill('/files/a'),
       audience: locations(LOCATIONS_MAX),
       confirmBy: new Date(),
       publishAt: new Date(),
@@ -134,8 +134,8 @@ describe('posts', () => {
       noTitle: { title: '' },
       longTitle: { title: 'x'.repeat(TITLE_MAX + 1) },
       longBody: { body: 'x'.repeat(BODY_MAX + 1) },
-      manyImages: { imageUrls: Array(IMAGES_MAX + 1).fill('x') },
-      longUrl: { imageUrls: ['x'.repeat(IMAGE_URL_MAX + 1)] },
+      manyImages: { imageUrls: Array(IMAGES_MAX + 1).fill('/files/a') },
+      foreignUrl: { imageUrls: ['https://example.com/a.png'] },
       numberAsUrl: { imageUrls: [1] },
       manyLocations: { audience: locations(LOCATIONS_MAX + 1) },
       pathAsLocation: { audience: audienceOf({ locationIds: ['a/b'] }) },

@@ -3,6 +3,7 @@ import { windDown } from './archive';
 import { eraseFromNews, readingRecords } from './erase';
 import { fanOut } from './fan-out';
 import { followPeople } from './follow-people';
+import { postImages } from './images';
 import { publishDue } from './publish';
 import { copyReceipt } from './reads';
 import { remindDue } from './remind';
@@ -13,6 +14,7 @@ export const newsArea: Area = {
   sweeps: [publishDue, remindDue],
   jobs: [fanOut, windDown],
   mails: [requiredReadMail],
+  fileScopes: { post: postImages },
   followPeople,
   erase: eraseFromNews,
   ownRecords: (ctx, userId) => ({

@@ -1,8 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import { chunked } from '@domain/common/lists';
-import { keysOfAudience, type Audience } from '@domain/news/audience';
-import { STAFF_ROLES } from '@domain/people/roles';
+import { isAllStaff, keysOfAudience, type Audience } from '@domain/news/audience';
 import type { UserStatus } from '@domain/people/user';
 
 import type { Context } from '../core/context';
@@ -30,7 +29,7 @@ async function total(queries: Query[]): Promise<number> {
 export async function countAudience(ctx: Context, audience: Audience, status: UserStatus = 'active') {
   const people = withStatus(ctx, status);
   const roles = [...new Set(audience.roles)];
-  const locationIds = roles.length === STAFF_ROLES.length ? [] : [...new Set(audience.locationIds)];
+  const locationIds = isAllStaff(audience) ? [] : [...new Set(audience.locationIds)];
   const holders = (part: Audience) =>
     chunked(keysOfAudience(part), DISJUNCTIONS_MAX).map((keys) => holding(people, keys));
   const overlaps = roles.length > 0 ? chunked(locationIds, Math.floor(DISJUNCTIONS_MAX / roles.length)) : [];

@@ -16,6 +16,8 @@ import { Screen, type ScreenProps } from './screen';
 interface Props extends Omit<ScreenProps, 'footer'> {
   /** Whether leaving would lose something. The buttons below may navigate without that question. */
   unsaved: boolean;
+  /** Called when the person agrees to leave their changes behind. */
+  onDiscard?: () => void;
   /** The green button. Its failure stays above the buttons, and the form keeps what was typed. */
   submit: ButtonProps;
   /** The buttons before it, in place of Cancel. */
@@ -25,10 +27,10 @@ interface Props extends Omit<ScreenProps, 'footer'> {
   children: ReactNode;
 }
 
-export function FormScreen({ unsaved, submit, others, steps, width, children, ...screen }: Props) {
+export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, children, ...screen }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unguarded = useLeaveGuard(unsaved);
+  const unguarded = useLeaveGuard(unsaved, onDiscard);
   const sending = useSubmit(() => unguarded(() => submit.onPress?.()));
   const typing = useKeyboardShown();
 

@@ -1,1 +1,6 @@
-export type NewsRoutes = Record<never, undefined>;
+export type NewsRoutes = {
+  Post: { postId: string };
+  NewPost: undefined;
+  EditPost: { postId: string };
+  ManageNews: { status?: string } | undefined;
+};

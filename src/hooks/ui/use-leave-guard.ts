@@ -16,12 +16,16 @@ export const confirmDiscard = () =>
   });
 
 /** Asks before unsaved changes are left behind. Returns a wrapper for work that saves them and may then navigate. */
-export function useLeaveGuard(unsaved: boolean) {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void) {
   const navigation = useAppNavigation();
   const saving = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (saving.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!saving.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

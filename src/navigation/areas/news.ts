@@ -1,3 +1,66 @@
-import type { AppArea } from '../area';
+import IconNews from '@tabler/icons-react-native/IconNews';
 
-export const news: AppArea = {};
+import { RequiredReadsWidget } from '@/components/news/required-reads-widget';
+import { useNewsBadge, useOfflineNews } from '@/hooks/news/use-feed';
+import { receiptKind } from '@/services/news/receipts';
+
+import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
+
+export const news: AppArea = {
+  tab: {
+    name: 'News',
+    path: 'news',
+    title: 'news.title',
+    icon: IconNews,
+    access: 'signedIn',
+    useBadge: useNewsBadge,
+    component: lazyScreen(async () => (await import('@/screens/news/news-screen')).NewsScreen),
+  },
+  screens: [
+    {
+      name: 'Post',
+      path: 'news/:postId',
+      title: 'news.post',
+      tab: 'News',
+      access: 'signedIn',
+      component: lazyScreen(async () => (await import('@/screens/news/post-screen')).PostScreen),
+    },
+    {
+      name: 'ManageNews',
+      path: 'news/manage',
+      title: 'news.manage.title',
+      tab: 'News',
+      access: 'editor',
+      component: lazyScreen(async () => (await import('@/screens/news/manage-news-screen')).ManageNewsScreen),
+    },
+    {
+      name: 'NewPost',
+      path: 'news/new',
+      title: 'news.editor.new',
+      tab: 'News',
+      access: 'editor',
+      component: lazyScreen(async () => (await import('@/screens/news/editor-screens')).NewPostScreen),
+    },
+    {
+      name: 'EditPost',
+      path: 'news/:postId/edit',
+      title: 'news.editor.edit',
+      tab: 'News',
+      access: 'editor',
+      component: lazyScreen(async () => (await import('@/screens/news/editor-screens')).EditPostScreen),
+    },
+  ],
+  widgets: [{ access: 'signedIn', component: RequiredReadsWidget }],
+  shortcuts: [
+    {
+      access: 'editor',
+      title: 'news.manage.title',
+      hint: 'news.manage.hint',
+      icon: IconNews,
+      path: '/news/manage',
+    },
+  ],
+  background: [{ access: 'signedIn', useWork: useOfflineNews }],
+  outbox: [receiptKind],
+};

@@ -1,0 +1,58 @@
+import { useLinkTo } from '@react-navigation/native';
+import IconBook from '@tabler/icons-react-native/IconBook';
+import IconHistory from '@tabler/icons-react-native/IconHistory';
+import { useTranslation } from 'react-i18next';
+
+import { manualPath } from '@domain/manuals/manual';
+import type { Post } from '@domain/news/post';
+
+import { useCan } from '@/hooks/auth/use-me';
+import { useRevision } from '@/hooks/news/use-post';
+import { useReading } from '@/hooks/news/use-reading';
+
+import { Button } from '../ui/button';
+import { Section } from '../ui/card';
+import { Text } from '../ui/text';
+import { Article } from './article';
+import { Byline } from './byline';
+import { EditorPanel } from './editor-panel';
+import { PostBadges } from './post-badges';
+import { WordingChanges } from './wording-changes';
+
+/** For a reader who is asked again: how the post differs from the wording that they confirmed. */
+function ChangesSinceConfirming({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const reading = useReading(post);
+  const earlier = reading.is === 'required' ? reading.earlier : null;
+  const { data: confirmed } = useRevision(post.id, earlier);
+  if (earlier === null) return null;
+  return (
+    <Section title={t('news.changes.title')} icon={IconHistory}>
+      <Text kind="small">{t('news.changes.askedAgain')}</Text>
+      {confirmed && <WordingChanges before={confirmed} after={post} />}
+    </Section>
+  );
+}
+
+export function PostView({ post }: { post: Post }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const [isEditor, isStaff] = [useCan('editor'), useCan('staff')];
+  const { manualId } = post;
+  return (
+    <>
+      {isEditor && <EditorPanel post={post} />}
+      <ChangesSinceConfirming post={post} />
+      <Article wording={post} badges={<PostBadges post={post} />} byline={<Byline post={post} />}>
+        {!!manualId && isStaff && (
+          <Button
+            kind="secondary"
+            icon={IconBook}
+            label={t('news.openManual')}
+            onPress={() => linkTo(manualPath(manualId))}
+          />
+        )}
+      </Article>
+    </>
+  );
+}
