@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { BODY_MAX, line, millis, problem, TITLE_MAX } from '../common/fields';
-import { fileUrl } from '../files/url';
+import { fileUrl, fileUrlsIn } from '../files/url';
 import { audience, keysOfAudience } from './audience';
 import { OPENING_MAX, type Post } from './post';
 
@@ -32,6 +32,9 @@ export type Wording = Pick<PostContent, 'title' | 'body' | 'imageUrls'>;
 
 export const sameWording = (a: Wording, b: Wording) =>
   a.title === b.title && a.body === b.body && a.imageUrls.join('\n') === b.imageUrls.join('\n');
+
+/** The images within the text, and those that follow it. */
+export const imagesOf = ({ body, imageUrls }: Wording) => [...new Set([...fileUrlsIn(body), ...imageUrls])];
 
 /** The part of a body that a published post carries. It never ends in half a character. */
 export function openingOf(body: string): Pick<Post, 'body' | 'bodyCut'> {

@@ -1,17 +1,30 @@
 import { reaches } from '@domain/news/audience';
+import { imagesOf } from '@domain/news/content';
 import { hasAccess } from '@domain/people/roles';
 
-import type { FileScopeRules } from '../core/context';
+import type { Context, FileScopeRules } from '../core/context';
+import { PAGE } from '../core/documents';
 import { findPost } from './records';
+
+/** The numbers of the revisions that show an image, found without reading their bodies. */
+async function revisionsShowing(ctx: Context, postId: string, url: string): Promise<unknown[]> {
+  const { docs } = await ctx.db
+    .collection('newsRevisions')
+    .where('postId', '==', postId)
+    .where('fileUrls', 'array-contains', url)
+    .select('revision')
+    .limit(PAGE)
+    .get();
+  return docs.map((revision) => revision.get('revision'));
+}
 
 /** An image that a correction took out stays with the revision that showed it. */
 const isListed: FileScopeRules['isListed'] = async (ctx, scope, url) => {
-  if ((await findPost(ctx, scope.id))?.imageUrls.includes(url)) return true;
-  const revisions = ctx.db
-    .collection('newsRevisions')
-    .where('postId', '==', scope.id)
-    .where('imageUrls', 'array-contains', url);
-  return !(await revisions.select().limit(1).get()).empty;
+  const post = await findPost(ctx, scope.id);
+  if (!post) return false;
+  return post.revision === 0
+    ? imagesOf(post).includes(url)
+    : (await revisionsShowing(ctx, post.id, url)).length > 0;
 };
 
 export const postImages: FileScopeRules = {
@@ -20,6 +33,7 @@ export const postImages: FileScopeRules = {
   async mayRead(ctx, scope, url, caller) {
     if (hasAccess(caller.roles, 'editor')) return isListed(ctx, scope, url);
     const post = await findPost(ctx, scope.id);
-    return post?.status === 'published' && reaches(post.audienceKeys, caller) && post.imageUrls.includes(url);
+    if (post?.status !== 'published' || !reaches(post.audienceKeys, caller)) return false;
+    return (await revisionsShowing(ctx, post.id, url)).includes(post.revision);
   },
 };

@@ -1,5 +1,5 @@
 import { keysOfAudience } from '@domain/news/audience';
-import { openingOf, sameWording, type PostContent, type Wording } from '@domain/news/content';
+import { imagesOf, openingOf, sameWording, type PostContent, type Wording } from '@domain/news/content';
 import { post as postRecord, type Post } from '@domain/news/post';
 import { postRevision } from '@domain/news/revision';
 import type { User } from '@domain/people/user';
@@ -24,6 +24,7 @@ export function writeRevision(ctx: Context, writer: Writer, post: Post, wording:
     title,
     body,
     imageUrls,
+    fileUrls: imagesOf(wording),
     asksToConfirm: requiresReceipt && askedRevision === revision,
     editorId,
     createdAt: stamp(updatedAt),

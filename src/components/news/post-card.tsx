@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { excerpt } from '@domain/markdown/text';
+import { imagesOf } from '@domain/news/content';
 import type { Post } from '@domain/news/post';
 
 import { radius } from '@/constants/tokens';
@@ -18,7 +19,7 @@ import { PostBadges } from './post-badges';
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   const navigation = useAppNavigation();
-  const [cover] = post.imageUrls;
+  const [cover] = imagesOf(post);
   const opening = excerpt(post.body);
   return (
     <Card onPress={() => navigation.navigate('Post', { postId: post.id })}>

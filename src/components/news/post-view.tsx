@@ -10,6 +10,7 @@ import { useCan } from '@/hooks/auth/use-me';
 import { useRevision } from '@/hooks/news/use-post';
 import { useReading } from '@/hooks/news/use-reading';
 
+import { ReadersLink } from '../reports/readers-link';
 import { Button } from '../ui/button';
 import { Section } from '../ui/card';
 import { Text } from '../ui/text';
@@ -42,6 +43,7 @@ export function PostView({ post }: { post: Post }) {
   return (
     <>
       {isEditor && <EditorPanel post={post} />}
+      {isEditor && post.requiresReceipt && post.revision > 0 && <ReadersLink postId={post.id} />}
       <ChangesSinceConfirming post={post} />
       <Article wording={post} badges={<PostBadges post={post} />} byline={<Byline post={post} />}>
         {!!manualId && isStaff && (

@@ -60,7 +60,7 @@ export const news: typeof english = {
     steps: { content: 'Inhalt', audience: 'Zielgruppe', preview: 'Vorschau' },
     title: 'Titel',
     body: 'Text',
-    images: 'Bilder',
+    images: 'Bilder unter dem Text',
     delivery: 'Bestätigung und Zeitpunkt',
     requiresReceipt: 'Lesebestätigung verlangen',
     requiresReceiptHint: 'Bestätigt wird per Schaltfläche. Wer das nicht tut, wird nach 48 Stunden erinnert.',

@@ -54,7 +54,7 @@ export const news = {
     steps: { content: 'Content', audience: 'Audience', preview: 'Preview' },
     title: 'Title',
     body: 'Text',
-    images: 'Images',
+    images: 'Images below the text',
     delivery: 'Confirmation and timing',
     requiresReceipt: 'Require a read receipt',
     requiresReceiptHint: 'Readers confirm with a button. Whoever has not is reminded after 48 hours.',

@@ -1,3 +1,4 @@
+import { imagesOf } from '@domain/news/content';
 import type { Post } from '@domain/news/post';
 import type { RequiredRead } from '@domain/news/required-read';
 
@@ -21,8 +22,8 @@ async function forgetAllBut(kept: Set<string>): Promise<void> {
     .heldIds('news')
     .filter((postId) => gone({ postId }))
     .map(postSource);
-  const images = await Promise.all(
-    posts.map(async (source) => (await mirror.readDoc(source))?.imageUrls ?? []),
+  const images = (await Promise.all(posts.map(mirror.readDoc))).flatMap((post) =>
+    post ? imagesOf(post) : [],
   );
   const sources: DocSource<unknown>[] = [
     ...posts,
@@ -33,7 +34,7 @@ async function forgetAllBut(kept: Set<string>): Promise<void> {
       .filter(gone)
       .map(({ postId, rest }) => receiptSource(postId, rest)),
   ];
-  await Promise.all([...sources.map((source) => mirror.writeDoc(source, null)), forgetImages(images.flat())]);
+  await Promise.all([...sources.map((source) => mirror.writeDoc(source, null)), forgetImages(images)]);
 }
 
 /**
@@ -62,9 +63,5 @@ export async function keepNewsOffline(newest: Post[], owed: RequiredRead[], sign
     const source = revisionSource(id, revision);
     if (bodyCut && !heldWordings.has(source.id) && !signal.aborted) await fetchDoc(source);
   }
-  if (!signal.aborted)
-    await prefetchImages(
-      owedPosts.flatMap(({ imageUrls }) => imageUrls),
-      'small',
-    );
+  if (!signal.aborted) await prefetchImages(owedPosts.flatMap(imagesOf), 'small');
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,17 +22,28 @@ export function ContentStep({ control, postId, onUploading }: Props) {
   const {
     field: { value: imageUrls, onChange: setImageUrls },
   } = useController({ control, name: 'imageUrls' });
+  const scope = { kind: 'post', id: postId } as const;
+  const [intoText, setIntoText] = useState(false);
+  const [belowText, setBelowText] = useState(false);
+  useEffect(() => onUploading(intoText || belowText), [intoText, belowText, onUploading]);
   return (
     <Card>
       <FormText control={control} name="title" label={t('news.editor.title')} required />
-      <FormMarkdown control={control} name="body" label={t('news.editor.body')} required />
+      <FormMarkdown
+        control={control}
+        name="body"
+        label={t('news.editor.body')}
+        required
+        scope={scope}
+        onBusyChange={setIntoText}
+      />
       <ImageUploadField
         label={t('news.editor.images')}
-        scope={{ kind: 'post', id: postId }}
+        scope={scope}
         most={IMAGES_MAX}
         value={imageUrls}
         onChange={setImageUrls}
-        onBusyChange={onUploading}
+        onBusyChange={setBelowText}
       />
     </Card>
   );
