@@ -8,33 +8,50 @@ import { themedStyles } from '@/lib/theme';
 
 import { Row, Stack } from './stack';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const DISC = 28;
 
-/** Where a person is in a stepped form; `current` counts from 0. */
-export function Steps({ labels, current }: { labels: string[]; current: number }) {
+export interface StepsProps {
+  labels: string[];
+  /** Counts from 0. */
+  current: number;
+  /** Makes each step a button, for a form whose steps can be done in any order. */
+  onSelect?: (index: number) => void;
+}
+
+/** Where a person is in a stepped form. */
+export function Steps({ labels, current, onSelect }: StepsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const position = t('common.step', { step: current + 1, total: labels.length, name: labels[current] });
+  const nameOf = (index: number) =>
+    t('common.step', { step: index + 1, total: labels.length, name: labels[index] });
+
+  const step = (index: number) => (
+    <Stack gap="xs" align="center" style={styles.step}>
+      <View style={[styles.disc, index <= current && styles.reached]}>
+        <Text kind="tag" ink={index <= current ? 'onSolid' : 'text'}>
+          {index + 1}
+        </Text>
+      </View>
+      <Text kind={index === current ? 'tag' : 'caption'} ink={index === current ? 'brand' : 'muted'} center>
+        {labels[index]}
+      </Text>
+    </Stack>
+  );
+
   return (
-    <Row accessible role="group" aria-label={position} align="flex-start">
+    <Row accessible={!onSelect} role="group" aria-label={nameOf(current)} align="flex-start">
       {labels.map((label, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={[styles.line, index <= current && styles.reached]} />}
-          <Stack gap="xs" align="center" style={styles.step}>
-            <View style={[styles.disc, index <= current && styles.reached]}>
-              <Text kind="tag" ink={index <= current ? 'onSolid' : 'text'}>
-                {index + 1}
-              </Text>
-            </View>
-            <Text
-              kind={index === current ? 'tag' : 'caption'}
-              ink={index === current ? 'brand' : 'muted'}
-              center
-            >
-              {label}
-            </Text>
-          </Stack>
+          {onSelect ? (
+            <Touchable aria-label={nameOf(index)} onPress={() => onSelect(index)} style={styles.step}>
+              {step(index)}
+            </Touchable>
+          ) : (
+            step(index)
+          )}
         </Fragment>
       ))}
     </Row>
@@ -42,7 +59,7 @@ export function Steps({ labels, current }: { labels: string[]; current: number }
 }
 
 const useStyles = themedStyles((colors) => ({
-  step: { flexShrink: 1 },
+  step: { flexShrink: 1, borderRadius: radius.control },
   disc: {
     minWidth: DISC,
     minHeight: DISC,
