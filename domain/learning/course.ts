@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant, TITLE_MAX } from '../common/fields';
+import { fileUrl } from '../files/url';
 
 export const COURSES_MAX = 500;
 export const DESCRIPTION_MAX = 2000;
@@ -40,7 +41,7 @@ const lesson = z.object({
   kind: z.enum(['cards', 'video']),
   title: z.string().max(TITLE_MAX),
   cards: z.array(flashcard).max(CARDS_MAX),
-  videoUrl: z.string().max(2000).nullable(),
+  videoUrl: fileUrl.nullable(),
   durationSec: z.number().positive().nullable(),
 });
 export type Lesson = z.infer<typeof lesson>;

@@ -44,3 +44,7 @@ export function stateOf(lessonIds: readonly string[], doneLessonIds: readonly st
   const complete = lessonIds.every((lessonId) => doneLessonIds.includes(lessonId));
   return { complete, state: passed ? 'passed' : complete ? 'complete' : 'underWay' } as const;
 }
+
+/** Whether the test was taken and never passed, which is when repeating its missed lessons is advised. */
+export const hasFailedSoFar = (standing: CourseStanding | undefined) =>
+  !!standing?.attempts && !standing.passed;
