@@ -1,3 +1,105 @@
-import type { AppArea } from '../area';
+import IconSchool from '@tabler/icons-react-native/IconSchool';
 
-export const learning: AppArea = {};
+import { LearningWidget } from '@/components/learning/learning-widget';
+import { useLearningSync } from '@/hooks/learning/use-learning-sync';
+import { progressKind, reviewKind } from '@/services/learning/outbox-kinds';
+
+import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
+
+const forStaff = { access: 'staff', tab: 'Knowledge' } as const;
+const forEditors = { access: 'editor', tab: 'Knowledge' } as const;
+
+export const learning: AppArea = {
+  widgets: [{ access: 'staff', component: LearningWidget }],
+  background: [{ access: 'staff', useWork: useLearningSync }],
+  outbox: [progressKind, reviewKind],
+  shortcuts: [
+    {
+      access: 'editor',
+      title: 'learning.manage.shortcut',
+      hint: 'learning.manage.hint',
+      icon: IconSchool,
+      path: '/courses',
+    },
+  ],
+  screens: [
+    {
+      ...forStaff,
+      name: 'Course',
+      path: 'courses/:courseId',
+      title: 'learning.course.title',
+      component: lazyScreen(async () => (await import('@/screens/learning/course-screen')).CourseScreen),
+    },
+    {
+      ...forStaff,
+      name: 'Lesson',
+      path: 'courses/:courseId/lessons/:lessonId',
+      title: 'learning.lesson',
+      component: lazyScreen(async () => (await import('@/screens/learning/lesson-screen')).LessonScreen),
+    },
+    {
+      ...forStaff,
+      name: 'FinalTest',
+      path: 'courses/:courseId/test',
+      title: 'learning.test.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/final-test-screen')).FinalTestScreen,
+      ),
+    },
+    {
+      ...forStaff,
+      name: 'DailyReview',
+      path: 'review',
+      title: 'learning.review.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/daily-review-screen')).DailyReviewScreen,
+      ),
+    },
+    {
+      ...forStaff,
+      name: 'MyProgress',
+      path: 'my-progress',
+      title: 'learning.progress.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/my-progress-screen')).MyProgressScreen,
+      ),
+    },
+    {
+      ...forEditors,
+      name: 'ManageCourses',
+      path: 'courses',
+      title: 'learning.manage.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/manage-courses-screen')).ManageCoursesScreen,
+      ),
+    },
+    {
+      ...forEditors,
+      name: 'CourseBuilder',
+      path: 'courses/:courseId/edit',
+      title: 'learning.builder.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/course-builder-screen')).CourseBuilderScreen,
+      ),
+    },
+    {
+      ...forEditors,
+      name: 'CoursePreview',
+      path: 'courses/:courseId/preview',
+      title: 'learning.preview.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/course-preview-screen')).CoursePreviewScreen,
+      ),
+    },
+    {
+      ...forEditors,
+      name: 'CourseReport',
+      path: 'courses/:courseId/report',
+      title: 'learning.report.title',
+      component: lazyScreen(
+        async () => (await import('@/screens/learning/course-report-screen')).CourseReportScreen,
+      ),
+    },
+  ],
+};

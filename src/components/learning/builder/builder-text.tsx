@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Field, type FieldProps } from '../../ui/field';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { TextBox, type TextBoxProps } from '../../ui/text-box';
+
+/** An input that names its limit once it is reached, so that a longer paste is not cut off unnoticed. */
+export function LimitedText(input: TextBoxProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      <TextBox {...input} />
+      {(input.value?.length ?? 0) >= (input.maxLength ?? Infinity) && (
+        <Text kind="small" ink="warning" role="alert">
+          {t('learning.builder.textFull', { limit: input.maxLength })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** A labelled input. A draft may be incomplete, so it has no form behind it: publishing names what is missing. */
+export function BuilderText({ hint, error, required, ...input }: FieldProps & TextBoxProps) {
+  return (
+    <Field label={input.label} hint={hint} error={error} required={required}>
+      <LimitedText invalid={!!error} {...input} />
+    </Field>
+  );
+}
