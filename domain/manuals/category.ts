@@ -44,6 +44,16 @@ export function treeUnder(
   ]);
 }
 
+/** Such as "Kitchen › Hygiene". */
+export const pathName = (all: Category[], categoryId: string) =>
+  pathTo(all, categoryId)
+    .map(({ name }) => name)
+    .join(' › ');
+
+/** Every category in reading order, to choose from. */
+export const categoryChoices = (all: Category[]) =>
+  treeUnder(all, null).map((category) => ({ value: category.id, label: pathName(all, category.id) }));
+
 /** Why a category, or a new one, cannot sit under this parent; null if it can. */
 export function placementProblem(all: Category[], categoryId: string | undefined, parentId: string | null) {
   const above = pathTo(all, parentId);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { command } from '../common/command';
-import { id } from '../common/fields';
+import { id, millis } from '../common/fields';
 import { categoryDetails } from './category';
 import { CHANGE_NOTE_MAX, manualId, versionKey } from './manual';
 
@@ -10,7 +10,11 @@ export const RELEASE_TOGETHER_MAX = 500;
 /** What an editor decides when releasing. */
 export const releaseDetails = z.object({
   changeNote: z.string().trim().max(CHANGE_NOTE_MAX).default(''),
+  /** Publishes a required post with the note and a link. */
+  askToConfirm: z.boolean().default(false),
+  confirmBy: millis.nullable().default(null),
 });
+export type ReleaseDetails = z.infer<typeof releaseDetails>;
 
 export const manualsCommands = {
   /** Adds a category, or renames or moves the one with this id. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { BODY_MAX, id, instant, line, TITLE_MAX } from '../common/fields';
+import { difference } from '../markdown/difference';
 
 export const CHANGE_NOTE_MAX = 2000;
 
@@ -40,6 +41,8 @@ export const manual = manualHead.extend({
   releasedAt: instant.nullable().default(null),
   releasedBy: id.nullable().default(null),
   changeNote: z.string().default(''),
+  /** Against the version before, worked out at the release so that staff never read a withdrawn record. */
+  changes: difference.nullable().default(null),
   /** Whether a later version was released. A withdrawn version without one stands for a withdrawn manual. */
   replaced: z.boolean().default(false),
 });

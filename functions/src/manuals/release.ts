@@ -1,6 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { changedCatalogue, RELEASED_MAX } from '@domain/manuals/catalogue';
+import type { ReleaseDetails } from '@domain/manuals/commands';
+import { wordingOf } from '@domain/manuals/editing';
 import { manual, manualHead, versionId, type Manual, type VersionKey } from '@domain/manuals/manual';
 import type { User } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
@@ -9,6 +11,7 @@ import { audit } from '../core/audit';
 import type { Context } from '../core/context';
 import { parseDocs, stamp } from '../core/documents';
 import { allCategories } from './categories';
+import { askForConfirmation } from './confirmation';
 import { catalogueRef, manuals, readCatalogue, requireVersion, versionRef } from './records';
 
 async function readVersions(ctx: Context, tx: Transaction, ids: string[]): Promise<Manual[]> {
@@ -29,6 +32,7 @@ export async function releaseDrafts(
   const before = await readCatalogue(ctx, tx);
   const categories = await allCategories(ctx, tx);
   const earlier = await readVersions(ctx, tx, earlierIds);
+  const { compareWordings } = await import('@domain/markdown/compare');
   const now = ctx.now();
 
   for (const draft of drafts) {
@@ -48,6 +52,7 @@ export async function releaseDrafts(
       updatedAt: stamp(now),
       releasedBy,
       changeNote,
+      changes: previous ? compareWordings(wordingOf(previous), wordingOf(draft)) : null,
     });
     audit(ctx, tx, { action: 'releasedManual', actorId: releasedBy, detail: `${title} (v${version})` });
   }
@@ -57,6 +62,20 @@ export async function releaseDrafts(
   if (Object.keys(catalogue.entries).length > RELEASED_MAX)
     throw new Refusal('manuals.refusals.tooManyManuals', { most: RELEASED_MAX });
   tx.set(catalogueRef(ctx), catalogue);
+}
+
+export function release(
+  ctx: Context,
+  input: VersionKey & ReleaseDetails & { saveId?: string },
+  caller: User,
+) {
+  return ctx.db.runTransaction(async (tx) => {
+    const draft = await requireVersion(ctx, tx, input);
+    if (draft.status !== 'draft') throw new Refusal('manuals.refusals.notADraft');
+    if (input.saveId && input.saveId !== draft.saveId) throw new Refusal('manuals.refusals.draftChanged');
+    await releaseDrafts(ctx, tx, [draft], { releasedBy: caller.id, changeNote: input.changeNote });
+    if (input.askToConfirm) askForConfirmation(ctx, tx, draft, input, caller);
+  });
 }
 
 /** Releases all of these drafts or none. Those that are released already are passed over, so it can be repeated. */

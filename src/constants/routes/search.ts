@@ -1,1 +1,1 @@
-export type SearchRoutes = Record<never, undefined>;
+export type SearchRoutes = { Search: undefined };

@@ -11,7 +11,12 @@ export const manuals: typeof english = {
   releasedOn: 'Freigegeben am {{date}}',
   savedOn: 'Gespeichert am {{date}}',
   withdrawnOn: 'Zurückgezogen am {{date}}',
-  status: { draft: 'Entwurf', released: 'Freigegeben', withdrawn: 'Zurückgezogen' },
+  status: {
+    draft: 'Entwurf für Version {{version}}',
+    released: 'Version {{version}}',
+    withdrawn: 'Version {{version}}, zurückgezogen',
+  },
+  import: 'Import',
   contents: 'Inhalt',
   empty: {
     title: 'Noch keine Handbücher',
@@ -25,15 +30,11 @@ export const manuals: typeof english = {
     paused:
       '{{held, number}} von {{total, number}} Handbüchern sind auf diesem Gerät aktuell. Der Rest folgt, sobald Sie online sind.',
     full: 'Auf diesem Gerät ist kein Platz für alle Handbücher. Geben Sie Speicher frei, dann folgt der Rest.',
-    outdated: 'Es wurde eine neuere Version freigegeben. Sie wird geladen, sobald Sie eine Verbindung haben.',
   },
   changes: {
     title: 'Was sich geändert hat',
     show: 'Unterschiede anzeigen',
     hide: 'Unterschiede ausblenden',
-    none: 'Der Text ist derselbe wie in der vorigen Version.',
-    renamed: 'Bisheriger Titel: {{title}}',
-    partial: 'Es gibt mehr Unterschiede, als sich auflisten lassen. Bitte lesen Sie das ganze Handbuch.',
   },
   categories: {
     title: 'Kategorien',
@@ -54,13 +55,14 @@ export const manuals: typeof english = {
     title: 'Entwürfe',
     shortcut: 'Handbuch-Entwürfe',
     hint: 'Handbücher schreiben, prüfen und freigeben',
-    withdrawn: 'Zurückgezogen',
     emptyTitle: 'Keine Entwürfe',
     emptyMessage:
       'Beginnen Sie ein neues Handbuch, oder öffnen Sie ein freigegebenes und wählen Sie „Neue Version“.',
-    noneWithdrawn: 'Nichts zurückgezogen',
-    noneWithdrawnMessage:
-      'Ein zurückgezogenes Handbuch bleibt hier erhalten und kann als neue Version zurückkehren.',
+  },
+  withdrawn: {
+    title: 'Zurückgezogen',
+    emptyTitle: 'Nichts zurückgezogen',
+    emptyMessage: 'Ein zurückgezogenes Handbuch bleibt hier erhalten und kann als neue Version zurückkehren.',
   },
   history: { title: 'Versionsverlauf' },
   editor: {
@@ -76,7 +78,9 @@ export const manuals: typeof english = {
     conflict: 'Dieser Entwurf wurde inzwischen an anderer Stelle gespeichert. Ihr Text würde ihn so ändern:',
     keepMine: 'Meinen Text behalten',
     takeTheirs: 'Gespeicherten Text verwenden',
-    stale: 'Es wurde ein neuerer Text gespeichert. Wählen Sie oben im Formular, welcher gelten soll.',
+    blocked: 'Noch nicht gespeichert: Beachten Sie den Hinweis oben im Formular.',
+    notKept:
+      'Auf diesem Gerät ist kein Platz für Ihren nicht gespeicherten Text. Speichern Sie ihn, bevor Sie die App schließen.',
     takenOver:
       'Jemand anderes hat diesen Entwurf übernommen. Übernehmen Sie ihn wieder, um Ihren Text zu speichern.',
     gone: 'Dieser Entwurf wurde freigegeben oder verworfen. Ihr Text ist noch da.',
@@ -86,6 +90,7 @@ export const manuals: typeof english = {
     release: 'Freigeben',
     newVersion: 'Neue Version',
     openDraft: 'Entwurf öffnen',
+    openLatest: 'Neueste Version öffnen',
     takeOver: 'Übernehmen',
     takeOverQuestion: 'Diesen Entwurf übernehmen?',
     takeOverMessage: '{{name}} kann ihn dann nicht mehr speichern.',
@@ -107,6 +112,7 @@ export const manuals: typeof english = {
     noteHint: 'Sagen Sie in ein, zwei Sätzen, was neu ist.',
     confirm: 'Lesebestätigung anfordern',
     confirmHint: 'Veröffentlicht einen Pflichtbeitrag mit dem Änderungshinweis und einem Link zum Handbuch.',
+    confirmBy: 'Bestätigen bis',
     done: 'Version {{version}} freigegeben',
   },
   suggestions: { title: 'Diese Handbücher könnten helfen' },

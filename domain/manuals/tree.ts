@@ -1,0 +1,34 @@
+import { childrenOf, countByCategory, type Category } from './category';
+import type { ManualHead } from './manual';
+
+export type TreeRow = { id: string; depth: number } & (
+  { category: Category; count: number; open: boolean } | { manual: ManualHead }
+);
+
+/** The rows of the category tree that are in view. Categories without a released manual are left out. */
+export function treeRows(
+  categories: Category[],
+  manuals: ManualHead[],
+  isOpen: (categoryId: string) => boolean,
+): TreeRow[] {
+  // By number too, so that chapter 2 comes before chapter 10.
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  const counts = countByCategory(categories, manuals);
+  const leaves = (some: ManualHead[], depth: number) =>
+    some.sort((a, b) => compare(a.title, b.title)).map((manual) => ({ id: manual.manualId, depth, manual }));
+
+  const branch = (parentId: string | null, depth: number): TreeRow[] =>
+    childrenOf(categories, parentId).flatMap((category) => {
+      const { id } = category;
+      const row = { id, depth, category, count: counts.get(id) ?? 0, open: isOpen(id) };
+      if (row.count === 0) return [];
+      if (!row.open) return [row];
+      const own = manuals.filter(({ categoryId }) => categoryId === id);
+      return [row, ...leaves(own, depth + 1), ...branch(id, depth + 1)];
+    });
+
+  // A manual can arrive before its new category does, and must not be out of reach meanwhile.
+  const known = new Set(categories.map(({ id }) => id));
+  const unfiled = manuals.filter(({ categoryId }) => !known.has(categoryId));
+  return [...branch(null, 0), ...leaves(unfiled, 0)];
+}

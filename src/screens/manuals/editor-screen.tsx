@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { versionSource } from '@/api-client/manuals';
+import { ManualForm } from '@/components/manuals/manual-form';
+import { Pending } from '@/components/templates/loaded';
+import { Screen } from '@/components/templates/screen';
+import type { RouteProps } from '@/constants/routes';
+import { useLiveDoc } from '@/hooks/data/use-live';
+import { unsavedTextOf } from '@/services/manuals/unsaved-text';
+
+/** Finds the stored draft and any unsaved text, then opens the form. `givenId` is null for a new manual. */
+function Editor({ givenId, version }: { givenId: string | null; version: number }) {
+  const { t } = useTranslation();
+  const [freshId] = useState(randomUUID);
+  const { data: restored } = useQuery({
+    queryKey: ['unsaved-manual', givenId, freshId],
+    queryFn: unsavedTextOf(givenId).read,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const manualId = givenId ?? restored?.manualId ?? freshId;
+  // A new manual is watched too once it is restored: its last save may have arrived before the app was closed.
+  const blank = manualId === freshId;
+  const live = useLiveDoc(blank ? null : versionSource({ manualId, version }));
+  const stored = blank ? null : live.data;
+
+  // Once open, the form stays, whatever happens to the draft or to the connection.
+  const [openId, setOpenId] = useState<string>();
+  if (openId !== manualId && restored !== undefined && (restored || stored !== undefined))
+    setOpenId(manualId);
+  if (openId === manualId)
+    return (
+      <ManualForm
+        {...{ manualId, version, stored }}
+        key={manualId}
+        isNew={!givenId}
+        restored={restored ?? null}
+      />
+    );
+  return (
+    <Screen title={t(givenId ? 'manuals.editor.edit' : 'manuals.editor.new')}>
+      <Pending query={live} />
+    </Screen>
+  );
+}
+
+export function NewManualScreen({ route }: RouteProps<'NewManual'>) {
+  return <Editor givenId={null} version={Number(route.params?.version ?? 1)} />;
+}
+
+export function EditorScreen({ route }: RouteProps<'ManualEditor'>) {
+  return <Editor givenId={route.params.manualId} version={Number(route.params.version)} />;
+}
