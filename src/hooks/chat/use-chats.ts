@@ -1,0 +1,86 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { conversationAt, type Conversation } from '@domain/chat/conversation';
+import { messagesPath } from '@domain/chat/message';
+
+import { chatReadSource, conversationSource, conversationsSource } from '@/api-client/chat';
+import { queuedMessage } from '@/services/chat/send';
+import { unreadQuery } from '@/services/chat/unread';
+import { mirror } from '@/services/mirror';
+
+import { useMe } from '../auth/use-me';
+import { useLiveList, type Loading } from '../data/use-live';
+import { useLiveDocs } from '../data/use-live-docs';
+import { usePagedList, type Paged } from '../data/use-paged-list';
+import { useUnreadEntries } from '../notifications/use-inbox';
+import { useWaiting } from '../outbox/use-waiting';
+
+/** How many conversations are followed from the start of the app, at two reads each. */
+const FOLLOWED = 10;
+
+/** A conversation as it stands for the signed-in person. */
+export type Chat = Conversation & { unread: number; muted: boolean };
+
+function useStanding(conversations: Conversation[] | undefined): Chat[] | undefined {
+  const me = useMe();
+  const all = conversations ?? [];
+  const reads = useLiveDocs(all.map(({ id }) => chatReadSource(id, me.id)));
+  const counts = useQueries({
+    queries: all.map((chat, index) => unreadQuery(chat, me.id, reads[index])),
+    combine: (results) => results.map(({ data }) => data),
+  });
+  return conversations?.map((chat, index) => ({
+    ...chat,
+    unread: counts[index] ?? 0,
+    muted: reads[index]?.muted ?? false,
+  }));
+}
+
+const useFollowed = () => useLiveList(conversationsSource(useMe().id, FOLLOWED), { mirrored: true });
+
+/** The person's conversations, the latest first. */
+export function useConversations(): Paged<Conversation> {
+  const me = useMe();
+  const followed = useFollowed();
+  const page = usePagedList((limit) => conversationsSource(me.id, limit), { mirrored: true });
+  // The followed ones were mirrored more lately than the whole page, and are here before it.
+  const rest = page.data?.filter(({ id }) => !followed.data?.some((chat) => chat.id === id)) ?? [];
+  return page.confirmed || !followed.data ? page : { ...page, data: [...followed.data, ...rest] };
+}
+
+/** The device keeps the messages of the listed conversations, and of no others. */
+function useForgetUnlisted(conversations: Conversation[] | undefined): void {
+  const listed = useRef<string[]>([]);
+  useEffect(() => {
+    const ids = conversations?.map(({ id }) => id) ?? listed.current;
+    for (const id of listed.current)
+      if (!ids.includes(id)) mirror.forget(messagesPath(id)).catch(console.warn);
+    listed.current = ids;
+  }, [conversations]);
+}
+
+/** The list of chats. A direct chat in which nobody has written is in it only while it is open. */
+export function useChats(openId: string | undefined): Paged<Chat> {
+  const page = useConversations();
+  const unsent = useWaiting(queuedMessage).map(({ payload }) => payload.conversationId);
+  useForgetUnlisted(page.data);
+  const begun = page.data?.filter(
+    ({ id, lastMessageAt }) => lastMessageAt > 0 || id === openId || unsent.includes(id),
+  );
+  return { ...page, data: useStanding(begun) };
+}
+
+/** The chats that wait to be read and are not muted. The inbox knows of those too old to be followed. */
+export function useUnreadChats(): Loading<Chat[]> & { total: number } {
+  const { data: followed, error, refetch } = useFollowed();
+  const announced = new Set(useUnreadEntries().data?.flatMap(({ path }) => conversationAt(path) ?? []));
+  const olderIds = [...announced].filter((id) => followed?.every((chat) => chat.id !== id));
+  const older = useLiveDocs(olderIds.map(conversationSource)).flatMap((chat) => chat ?? []);
+  const data = useStanding(followed && [...followed, ...older])?.filter(
+    ({ unread, muted }) => unread && !muted,
+  );
+  return { data, error, refetch, total: data?.reduce((sum, { unread }) => sum + unread, 0) ?? 0 };
+}
+
+export const useUnreadTotal = () => useUnreadChats().total;

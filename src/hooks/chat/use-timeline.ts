@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+
+import type { Conversation } from '@domain/chat/conversation';
+import { timeline, type TimelineRow } from '@domain/chat/timeline';
+
+import { messagesSource } from '@/api-client/chat';
+import { asMessage, queuedMessage, threadOf } from '@/services/chat/send';
+import type { Waiting } from '@/services/outbox/kind';
+
+import { useMe } from '../auth/use-me';
+import { usePagedList, type Paged } from '../data/use-paged-list';
+import { useWaiting } from '../outbox/use-waiting';
+import { useChatRead } from './use-conversation';
+
+const MESSAGES_PAGE = 30;
+
+/** A row, with its item of the outbox while it waits. */
+export type MessageRow = TimelineRow & { item?: Waiting };
+
+export function useTimeline(chat: Conversation): Paged<MessageRow> {
+  const readerId = useMe().id;
+  const waiting = useWaiting(queuedMessage, threadOf(chat.id));
+  const page = usePagedList((limit) => messagesSource(chat.id, limit), {
+    mirrored: true,
+    pageSize: MESSAGES_PAGE,
+  });
+
+  // The line above the new messages stays where it was when the conversation was opened.
+  const read = useChatRead(chat.id);
+  const [since, setSince] = useState<number | null>();
+  if (since === undefined && read !== undefined) {
+    const lastReadAt = read?.lastReadAt ?? 0;
+    setSince(chat.lastMessage && lastReadAt < chat.lastMessageAt ? lastReadAt : null);
+  }
+
+  const data = useMemo(() => {
+    if (!page.data && waiting.length === 0) return undefined;
+    const unread = typeof since === 'number' ? { since, readerId } : undefined;
+    return timeline(page.data ?? [], waiting.map(asMessage), { unread, hasEarlier: page.hasMore }).map(
+      (row) => (row.waiting ? { ...row, item: waiting.find(({ id }) => id === row.message.id) } : row),
+    );
+  }, [page.data, page.hasMore, waiting, since, readerId]);
+
+  return { ...page, data, hasMore: page.hasMore || !page.data };
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+
+import { message, type Message } from '@domain/chat/message';
+
+import { createMessage, messageSource } from '@/api-client/chat';
+
+import type { OutboxItem, OutboxKind } from '../outbox/kind';
+import { enqueue } from '../outbox/outbox';
+import { changeDraft, isBlank, NO_DRAFT, returnToDraft, useChatDrafts, type ChatDraft } from './drafts';
+
+export type Typed = Pick<Message, 'conversationId' | 'text'>;
+
+export const threadOf = (conversationId: string) => `chat/${conversationId}`;
+
+/** The message that an item of the outbox will become. */
+export const asMessage = ({
+  id,
+  userId,
+  payload,
+  attachmentUrls,
+  createdAt,
+}: OutboxItem<Typed>): Message => ({
+  ...payload,
+  id,
+  clientId: id,
+  senderId: userId,
+  attachmentUrl: attachmentUrls[0] ?? null,
+  createdAt,
+  deletedAt: null,
+});
+
+export const queuedMessage: OutboxKind<Typed> = {
+  name: 'message',
+  payload: message.pick({ conversationId: true, text: true }),
+  send: (item) => createMessage(asMessage(item)),
+  arrived: async ({ id, payload }) => (await messageSource(payload.conversationId, id).read()) !== null,
+  scope: ({ id, payload }) => ({ kind: 'message', id, parentId: payload.conversationId }),
+  rescue: ({ payload: { conversationId, text }, attachments }) =>
+    returnToDraft(conversationId, { text, attachments }),
+};
+
+async function queue(conversationId: string, { text, attachments }: ChatDraft): Promise<void> {
+  try {
+    const payload = { conversationId, text };
+    await enqueue(queuedMessage, {
+      id: randomUUID(),
+      thread: threadOf(conversationId),
+      payload,
+      attachments,
+    });
+  } catch (error) {
+    await returnToDraft(conversationId, { text, attachments }).catch(console.warn);
+    throw error;
+  }
+}
+
+/** Sends what stands in the composer. A message holds one photo, so each further one becomes a message of its own. */
+export async function sendDraft(conversationId: string): Promise<void> {
+  const draft = useChatDrafts.getState()[conversationId];
+  if (!draft || isBlank(draft)) return;
+  const queued = [
+    { text: draft.text.trim(), attachments: draft.attachments.slice(0, 1) },
+    ...draft.attachments.slice(1).map((photo) => ({ text: '', attachments: [photo] })),
+  ].map((part) => queue(conversationId, part));
+  await Promise.all([...queued, changeDraft(conversationId, () => NO_DRAFT)]);
+}
