@@ -145,7 +145,11 @@ export function outboxWorld() {
       backoff: (failures) => Math.min(500 * 2 ** failures, 30_000),
       isOnline: () => world.online,
       refreshToken: () => request(() => void (staleToken = false)),
-      upload: (_, { url, onProgress }) => request(() => world.uploaded.add(url)).then(() => onProgress(1)),
+      upload: (_, { url, onProgress }) =>
+        Promise.race([
+          request(() => world.uploaded.add(url)).then(() => onProgress(1)),
+          wait(60_000).then(() => Promise.reject(failure('timeout'))),
+        ]),
       release: async ({ attachments }) => world.released.push(...attachments.map(({ id }) => id)),
       onChange: (items) => (tab.items = items),
       onDamaged: () => world.errors.push('damaged'),

@@ -12,6 +12,7 @@ export interface DeliverySetup {
   /** Calls back after a while, and returns the way to cancel. */
   after(millis: number, run: () => void): () => void;
   refreshToken(): Promise<void>;
+  /** Has a time limit of its own, for each part. */
   upload(
     file: Attachment,
     to: { url: string; scope: FileScope; signal: AbortSignal; onProgress(share: number): void },
