@@ -1,3 +1,4 @@
+import IconFileImport from '@tabler/icons-react-native/IconFileImport';
 import IconFilePencil from '@tabler/icons-react-native/IconFilePencil';
 import IconFolders from '@tabler/icons-react-native/IconFolders';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ export function EditorLinks() {
       label: t('manuals.drafts.title') + (drafts ? ` (${drafts})` : ''),
     },
     { to: 'ManualCategories', icon: IconFolders, label: t('manuals.categories.title') },
+    { to: 'ManualImport', icon: IconFileImport, label: t('manuals.import') },
   ] as const;
   return (
     <>

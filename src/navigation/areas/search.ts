@@ -1,3 +1,25 @@
-import type { AppArea } from '../area';
+import { usePostCopyGuard } from '@/hooks/search/use-post-copy-guard';
+import { loadEngine } from '@/services/search/engine';
 
-export const search: AppArea = {};
+import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
+
+export const search: AppArea = {
+  screens: [
+    {
+      name: 'Search',
+      path: 'search',
+      title: 'search.title',
+      access: 'signedIn',
+      // A browser fetches the screens ahead, after Home. With the engine among them, it can search offline.
+      component: lazyScreen(async () => {
+        const [{ SearchScreen }] = await Promise.all([
+          import('@/screens/search/search-screen'),
+          loadEngine(),
+        ]);
+        return SearchScreen;
+      }),
+    },
+  ],
+  background: [{ access: 'signedIn', useWork: usePostCopyGuard }],
+};

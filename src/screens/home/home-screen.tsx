@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Greeting } from '@/components/home/greeting';
 import { Shortcuts, type Shortcut } from '@/components/home/shortcuts';
+import { SearchLink } from '@/components/search/search-link';
 import { Page } from '@/components/templates/page';
 import { Screen } from '@/components/templates/screen';
 import { Row, Stack } from '@/components/ui/stack';
@@ -14,7 +15,9 @@ export function HomeScreen({ widgets, shortcuts }: { widgets: ComponentType[]; s
   return (
     <Screen title={t('home.title')}>
       <Page width="table">
-        <Greeting />
+        <Greeting>
+          <SearchLink />
+        </Greeting>
         <Row gap="md" align="flex-start">
           {columns.map((column) => (
             <Stack key={column} grow>

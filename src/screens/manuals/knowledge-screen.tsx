@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LearningSection } from '@/components/learning/learning-section';
 import { ManualsSection } from '@/components/manuals/manuals-section';
 import { ListScreen } from '@/components/templates/list-screen';
 import { Segments } from '@/components/ui/segments';
@@ -26,7 +27,7 @@ export function KnowledgeScreen({ route, navigation: tab }: TabProps<'Knowledge'
         />
       }
     >
-      {section === 'manuals' && <ManualsSection />}
+      {section === 'manuals' ? <ManualsSection /> : <LearningSection />}
     </ListScreen>
   );
 }

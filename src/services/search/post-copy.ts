@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { audienceKeysOf, reaches } from '@domain/news/audience';
+import { post, type Post } from '@domain/news/post';
+import type { User } from '@domain/people/user';
+import { catchUp } from '@domain/search/catch-up';
+
+import { postSource, revisionSource } from '@/api-client/news';
+import { changedPostsSource } from '@/api-client/search';
+
+import { createShelf } from '../shelf';
+import { mirror } from '../mirror';
+
+const shelf = createShelf('search', 0);
+const posts = z.array(post);
+
+type Reader = Pick<User, 'roles' | 'locationId'>;
+
+/** Null for editors, who see every post. */
+const keysOf = (reader: Reader) => (reader.roles.includes('editor') ? null : audienceKeysOf(reader));
+
+/** A copy is of use only to someone with the same audience keys. */
+export const postCopyName = (reader: Reader) => `posts/${keysOf(reader)?.join() ?? 'all'}`;
+
+export const dropOtherPostCopies = (name: string) =>
+  shelf.remove(shelf.names().filter((other) => other !== name));
+
+/** The posts on this device: the search's own copy, and those that the News tab and Home have brought since. */
+export async function heldPosts(reader: Reader): Promise<Post[]> {
+  const copy = (await shelf.read(postCopyName(reader), posts)) ?? [];
+  const mirrored = await Promise.all(mirror.heldIds('news').map((id) => mirror.readDoc(postSource(id))));
+  const later = mirrored.filter(
+    (one): one is Post =>
+      one?.status === 'published' &&
+      one.updatedAt > (copy[0]?.updatedAt ?? 0) &&
+      (!keysOf(reader) || reaches(one.audienceKeys, reader)),
+  );
+  return [...later, ...copy.filter(({ id }) => !later.some((one) => one.id === id))];
+}
+
+/** A long post carries only its opening. */
+async function whole(one: Post): Promise<Post> {
+  const wording = one.bodyCut ? await revisionSource(one.id, one.revision).read() : null;
+  return wording ? { ...one, body: wording.body, bodyCut: false } : one;
+}
+
+/** Brings the copy up to date, and shows each step of that. */
+export async function updatePostCopy(
+  reader: Reader,
+  show: (posts: Post[]) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const [name, keys] = [postCopyName(reader), keysOf(reader)];
+  let copy = (await shelf.read(name, posts)) ?? [];
+  await catchUp(
+    copy,
+    {
+      read: async (period, limit) =>
+        Promise.all((await changedPostsSource(keys, period, limit).read()).map(whole)),
+      count: (period) => changedPostsSource(keys, period, 1).count(),
+    },
+    async (rows) => {
+      if (signal.aborted) throw new Error('The search was closed');
+      show((copy = rows));
+      // A full device loses the offline copy, not the search.
+      await shelf.write(name, rows).catch(console.warn);
+    },
+  );
+  show(copy);
+}
+
+/** Hands a post to the mirror, where its screen finds it offline. */
+export async function offerPost(reader: Reader, postId: string): Promise<void> {
+  const source = postSource(postId);
+  if (await mirror.readDoc(source)) return;
+  const found = (await shelf.read(postCopyName(reader), posts))?.find(({ id }) => id === postId);
+  if (found) await mirror.writeDoc(source, found);
+}
