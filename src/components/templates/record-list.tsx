@@ -52,7 +52,7 @@ export function RecordList<Row extends { id: string }>({
   const cell = layout === 'cards' && [styles.card, column('reading')];
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => {
-    if (topWith !== undefined) list.current?.scrollToTop();
+    if (topWith !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topWith]);
   return (
     <FlashList
