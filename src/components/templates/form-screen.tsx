@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useKeyboardShown } from '@/hooks/ui/use-keyboard-shown';
@@ -9,7 +9,7 @@ import { useSubmit } from '@/hooks/ui/use-submit';
 
 import { Button, type ButtonProps } from '../ui/button';
 import { Callout } from '../ui/callout';
-import { Steps } from '../ui/steps';
+import { Steps, type StepsProps } from '../ui/steps';
 import { Page, type Measure } from './page';
 import { Screen, type ScreenProps } from './screen';
 
@@ -22,7 +22,7 @@ interface Props extends Omit<ScreenProps, 'footer'> {
   submit: ButtonProps;
   /** The buttons before it, in place of Cancel. */
   others?: ButtonProps[];
-  steps?: { labels: string[]; current: number };
+  steps?: StepsProps;
   width?: Measure;
   children: ReactNode;
 }
@@ -31,12 +31,21 @@ export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, c
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unguarded = useLeaveGuard(unsaved, onDiscard);
-  const sending = useSubmit(() => unguarded(() => submit.onPress?.()));
+  const step = steps?.current;
+  const [submittedIn, setSubmittedIn] = useState(step);
+  const sending = useSubmit(() => {
+    setSubmittedIn(step);
+    return unguarded(() => submit.onPress?.());
+  });
   const typing = useKeyboardShown();
+
+  // Each step starts at the top.
+  const page = useRef<ScrollView>(null);
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [step]);
 
   const footer = (
     <>
-      {!!sending.failure && (
+      {!!sending.failure && submittedIn === step && (
         <View style={{ width: '100%' }}>
           <Callout accent="danger" message={sending.failure} />
         </View>
@@ -61,8 +70,7 @@ export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, c
   );
   return (
     <Screen {...screen} footer={footer}>
-      {/* Each step starts at the top. */}
-      <Page key={steps?.current} width={width}>
+      <Page ref={page} width={width}>
         {steps && <Steps {...steps} />}
         {children}
       </Page>
