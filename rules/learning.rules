@@ -89,7 +89,7 @@
       }
 
       allow get: if isOwnUnstartedLesson(reviewsId);
-      allow read: if isLearnerOrEditor();
+      allow read: if isUser(resource.data.userId) && isStaff();
       allow create: if isLatestReview({});
       allow update: if isUser(resource.data.userId) && isLatestReview(resource.data.cards);
     }
