@@ -1,1 +1,4 @@
-export type TicketsRoutes = Record<never, undefined>;
+export type TicketsRoutes = {
+  NewTicket: undefined;
+  Ticket: { ticketId: string };
+};

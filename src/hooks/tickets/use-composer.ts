@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+import { useEffect, useState } from 'react';
+
+import { ATTACHMENTS_MAX, TEXT_MAX, type Comment, type Ticket } from '@domain/tickets/ticket';
+
+import { describeError, Problem } from '@/lib/errors';
+import { runCommand } from '@/services/commands';
+import { enqueue } from '@/services/outbox/outbox';
+import {
+  changeCommentDraft,
+  commentDraftName,
+  NO_DRAFT,
+  openCommentDraft,
+  useCommentDrafts,
+  type CommentDraft,
+} from '@/services/tickets/drafts';
+import { queuedComment, threadOf } from '@/services/tickets/outbox';
+
+import { useMe } from '../auth/use-me';
+import { usePress } from '../ui/use-press';
+import { stepFrom } from './use-ticket';
+
+export function useCommentDraft(ticketId: string, internal: boolean): CommentDraft {
+  const name = commentDraftName(ticketId, internal);
+  useEffect(() => void openCommentDraft(name), [name]);
+  return useCommentDrafts((open) => open[name]) ?? NO_DRAFT;
+}
+
+/** The reply or note that is being written. It leaves its draft only once it is safe in the outbox. */
+export function useComposer(ticket: Ticket, entries: Comment[], internal: boolean) {
+  const me = useMe();
+  const draft = useCommentDraft(ticket.id, internal);
+  const [error, setError] = useState<unknown>(null);
+
+  const text = draft.text.trim();
+  const filled = text !== '' || draft.attachments.length > 0;
+  const colleagues = entries.filter(
+    ({ authorId }) => authorId && ![me.id, ticket.creatorId].includes(authorId),
+  );
+  const latest = me.id === ticket.creatorId ? undefined : colleagues.at(-1);
+  const [whenBegun, setWhenBegun] = useState<{ latestId?: string }>();
+
+  function change(fields: Partial<CommentDraft>) {
+    if (!filled || !whenBegun) setWhenBegun({ latestId: latest?.id });
+    setError(null);
+    changeCommentDraft(commentDraftName(ticket.id, internal), fields).catch(console.warn);
+  }
+
+  async function send(move?: 'ask' | 'resolve') {
+    if (text.length > TEXT_MAX) throw new Problem(t('common.problems.textMax', { limit: TEXT_MAX }));
+    if (draft.attachments.length > ATTACHMENTS_MAX)
+      throw new Problem(t('common.problems.listMax', { limit: ATTACHMENTS_MAX }));
+    const step = move && stepFrom(ticket);
+    // The move comes first: if a colleague was quicker, the reply may no longer fit.
+    if (step) await runCommand(`tickets.${move}`, step);
+    if (filled) {
+      await enqueue(queuedComment, {
+        id: step?.clientId ?? randomUUID(),
+        thread: threadOf(ticket.id),
+        payload: { ticketId: ticket.id, text, internal },
+        attachments: draft.attachments,
+      });
+    }
+    change(NO_DRAFT);
+  }
+  const { press, busy } = usePress((move?: 'ask' | 'resolve') => send(move).catch(setError));
+
+  return {
+    draft,
+    filled,
+    change,
+    send: press,
+    busy,
+    failure: error ? describeError(error) : null,
+    /** The colleague who has worked on the ticket since this text was begun. */
+    quickerId: filled && whenBegun && whenBegun.latestId !== latest?.id ? latest?.authorId : null,
+  };
+}

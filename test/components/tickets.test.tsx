@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { Refusal } from '@domain/refusal';
+
+import { renderApp, samplePerson } from './render-app';
+
+const agent = samplePerson({ roles: ['agent'] });
+const ticket = (fields = {}) => ({
+  id: 'till',
+  number: 12,
+  creatorId: 'me',
+  category: 'it',
+  priority: 'high',
+  subject: 'The till freezes',
+  description: 'Twice a day.',
+  attachmentUrls: [],
+  createdAt: 0,
+  updatedAt: 0,
+  ...fields,
+});
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('a member goes from their tickets to the form, which checks its fields', async () => {
+  await renderApp('/tickets', { records: { tickets: [ticket({ status: 'waiting' })] } });
+  expect(await screen.findByText('Your turn')).toBeOnTheScreen();
+  await press('New ticket');
+  fireEvent.changeText(await screen.findByLabelText('Subject'), 'Hi');
+  await press('Send ticket');
+  expect(await screen.findByText('Use at least 3 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('This is required.')).toBeOnTheScreen();
+});
+
+test('the queue says who must act next', async () => {
+  await renderApp('/tickets', { user: agent, records: { tickets: [ticket({ creatorId: 'mia' })] } });
+  expect(await screen.findByText('Needs an agent')).toBeOnTheScreen();
+});
+
+test.each([
+  ['member', 'me', 'open', []],
+  ['member', 'me', 'resolved', ['Reopen']],
+  ['member', 'me', 'closed', []],
+  ['agent', 'me', 'open', ['Assign…', 'Ask', 'Resolve']],
+  ['agent', 'mia', 'waiting', ['Assign…', 'Ask', 'Resolve', 'Internal']],
+  ['agent', 'mia', 'resolved', ['Internal']],
+])(
+  'the %s is offered only legal moves on a ticket by %s that is %s',
+  async (role, creatorId, status, offered) => {
+    const tickets = [ticket({ creatorId, status, resolvedAt: status === 'resolved' ? Date.now() : null })];
+    await renderApp('/tickets/till', { user: samplePerson({ roles: [role] }), records: { tickets } });
+    await screen.findByText('Twice a day.');
+    await screen.findByText(creatorId === 'me' ? 'Sample Person' : 'Former user');
+    const controls = ['Assign…', 'Ask', 'Resolve', 'Reopen', 'Internal'];
+    expect(controls.filter((name) => screen.queryByLabelText(new RegExp(`^${name}`)))).toEqual(offered);
+  },
+);
+
+test('a refused move keeps the reply, and a note never becomes the reply', async () => {
+  const answers = { 'tickets.resolve': () => Promise.reject(new Refusal('tickets.refusals.overtaken')) };
+  await renderApp('/tickets/till', {
+    user: agent,
+    records: { tickets: [ticket({ creatorId: 'mia' })] },
+    answers,
+  });
+  fireEvent.press(await screen.findByRole('switch'));
+  fireEvent.changeText(screen.getByLabelText('Write an internal note'), 'Refuse the refund');
+  fireEvent.press(screen.getByRole('switch'));
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('');
+
+  fireEvent.changeText(screen.getByLabelText('Write a reply'), 'Fixed');
+  await press(/resolve/i);
+  expect(await screen.findByText(/^Someone else was quicker/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Fixed');
+});
