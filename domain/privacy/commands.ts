@@ -7,6 +7,8 @@ import { rejection } from './deletion';
 const person = z.object({ userId: id });
 
 export const privacyCommands = {
+  /** Gathers the caller's own data into a zip, and returns its file URL. */
+  'privacy.export': command('signedIn', z.object({})).returns<{ url: string }>(),
   'privacy.withdraw': command('signedIn', z.object({})).returns(),
   /** Files a request for someone else, unless they have one. */
   'privacy.file': command('admin', person).returns(),

@@ -32,6 +32,6 @@ export const notificationsArea: Area = {
     (await updatePage(ctx.db.collection('inbox').where('actorId', '==', userId), { actorId: aliasId })),
   ownRecords: (ctx, userId) => ({
     devices: owned(ctx, 'devices', userId),
-    inbox: owned(ctx, 'inbox', userId),
+    inbox: owned(ctx, 'inbox', userId).select('kind', 'subject', 'read', 'createdAt'),
   }),
 };

@@ -1,3 +1,7 @@
+import { FieldPath } from 'firebase-admin/firestore';
+
+import { user } from '@domain/people/user';
+
 import type { Area, Context } from '../core/context';
 import { changePage, deletePage } from '../core/documents';
 import { deletion, nobodysId } from './deletion';
@@ -24,6 +28,10 @@ export const privacyArea: Area = {
     (await unlog(ctx, 'subjectId', userId)) +
     (await deletePage(requests(ctx).where('userId', '==', userId).where('status', '==', 'rejected'))),
   ownRecords: (ctx, userId) => ({
+    profile: ctx.db
+      .collection('users')
+      .where(FieldPath.documentId(), '==', userId)
+      .select(...user.omit({ id: true, claimsVersion: true, claimedRoles: true }).keyof().options),
     deletionRequests: requests(ctx).where('userId', '==', userId),
     // Without the ids of the others involved.
     actionsByYou: logged(ctx, 'actorId', userId).select('action', 'createdAt'),

@@ -13,9 +13,10 @@ import { changePerson } from '../people/change';
 import { userRef } from '../people/records';
 import { deletedMail } from './mails';
 import { requests, requireRequest } from './records';
-import { renameInJobs, settleJobs } from './settle-jobs';
+import { DELETION_JOB, overruleJobs, settleJobs } from './settle-jobs';
 
-const KIND = 'privacy.delete';
+/** How long a deletion waits for other jobs. */
+const PATIENCE = HOUR;
 
 /** An id that looks like a person's and belongs to nobody. */
 export const nobodysId = (ctx: Context) => ctx.db.collection('users').doc().id;
@@ -53,7 +54,7 @@ async function removeAccount(ctx: Context, userId: string): Promise<void> {
 
 /** The job's state is the only place where id and alias stand together, and it goes with the job. */
 export const deletion = defineJob(
-  KIND,
+  DELETION_JOB,
   z.object({
     userId: id,
     aliasId: id,
@@ -64,12 +65,7 @@ export const deletion = defineJob(
   async (ctx, state) => {
     const { userId, aliasId, startedAt, area } = state;
     if (area === null) {
-      if (ctx.now() - startedAt > HOUR) {
-        const settled = await settleJobs(ctx, userId, KIND).catch(() => false);
-        if (!settled) await renameInJobs(ctx, userId, aliasId, KIND);
-      } else if (!(await settleJobs(ctx, userId, KIND))) {
-        throw new Error('A deletion is waiting for another job; the sweep will resume it');
-      }
+      await (ctx.now() - startedAt > PATIENCE ? overruleJobs(ctx, userId, aliasId) : settleJobs(ctx, userId));
       return { ...state, area: 0 };
     }
 

@@ -1,1 +1,4 @@
-export type PrivacyRoutes = Record<never, undefined>;
+export type PrivacyRoutes = {
+  OwnDeletion: undefined;
+  DeletionRequests: undefined;
+};

@@ -1,3 +1,37 @@
-import type { AppArea } from '../area';
+import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 
-export const privacy: AppArea = {};
+import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
+
+export const privacy: AppArea = {
+  screens: [
+    {
+      name: 'OwnDeletion',
+      path: 'profile/deletion',
+      title: 'privacy.request.title',
+      access: 'signedIn',
+      tab: 'Profile',
+      component: lazyScreen(
+        async () => (await import('@/screens/privacy/own-deletion-screen')).OwnDeletionScreen,
+      ),
+    },
+    {
+      name: 'DeletionRequests',
+      path: 'deletion-requests',
+      title: 'privacy.admin.title',
+      access: 'admin',
+      component: lazyScreen(
+        async () => (await import('@/screens/privacy/deletion-requests-screen')).DeletionRequestsScreen,
+      ),
+    },
+  ],
+  shortcuts: [
+    {
+      access: 'admin',
+      title: 'privacy.admin.title',
+      hint: 'privacy.admin.hint',
+      icon: IconShieldLock,
+      path: '/deletion-requests',
+    },
+  ],
+};

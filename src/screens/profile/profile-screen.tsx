@@ -1,6 +1,7 @@
 import IconLogout from '@tabler/icons-react-native/IconLogout';
 import { useTranslation } from 'react-i18next';
 
+import { OwnDataSection } from '@/components/privacy/own-data-section';
 import { DisplayChoices } from '@/components/profile/display-choices';
 import { IdentityCard } from '@/components/profile/identity-card';
 import { PushChoices } from '@/components/profile/push-choices';
@@ -18,6 +19,7 @@ export function ProfileScreen() {
         <IdentityCard />
         <PushChoices />
         <DisplayChoices />
+        <OwnDataSection />
         <Button kind="danger" icon={IconLogout} label={t('auth.signOut.action')} onPress={signOut} />
       </Page>
     </Screen>

@@ -1,0 +1,59 @@
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useTranslation } from 'react-i18next';
+
+import { DeletionEffects } from '@/components/privacy/deletion-effects';
+import { DetailScreen } from '@/components/templates/detail-screen';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/auth/use-me';
+import { requestOwnDeletion, useLatestRequest } from '@/hooks/privacy/use-deletion-requests';
+import { formatDate } from '@/lib/format';
+import { runCommand } from '@/services/commands';
+
+export function OwnDeletionScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const query = useLatestRequest(me.id);
+  const footer =
+    query.data?.[0]?.status === 'pending' ? (
+      <Button
+        grow
+        kind="secondary"
+        label={t('privacy.request.withdraw')}
+        onPress={() => runCommand('privacy.withdraw', {})}
+      />
+    ) : (
+      <Button
+        grow
+        kind="danger"
+        icon={IconTrash}
+        label={t('privacy.request.action')}
+        onPress={() => requestOwnDeletion(me.id)}
+      />
+    );
+  return (
+    <DetailScreen title={t('privacy.request.title')} query={query} footer={query.data && footer}>
+      {([request]) => (
+        <>
+          {!request && <Callout message={t('privacy.request.intro')} />}
+          {request?.status === 'pending' && (
+            <Callout
+              accent="warning"
+              message={t('privacy.request.pending', { date: formatDate(request.createdAt) })}
+            />
+          )}
+          {request?.status === 'rejected' && (
+            <Callout
+              accent="danger"
+              message={t('privacy.request.rejected', { date: formatDate(request.createdAt) })}
+            >
+              <Text kind="strong">{request.reason}</Text>
+            </Callout>
+          )}
+          <DeletionEffects />
+        </>
+      )}
+    </DetailScreen>
+  );
+}
