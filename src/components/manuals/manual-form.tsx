@@ -10,16 +10,15 @@ import { useDraftForm, type Editing } from '@/hooks/manuals/use-draft-form';
 import { FormMarkdown } from '../markdown/form-markdown';
 import { FormScreen } from '../templates/form-screen';
 import { Button } from '../ui/button';
-import { Callout } from '../ui/callout';
 import { Card } from '../ui/card';
 import { FormChoice, FormText } from '../ui/form-fields';
 import { Stack } from '../ui/stack';
 import { CategorySheet } from './category-sheet';
 import { DraftNotice } from './draft-notice';
 
-export function ManualForm(editing: Editing) {
+export function ManualForm({ isNew, ...editing }: Editing & { isNew: boolean }) {
   const { t } = useTranslation();
-  const { manualId, version, isNew, stored } = editing;
+  const { manualId, version, stored } = editing;
   const form = useDraftForm(editing);
   const { control } = form;
   const categories = useCategories().data ?? [];
@@ -32,7 +31,6 @@ export function ManualForm(editing: Editing) {
       submit={{ label: t('manuals.editor.save'), onPress: form.save }}
     >
       <DraftNotice form={form} stored={stored} />
-      {!form.kept && <Callout accent="warning" message={t('manuals.editor.notKept')} />}
       <Card>
         <FormText required control={control} name="title" label={t('manuals.editor.title')} />
         <Stack gap="none">

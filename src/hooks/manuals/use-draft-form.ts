@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,33 +13,33 @@ import { showSuccess } from '@/lib/feedback';
 import { queryClient } from '@/lib/query-client';
 import { runCommand } from '@/services/commands';
 import { requireOnline } from '@/services/connection';
-import type { UnsavedText } from '@/services/manuals/unsaved-text';
 
 import { useMe } from '../auth/use-me';
 import { useAppNavigation } from '../ui/use-app-navigation';
 import { useSchemaForm } from '../ui/use-schema-form';
-import { useUnsavedText } from './use-unsaved-text';
+import type { UnsavedText } from './use-unsaved-text';
 
 export interface Editing extends VersionKey {
-  isNew: boolean;
   /** The version on the server: null if there is none, undefined while that is not known. */
   stored: Manual | null | undefined;
-  /** What was being typed when the app was closed. */
-  restored: UnsavedText | null;
+  kept: UnsavedText;
 }
 
 /** A draft's form, which notices when the draft changes elsewhere and never saves over that unasked. */
-export function useDraftForm({ manualId, version, isNew, stored, restored }: Editing) {
+export function useDraftForm({ manualId, version, stored, kept: { restored, keep, forget } }: Editing) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
   const key = { manualId, version };
-  const { control, handleSubmit, reset, setValue } = useSchemaForm(
-    manualContent,
-    restored?.content ?? contentOf(stored),
-  );
+  const {
+    control,
+    handleSubmit,
+    reset,
+    setValue,
+    formState: { isDirty },
+  } = useSchemaForm(manualContent, restored?.content ?? contentOf(stored));
   const [knownSaves, setKnownSaves] = useState(restored?.knownSaves ?? (stored ? [stored.saveId] : []));
-  const [showsRestored, setShowsRestored] = useState(restored !== null);
+  const [showsRestored, setShowsRestored] = useState(!!restored);
 
   const [title, categoryId, body] = useWatch({ control, name: ['title', 'categoryId', 'body'] });
   const text = useMemo(
@@ -47,26 +47,34 @@ export function useDraftForm({ manualId, version, isNew, stored, restored }: Edi
     [manualId, title, categoryId, body, knownSaves],
   );
   const unsaved = !sameContent(text.content, contentOf(stored));
-  const kept = useUnsavedText(isNew ? null : manualId, unsaved ? text : null);
+  useEffect(() => (unsaved ? keep(text) : forget()), [unsaved, text, keep, forget]);
   const obstacle = obstacleTo({ version, stored, knownSaves, userId: me.id });
 
   const keepMine = () => setKnownSaves(stored ? [stored.saveId] : knownSaves);
+
+  function revert() {
+    reset(contentOf(stored));
+    keepMine();
+    setShowsRestored(false);
+  }
+
+  // With nothing typed there is nothing to lose, so the form simply follows the newer save.
+  const [followed, setFollowed] = useState<Manual>();
+  if (stored && obstacle === 'conflict' && !isDirty && !showsRestored) {
+    keepMine();
+    setFollowed(stored);
+  }
+  useEffect(() => followed && reset(contentOf(followed)), [followed, reset]);
 
   return {
     control,
     setValue,
     content: text.content,
     unsaved,
-    kept,
     obstacle,
     showsRestored: showsRestored && unsaved,
     keepMine,
-
-    revert() {
-      reset(contentOf(stored));
-      keepMine();
-      setShowsRestored(false);
-    },
+    revert,
 
     takeBack: () => runCommand('manuals.takeOver', key),
 

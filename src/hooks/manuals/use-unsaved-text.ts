@@ -1,33 +1,31 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-
-import { unsavedTextOf, type UnsavedText } from '@/services/manuals/unsaved-text';
+import { useEffect } from 'react';
+import { z } from 'zod';
 
 import { useAppNavigation } from '../ui/use-app-navigation';
-import { useSettled } from '../ui/use-settled';
+import { useKeptDraft, type KeptDraft } from '../ui/use-kept-draft';
 
-/** Keeps an editor's unsaved text on the device until they leave the form. Returns whether the device took it. */
-export function useUnsavedText(manualId: string | null, text: UnsavedText | null): boolean {
+/** The form as it stands, which may well be incomplete or too long. */
+const unsavedText = z.object({
+  manualId: z.string(),
+  content: z.object({ title: z.string(), categoryId: z.string(), body: z.string() }),
+  /** The saves that this text builds on. Any other save on the server is news to it. */
+  knownSaves: z.array(z.string()),
+});
+export type UnsavedText = KeptDraft<z.infer<typeof unsavedText>>;
+
+/** Where an editor's unsaved text waits until they leave the form. `manualId` is null for a new manual. */
+export function useUnsavedText(manualId: string | null): UnsavedText {
   const navigation = useAppNavigation();
-  const route = useRoute();
-  const settled = useSettled(text);
-  const [kept, setKept] = useState(true);
-
-  useEffect(() => {
-    const place = unsavedTextOf(manualId);
-    (settled ? place.write(settled) : place.forget()).then(
-      () => setKept(true),
-      () => setKept(false),
-    );
-  }, [manualId, settled]);
-
+  const { key } = useRoute();
+  const kept = useKeptDraft(`manual/${manualId ?? 'new'}`, unsavedText);
+  const { forget } = kept;
   useEffect(
     () => () => {
       // Whoever navigated away has saved or agreed to discard. After a crash the route is still there, and so is the text.
-      if (!navigation.getState().routes.some(({ key }) => key === route.key))
-        unsavedTextOf(manualId).forget().catch(console.warn);
+      if (!navigation.getState().routes.some((route) => route.key === key)) forget();
     },
-    [manualId, navigation, route.key],
+    [navigation, key, forget],
   );
   return kept;
 }

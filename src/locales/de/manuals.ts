@@ -29,7 +29,7 @@ export const manuals: typeof english = {
     running: 'Handbücher werden offline gespeichert: {{held, number}} von {{total, number}}',
     paused:
       '{{held, number}} von {{total, number}} Handbüchern sind auf diesem Gerät aktuell. Der Rest folgt, sobald Sie online sind.',
-    full: 'Auf diesem Gerät ist kein Platz für alle Handbücher. Geben Sie Speicher frei, dann folgt der Rest.',
+    full: 'Auf diesem Gerät ist kein Platz für alle Handbücher, daher brauchen einige eine Verbindung. Geben Sie Speicher frei und starten Sie die App neu.',
   },
   changes: {
     title: 'Was sich geändert hat',
@@ -79,8 +79,6 @@ export const manuals: typeof english = {
     keepMine: 'Meinen Text behalten',
     takeTheirs: 'Gespeicherten Text verwenden',
     blocked: 'Noch nicht gespeichert: Beachten Sie den Hinweis oben im Formular.',
-    notKept:
-      'Auf diesem Gerät ist kein Platz für Ihren nicht gespeicherten Text. Speichern Sie ihn, bevor Sie die App schließen.',
     takenOver:
       'Jemand anderes hat diesen Entwurf übernommen. Übernehmen Sie ihn wieder, um Ihren Text zu speichern.',
     gone: 'Dieser Entwurf wurde freigegeben oder verworfen. Ihr Text ist noch da.',

@@ -27,7 +27,7 @@ export const manuals = {
     running: 'Saving manuals for offline use: {{held, number}} of {{total, number}}',
     paused:
       '{{held, number}} of {{total, number}} manuals are up to date on this device. The rest follow once you are online.',
-    full: 'This device has no room for all manuals. Free some space, and the rest will follow.',
+    full: 'This device has no room for all manuals, so some need a connection. Free some space, then restart the app.',
   },
   changes: {
     title: 'What changed',
@@ -77,7 +77,6 @@ export const manuals = {
     keepMine: 'Keep my text',
     takeTheirs: 'Use the saved text',
     blocked: 'Not saved yet: see the notice at the top of the form.',
-    notKept: 'This device has no room to keep your unsaved text. Save it before you close the app.',
     takenOver: 'A colleague has taken this draft over. Take it back to save your text.',
     gone: 'This draft has been released or discarded. Your text is still here.',
     continue: 'Continue in a new draft',

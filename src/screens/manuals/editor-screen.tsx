@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +8,14 @@ import { Pending } from '@/components/templates/loaded';
 import { Screen } from '@/components/templates/screen';
 import type { RouteProps } from '@/constants/routes';
 import { useLiveDoc } from '@/hooks/data/use-live';
-import { unsavedTextOf } from '@/services/manuals/unsaved-text';
+import { useUnsavedText } from '@/hooks/manuals/use-unsaved-text';
 
 /** Finds the stored draft and any unsaved text, then opens the form. `givenId` is null for a new manual. */
 function Editor({ givenId, version }: { givenId: string | null; version: number }) {
   const { t } = useTranslation();
   const [freshId] = useState(randomUUID);
-  const { data: restored } = useQuery({
-    queryKey: ['unsaved-manual', givenId, freshId],
-    queryFn: unsavedTextOf(givenId).read,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const kept = useUnsavedText(givenId);
+  const { restored } = kept;
   const manualId = givenId ?? restored?.manualId ?? freshId;
   // A new manual is watched too once it is restored: its last save may have arrived before the app was closed.
   const blank = manualId === freshId;
@@ -29,18 +23,9 @@ function Editor({ givenId, version }: { givenId: string | null; version: number 
   const stored = blank ? null : live.data;
 
   // Once open, the form stays, whatever happens to the draft or to the connection.
-  const [openId, setOpenId] = useState<string>();
-  if (openId !== manualId && restored !== undefined && (restored || stored !== undefined))
-    setOpenId(manualId);
-  if (openId === manualId)
-    return (
-      <ManualForm
-        {...{ manualId, version, stored }}
-        key={manualId}
-        isNew={!givenId}
-        restored={restored ?? null}
-      />
-    );
+  const [open, setOpen] = useState(false);
+  if (!open && restored !== undefined && (restored || stored !== undefined)) setOpen(true);
+  if (open) return <ManualForm {...{ manualId, version, stored, kept }} isNew={!givenId} />;
   return (
     <Screen title={t(givenId ? 'manuals.editor.edit' : 'manuals.editor.new')}>
       <Pending query={live} />
@@ -53,5 +38,11 @@ export function NewManualScreen({ route }: RouteProps<'NewManual'>) {
 }
 
 export function EditorScreen({ route }: RouteProps<'ManualEditor'>) {
-  return <Editor givenId={route.params.manualId} version={Number(route.params.version)} />;
+  return (
+    <Editor
+      key={route.params.manualId}
+      givenId={route.params.manualId}
+      version={Number(route.params.version)}
+    />
+  );
 }

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { localFiles } from '@/services/local-files';
+
+import { callCommand } from './fake-server';
+import { renderApp, samplePerson } from './render-app';
+
+const released = {
+  id: 'cold_1',
+  manualId: 'cold',
+  version: 1,
+  title: 'The cold chain',
+  categoryId: 'safety',
+  body: '## Deliveries\n\n| Goods | Limit |\n| --- | --- |\n| Cream | 4 °C |\n\n## Cleaning\n\nDie Kühlraumreinigung ist montags.',
+  status: 'released',
+  ownerId: null,
+  saveId: 'first',
+  updatedAt: 1000,
+  releasedAt: 1000,
+};
+const draft = { ...released, id: 'cold_2', version: 2, status: 'draft', ownerId: 'me', releasedAt: null };
+
+const records = {
+  catalogue: [
+    { id: 'manuals', entries: { cold: 1 }, recent: [released] },
+    { id: 'manualCategories', entries: { safety: { name: 'Food safety', parentId: null, sort: 0 } } },
+  ],
+  manuals: ([query]) =>
+    ({ released: [released], drafts: [draft], withdrawn: [] })[query] ?? [draft, released],
+};
+const asEditor = { user: samplePerson({ roles: ['editor'] }), records };
+const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+test('a member finds part of a word and opens the manual, also on a device that is full', async () => {
+  const noRoom = jest.spyOn(localFiles, 'writeText').mockRejectedValue(new Error('No space left on device'));
+  await renderApp('/knowledge', { records });
+  await screen.findByRole('button', { name: 'Food safety, 1 manual' });
+  expect(screen.getByText(/no room for all manuals/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Search the manuals'), 'reinigung');
+  fireEvent.press(await screen.findByText('Kühlraumreinigung'));
+  expect(await screen.findByText('Cream')).toBeOnTheScreen();
+  noRoom.mockRestore();
+});
+
+test('Home leads to the search over everything', async () => {
+  await renderApp('/', { records });
+  await press('Search manuals, news and courses');
+  await screen.findByText('What are you looking for?');
+  fireEvent.changeText(screen.getByPlaceholderText('Search manuals, news and courses'), 'craem');
+  expect(await screen.findByText('1 result')).toBeOnTheScreen();
+});
+
+test('an editor releases the draft as it was read', async () => {
+  await renderApp('/manuals/drafts', asEditor);
+  await press(/The cold chain/);
+  await press('Release');
+  fireEvent.changeText(await screen.findByLabelText('Change note'), 'Colder');
+  await press('Release');
+  await screen.findAllByText('Version 2 released');
+  expect(callCommand).toHaveBeenCalledWith(
+    'manuals.release',
+    {
+      manualId: 'cold',
+      version: 2,
+      saveId: 'first',
+      changeNote: 'Colder',
+      askToConfirm: false,
+      confirmBy: null,
+    },
+    undefined,
+  );
+});
+
+test.each([
+  ['/manuals/new', 'Category: Choose…'],
+  ['/manuals/cold/versions/2/edit', 'Category: Food safety'],
+  ['/manuals/cold/versions', /Draft of version 2/],
+  ['/manuals/cold', 'Open the draft'],
+  ['/manuals/categories', 'Edit Food safety'],
+])('an editor opens %s', async (path, name) => {
+  await renderApp(path, asEditor);
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
