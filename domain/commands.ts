@@ -11,6 +11,7 @@ import { peopleCommands } from './people/commands';
 import { privacyCommands } from './privacy/commands';
 import { reportsCommands } from './reports/commands';
 import { ticketsCommands } from './tickets/commands';
+import { wordImportCommands } from './word-import/commands';
 
 /** Everything that the app can ask the server to do. */
 export const commands = {
@@ -24,6 +25,7 @@ export const commands = {
   ...privacyCommands,
   ...reportsCommands,
   ...ticketsCommands,
+  ...wordImportCommands,
 };
 
 export type Commands = typeof commands;

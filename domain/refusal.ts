@@ -10,6 +10,7 @@ import type { PeopleRefusal } from './people/commands';
 import type { PrivacyRefusal } from './privacy/commands';
 import type { ReportsRefusal } from './reports/commands';
 import type { TicketsRefusal } from './tickets/commands';
+import type { WordImportRefusal } from './word-import/commands';
 
 /** Also the key of the refusal's translation, so the compiler finds any that lacks one. */
 export type RefusalKey =
@@ -24,7 +25,8 @@ export type RefusalKey =
   | `people.refusals.${PeopleRefusal}`
   | `privacy.refusals.${PrivacyRefusal}`
   | `reports.refusals.${ReportsRefusal}`
-  | `tickets.refusals.${TicketsRefusal}`;
+  | `tickets.refusals.${TicketsRefusal}`
+  | `wordImport.refusals.${WordImportRefusal}`;
 
 /** A "no" with a reason that the person can act on. The app shows it in their language. */
 export class Refusal extends Error {

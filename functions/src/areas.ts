@@ -25,6 +25,8 @@ import { reportsArea } from './reports/area';
 import { reportsHandlers } from './reports/handlers';
 import { ticketsArea } from './tickets/area';
 import { ticketsHandlers } from './tickets/handlers';
+import { wordImportArea } from './word-import/area';
+import { wordImportHandlers } from './word-import/handlers';
 
 export const handlers: Handlers<Commands> = {
   ...authHandlers,
@@ -37,6 +39,7 @@ export const handlers: Handlers<Commands> = {
   ...privacyHandlers,
   ...reportsHandlers,
   ...ticketsHandlers,
+  ...wordImportHandlers,
 };
 
 /** Sweeps run in this order. Jobs and mail come last, so that they pick up what the others queued. */
@@ -51,6 +54,7 @@ export const areas: Area[] = [
   privacyArea,
   reportsArea,
   ticketsArea,
+  wordImportArea,
   notificationsArea,
   allowancesArea,
   jobsArea,

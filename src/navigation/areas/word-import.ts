@@ -1,3 +1,15 @@
 import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
 
-export const wordImport: AppArea = {};
+export const wordImport: AppArea = {
+  screens: [
+    {
+      name: 'ManualImport',
+      path: 'import-manuals',
+      title: 'wordImport.title',
+      tab: 'Knowledge',
+      access: 'editor',
+      component: lazyScreen(async () => (await import('@/screens/word-import/import-screen')).ImportScreen),
+    },
+  ],
+};

@@ -1,0 +1,5 @@
+    // ── Importing manuals ──
+
+    match /manualImports/{userId} {
+      allow get: if isEditor() && isUser(userId);
+    }

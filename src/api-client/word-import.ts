@@ -1,0 +1,5 @@
+import { manualImport } from '@domain/word-import/import';
+
+import { docSource } from './sources';
+
+export const manualImportSource = (userId: string) => docSource('manualImports', userId, manualImport);
