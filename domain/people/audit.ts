@@ -38,3 +38,10 @@ export const auditEntry = z.object({
   createdAt: instant,
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
+
+/** As it comes from a link: one that is malformed shows everything. */
+export const auditFilter = z
+  .object({ action: z.enum(AUDIT_ACTIONS), actorId: id, subjectId: id })
+  .partial()
+  .catch({});
+export type AuditFilter = z.infer<typeof auditFilter>;

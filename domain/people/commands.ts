@@ -2,14 +2,25 @@ import { z } from 'zod';
 
 import { command } from '../common/command';
 import { id } from '../common/fields';
+import { peopleFilter } from './filter';
+import { IMPORT_BYTES_MAX, type ImportPreview } from './import/records';
 import { locationDetails } from './location';
-import { displayName, personDetails } from './user';
+import { mailId, UNSENT_SHOWN, type UnsentMail } from './unsent-mail';
+import { displayName, emailAddress, personDetails } from './user';
 
 const person = z.object({ userId: id });
+
+/** The file travels as base64, once for the preview and once more to confirm it, so a preview stores nothing. */
+const upload = z.object({ file: z.string().max(Math.ceil(IMPORT_BYTES_MAX / 3) * 4) });
 
 export const peopleCommands = {
   'people.invite': command('admin', personDetails).returns<{ userId: string }>(),
   'people.resendInvite': command('admin', person).returns(),
+  'people.resendInvites': command(
+    'admin',
+    peopleFilter.extend({ standing: z.enum(['invited', 'failed']) }),
+  ).returns(),
+  'people.correctEmail': command('admin', person.extend({ email: emailAddress })).returns(),
   'people.update': command(
     'admin',
     personDetails.pick({ displayName: true, roles: true, locationId: true }).partial().extend(person.shape),
@@ -21,6 +32,15 @@ export const peopleCommands = {
     id: string;
   }>(),
   'people.deleteLocation': command('admin', z.object({ id })).returns(),
+  'people.previewImport': command('admin', upload).returns<ImportPreview>(),
+  'people.startImport': command('admin', upload.extend({ importId: id })).returns(),
+  'people.export': command('admin', peopleFilter).returns<{ csv: string }>(),
+  'people.unsentMail': command('admin', z.object({})).returns<{ failed: UnsentMail[]; waiting: number }>(),
+  'people.retryMail': command(
+    'admin',
+    z.object({ mailIds: z.array(mailId).min(1).max(UNSENT_SHOWN) }),
+  ).returns(),
+  'people.discardMail': command('admin', z.object({ mailId })).returns(),
 };
 
 export type PeopleRefusal =

@@ -15,6 +15,10 @@ export const roleSet = z
   .overwrite((roles) => ROLES.filter((known) => roles.includes(known)))
   .refine((roles) => roles.length < 2 || !roles.includes('guest'), problem('people.problems.guestAlone'));
 
+/** Roles as they are being chosen: the last one decides between guest and staff, which exclude each other. */
+export const settleRoles = (chosen: readonly Role[]) =>
+  ROLES.filter((one) => chosen.includes(one) && (one === 'guest') === (chosen.at(-1) === 'guest'));
+
 /** What a screen or command asks of an active person: nothing, any role but guest, or one role. */
 export type Access = 'signedIn' | 'staff' | 'editor' | 'agent' | 'admin';
 

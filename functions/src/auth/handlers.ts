@@ -1,14 +1,13 @@
 import type { authCommands } from '@domain/auth/commands';
 import { HOUR } from '@domain/common/fields';
-import { user } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
 
 import { spend } from '../core/allowance';
 import type { Handlers } from '../core/context';
-import { parseDoc, parseDocs, won } from '../core/documents';
+import { parseDoc, won } from '../core/documents';
 import { sendMailSoon } from '../mail/delivery';
 import { changePerson } from '../people/change';
-import { usersWithEmail } from '../people/records';
+import { findByEmail } from '../people/records';
 import { invite, inviteeOf, inviteRef } from './invites';
 import { newResetCode, resetMail } from './reset';
 
@@ -37,7 +36,7 @@ export const authHandlers: Handlers<typeof authCommands> = {
 
   // The answer is the same for every address, also past the cap, so that it tells nobody who has an account.
   'auth.requestReset': async (ctx, { email }) => {
-    const [person] = parseDocs(user, (await usersWithEmail(ctx, email).get()).docs);
+    const person = (await findByEmail(ctx, [email])).get(email);
     if (person?.status !== 'active') return;
     try {
       await spend(ctx, RESETS, person.id);

@@ -14,22 +14,28 @@ const AT_ONCE = 5;
 const GIVE_UP_AFTER = 3 * DAY;
 const SWEEP_BUDGET = 45_000;
 
-const recipientRejected = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+const aboutRecipient = z.object({ command: z.literal('RCPT TO') });
+const recipientRejected = aboutRecipient.extend({ responseCode: z.number().min(500) });
 
 function afterFailure(mail: QueuedMail, failure: unknown, now: number) {
   const hopeless = recipientRejected.safeParse(failure).success || now - mail.createdAt > GIVE_UP_AFTER;
   return {
+    sending: false,
     attempts: mail.attempts + 1,
     error: failure instanceof Error ? failure.message : String(failure),
     dueAt: hopeless ? null : stamp(now + Math.min(2 ** mail.attempts * (MINUTE / 2), HOUR / 4)),
   };
 }
 
-async function deliver(ctx: Context, snapshot: QueryDocumentSnapshot): Promise<void> {
+/** Resolves to false after a failure that the next mail would probably meet too. */
+async function deliver(ctx: Context, snapshot: QueryDocumentSnapshot): Promise<boolean> {
   const { ref, updateTime } = snapshot;
-  const claim = ref.update({ dueAt: stamp(ctx.now() + LEASE) }, { lastUpdateTime: updateTime });
+  const claim = ref.update(
+    { sending: true, dueAt: stamp(ctx.now() + LEASE) },
+    { lastUpdateTime: updateTime },
+  );
   const [mail] = parseDocs(queuedMail, [snapshot]);
-  if (!(await won(claim)) || !mail) return;
+  if (!(await won(claim)) || !mail) return true;
   // A mail that is queued again while this attempt runs must outlive it.
   const unchanged = { lastUpdateTime: (await claim).writeTime };
 
@@ -42,21 +48,25 @@ async function deliver(ctx: Context, snapshot: QueryDocumentSnapshot): Promise<v
     sent = letter !== null;
   } catch (failure) {
     await won(ref.update(afterFailure(mail, failure, ctx.now()), unchanged));
-    return kind?.report?.(ctx, mail.to, 'failed');
+    await kind?.report?.(ctx, mail.to, 'failed');
+    return aboutRecipient.safeParse(failure).success;
   }
   await won(ref.delete(unchanged));
   if (sent) await kind.report?.(ctx, mail.to, 'sent');
+  return true;
 }
 
-/** Sends a few of the mails that are due, and says whether there were any. */
+/**
+ * Sends a few of the mails that are due, and says whether to go on. While the mail server is down, each sweep
+ * thus tries a few mails instead of an import's thousands.
+ */
 async function deliverSome(ctx: Context): Promise<boolean> {
   const { docs } = await ctx.db
     .collection('mail')
     .where('dueAt', '<=', stamp(ctx.now()))
     .limit(AT_ONCE)
     .get();
-  await Promise.all(docs.map((snapshot) => deliver(ctx, snapshot)));
-  return docs.length > 0;
+  return (await Promise.all(docs.map((snapshot) => deliver(ctx, snapshot)))).includes(true);
 }
 
 const delivery = defineJob('mail.deliver', z.object({}), async (ctx) =>

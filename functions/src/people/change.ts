@@ -34,7 +34,7 @@ export const followUp = defineJob(
 export const standingDiffers = (a: User, b: User) =>
   a.status !== b.status || a.locationId !== b.locationId || !sameSet(a.roles, b.roles);
 
-const isActiveAdmin = ({ status, roles }: User) => status === 'active' && roles.includes('admin');
+export const isActiveAdmin = ({ status, roles }: User) => status === 'active' && roles.includes('admin');
 
 export const activeAdmins = (ctx: Context) =>
   ctx.db.collection('users').where('roles', 'array-contains', 'admin').where('status', '==', 'active');

@@ -1,17 +1,29 @@
-import { sameSet } from '@domain/common/lists';
 import type { peopleCommands } from '@domain/people/commands';
 
 import { queueInvite, voidInvite } from '../auth/invites';
 import { audit } from '../core/audit';
 import type { Handlers } from '../core/context';
 import { sendMailSoon } from '../mail/delivery';
+import { discardMail, retryMail, unsentMail } from '../mail/unsent';
+import { auditChanges } from './audit';
+import { exportPeople, resendInvites } from './bulk';
 import { changePerson } from './change';
-import { invitePerson, resendInvite } from './invite';
+import { previewImport } from './import/plan';
+import { startImport } from './import/start';
+import { correctEmail, invitePerson, resendInvite } from './invite';
 import { deleteLocation, requireLocation, saveLocation } from './locations';
 
 export const peopleHandlers: Handlers<typeof peopleCommands> = {
   'people.invite': (ctx, details, caller) => invitePerson(ctx, details, caller.id),
   'people.resendInvite': resendInvite,
+  'people.resendInvites': resendInvites,
+  'people.correctEmail': correctEmail,
+  'people.previewImport': previewImport,
+  'people.startImport': startImport,
+  'people.export': exportPeople,
+  'people.unsentMail': unsentMail,
+  'people.retryMail': retryMail,
+  'people.discardMail': discardMail,
   'people.saveLocation': saveLocation,
   'people.deleteLocation': deleteLocation,
   'people.renameSelf': (ctx, name, caller) => changePerson(ctx, caller.id, () => name),
@@ -25,13 +37,7 @@ export const peopleHandlers: Handlers<typeof peopleCommands> = {
         if (fields.locationId) locationName = (await requireLocation(ctx, tx, fields.locationId)).name;
         return fields;
       },
-      (tx, before, after) => {
-        const who = { actorId: caller.id, subjectId: userId };
-        if (!sameSet(before.roles, after.roles))
-          audit(ctx, tx, { ...who, action: 'changedRoles', detail: after.roles.join() });
-        if (before.locationId !== after.locationId)
-          audit(ctx, tx, { ...who, action: 'changedLocation', detail: locationName });
-      },
+      (tx, before, after) => auditChanges(ctx, tx, caller.id, { before, after, locationName }),
     );
   },
 

@@ -29,11 +29,15 @@ export async function requireLocation(ctx: Context, tx: Transaction, id: string)
   return found;
 }
 
+export function requireRoomFor(locations: number): void {
+  if (locations > LOCATIONS_MAX)
+    throw new Refusal('people.refusals.tooManyLocations', { most: LOCATIONS_MAX });
+}
+
 /** Writes the `changed` locations, and the catalogue of those and the `others`. */
 export function writeLocations(ctx: Context, writer: Writer, changed: Location[], others: Location[]): void {
   const all = [...others, ...changed];
-  if (all.length > LOCATIONS_MAX)
-    throw new Refusal('people.refusals.tooManyLocations', { most: LOCATIONS_MAX });
+  requireRoomFor(all.length);
   for (const { id, ...details } of changed) writer.set(locationRef(ctx, id), details);
   writer.set(catalogueRef(ctx), {
     entries: Object.fromEntries(all.map(({ id, ...details }) => [id, details])),

@@ -1,4 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
+
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { fold, searchKeys } from '@domain/common/text';
 import { audienceKeysOf } from '@domain/news/audience';
@@ -6,7 +9,7 @@ import { user, type PersonDetails, type User } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
-import { parseDoc, stamp, type Writer } from '../core/documents';
+import { parseDoc, parseDocs, stamp, type Writer } from '../core/documents';
 
 export const userRef = (ctx: Context, id: string) => ctx.db.collection('users').doc(id);
 
@@ -20,8 +23,33 @@ export async function requireUser(ctx: Context, tx: Transaction, id: string): Pr
   return person;
 }
 
-export const usersWithEmail = (ctx: Context, email: string) =>
-  ctx.db.collection('users').where('email', '==', email).limit(1);
+/** `addresses/{hash}` says whose an address is. A query takes 30 addresses at most; this takes a page of an import. */
+export const addressRef = (ctx: Context, email: string) =>
+  ctx.db.collection('addresses').doc(createHash('sha256').update(email).digest('hex'));
+
+const addressHolder = z.object({ userId: z.string() });
+
+/** The people who have these addresses, by address. */
+export async function findByEmail(
+  ctx: Context,
+  emails: string[],
+  reader: Pick<Firestore, 'getAll'> = ctx.db,
+): Promise<Map<string, User>> {
+  const read = (refs: DocumentReference[], fieldMask: string[]) =>
+    refs.length > 0 ? reader.getAll(...refs, { fieldMask }) : [];
+  const holders = parseDocs(
+    addressHolder,
+    await read(
+      emails.map((email) => addressRef(ctx, email)),
+      ['userId'],
+    ),
+  );
+  const people = await read(
+    holders.map(({ userId }) => userRef(ctx, userId)),
+    Object.keys(user.shape),
+  );
+  return new Map(parseDocs(user, people).map((person) => [person.email, person]));
+}
 
 /** Someone who is about to be invited. The id exists before the login does, so a crash in between can be resumed. */
 export function newPerson(ctx: Context, details: PersonDetails): User {
@@ -39,7 +67,7 @@ export function newPerson(ctx: Context, details: PersonDetails): User {
   };
 }
 
-/** Writes a person's user document and directory entry together, with the fields that queries and rules rely on. */
+/** Writes a person's user document, address and directory entry together, with the fields that queries and rules rely on. */
 export function writePerson(ctx: Context, writer: Writer, person: User): void {
   const { id, createdAt, activatedAt, ...fields } = person;
   const { displayName, photoUrl, roles, locationId, status, email } = person;
@@ -52,6 +80,7 @@ export function writePerson(ctx: Context, writer: Writer, person: User): void {
     searchKeys: searchKeys(displayName, email),
     audienceKeys: audienceKeysOf(person),
   });
+  writer.set(addressRef(ctx, email), { userId: id });
   writer.set(ctx.db.collection('directory').doc(id), {
     displayName,
     photoUrl,

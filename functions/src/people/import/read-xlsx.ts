@@ -1,0 +1,43 @@
+import { unzipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+
+import { Fault } from '@domain/people/import/problems';
+import { headerIndex, type Line } from '@domain/people/import/read-people';
+import { IMPORT_ROWS_MAX } from '@domain/people/import/records';
+
+/** Room for the most rows with some forty columns each. */
+const UNPACKED_MAX = 64 * 2 ** 20;
+
+function unpackedSize(bytes: Buffer): number {
+  let size = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
+async function readSheets(bytes: Buffer) {
+  try {
+    if (unpackedSize(bytes) <= UNPACKED_MAX) return await readWorkbook(bytes);
+  } catch {
+    throw new Fault('unreadable');
+  }
+  throw new Fault('tooManyRows', IMPORT_ROWS_MAX);
+}
+
+/** The rows that are not empty, of the one sheet that lists people. */
+export async function readXlsx(bytes: Buffer): Promise<Line[]> {
+  const lists = (await readSheets(bytes))
+    .map(({ sheet, data }) => ({
+      sheet,
+      lines: data.flatMap((values, index) =>
+        values.some(Boolean) ? { row: index + 1, cells: values.map((value) => String(value ?? '')) } : [],
+      ),
+    }))
+    .filter(({ lines }) => headerIndex(lines) >= 0);
+  if (lists.length > 1) throw new Fault('severalSheets', lists.map(({ sheet }) => sheet).join(', '));
+  return lists[0]?.lines ?? [];
+}

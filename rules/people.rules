@@ -1,0 +1,5 @@
+    // ── Imports of people ──
+
+    match /imports/{importId} {
+      allow read: if isAdmin();
+    }
