@@ -33,6 +33,7 @@ export function conditionsOf({ search = '', role: held, locationId, standing }: 
   return conditions;
 }
 
-export const matchesFilter = ({ search = '', role: held }: PeopleFilter, person: User) =>
+export const matchesFilter = ({ search = '', role: held, locationId }: PeopleFilter, person: User) =>
+  (!locationId || person.locationId === locationId) &&
   (!held || person.roles.includes(held)) &&
   (!search || matchesSearch(search, person.displayName, person.email));

@@ -31,7 +31,11 @@ export const resendJob = defineJob(
   'people.resendInvites',
   z.object({ filter: peopleFilter, askedAt: z.number(), after: id.nullable() }),
   async (ctx, state) => {
-    const query = peopleQuery(ctx, state.filter).orderBy(FieldPath.documentId()).select().limit(RESEND_PAGE);
+    // By id, since a job's state must hold no name. In that order only a single condition has an index.
+    const query = peopleQuery(ctx, { standing: state.filter.standing })
+      .orderBy(FieldPath.documentId())
+      .select()
+      .limit(RESEND_PAGE);
     const { docs } = await (state.after ? query.startAfter(state.after) : query).get();
     const last = docs.at(-1);
 
