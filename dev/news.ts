@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ALL_STAFF, type Audience } from '@domain/news/audience';
 import type { PostContent } from '@domain/news/content';
 import { readId } from '@domain/news/receipt';
 import type { User } from '@domain/people/user';
 import { stamp } from '@server/core/documents';
+import { fanOut } from '@server/news/fan-out';
 
 import type { Backend } from './backend';
 
@@ -36,6 +38,12 @@ export async function publish(
   const { postId = randomUUID() } = details;
   await backend.call(editor, 'news.publish', { ...samplePost(details), postId });
   return postId;
+}
+
+/** Waits until the Functions emulator has carried every post to its audience. */
+export async function fannedOut({ db }: Backend): Promise<void> {
+  while (!(await db.collection('jobs').where('kind', '==', fanOut.kind).limit(1).get()).empty)
+    await sleep(50);
 }
 
 /** Stores the receipt that the reader's app would write, at the backend's time, and delivers its trigger. */
