@@ -11,6 +11,7 @@ import { refusal, testServer } from '../support/server';
 import { PAGE } from '@server/core/documents';
 import { newsArea } from '@server/news/area';
 import { fanOut } from '@server/news/fan-out';
+import { postImages } from '@server/news/images';
 import { remindReaders } from '@server/news/remind';
 
 const members = audienceOf({ roles: ['member'] });
@@ -287,4 +288,22 @@ describe('corrections', () => {
     expect(await tally()).toBe('0/2');
     expect(await server.read(`news/${postId}`)).toMatchObject({ revision: 1, correctedAt: null });
   });
+});
+
+test('an image opens for the audience while the current wording shows it, and for editors ever after', async () => {
+  const { server, editor, post, people, run } = await newsroom([{}, { roles: ['guest'] }]);
+  const body = `${'x'.repeat(OPENING_MAX)} ![Label](/files/inline)`;
+  const postId = await post({ audience: members, body, imageUrls: ['/files/below'] });
+  const scope = { kind: 'post', id: postId };
+  const readers = (url) =>
+    Promise.all([editor, ...people].map((caller) => postImages.mayRead(server.ctx, scope, url, caller)));
+  expect(await readers('/files/inline')).toEqual([true, true, false]);
+  expect(await readers('/files/unlisted')).toEqual([false, false, false]);
+  expect(postImages.mayUpload(server.ctx, scope, people[0])).toBe(false);
+
+  await run(editor, 'news.correct', { postId, revision: 1, body: 'No picture', askAgain: false });
+  expect(await readers('/files/inline')).toEqual([true, false, false]);
+  expect(await readers('/files/below')).toEqual([true, true, false]);
+  await run(editor, 'news.archive', { postId });
+  expect(await readers('/files/below')).toEqual([true, false, false]);
 });
