@@ -34,7 +34,10 @@ export const mirror = {
     return rows?.filter((row) => row !== undefined);
   },
 
-  async writeList<Row extends Identified>({ key, path }: ListSource<Row>, rows: Row[]): Promise<void> {
+  async writeList<Row extends Identified>(
+    { key, path }: Pick<ListSource<Row>, 'key' | 'path'>,
+    rows: Row[],
+  ): Promise<void> {
     const before = shelf.read(key, ids);
     const now = rows.map(({ id }) => id);
     await Promise.all([...rows.map((row) => shelf.write(rowName(path, row.id), row)), shelf.write(key, now)]);
@@ -50,6 +53,10 @@ export const mirror = {
       .names(`${path}/`)
       .map((name) => name.slice(path.length + 1))
       .filter((rest) => !/[/?]/.test(rest)),
+
+  /** Forgets the other records of a collection. */
+  keepOnly: (path: string, isKept: (id: string) => boolean): Promise<void> =>
+    shelf.remove(mirror.heldIds(path).flatMap((id) => (isKept(id) ? [] : rowName(path, id)))),
 
   /** Forgets a collection's records and lists, for when the person may no longer see them. */
   forget: (path: string) => shelf.remove([...shelf.names(`${path}/`), ...shelf.names(`${path}?`)]),

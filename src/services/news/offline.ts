@@ -1,40 +1,38 @@
+import { z } from 'zod';
+
 import { imagesOf } from '@domain/news/content';
 import type { Post } from '@domain/news/post';
 import type { RequiredRead } from '@domain/news/required-read';
 
-import { postSource, receiptSource, revisionSource } from '@/api-client/news';
+import { postSource, revisionSource } from '@/api-client/news';
 import type { DocSource } from '@/api-client/sources';
+import { queryClient } from '@/lib/query-client';
 import { isRefusal } from '@/lib/refusals';
 
 import { forgetImages, prefetchImages } from '../files/cache';
 import { mirror } from '../mirror';
+import { createShelf } from '../shelf';
 
-/** The held records of a collection whose ids are a post's id, an underscore and something else. */
-const heldByPost = (path: string) =>
-  mirror.heldIds(path).map((id) => {
-    const cut = id.lastIndexOf('_');
-    return { postId: id.slice(0, cut), rest: id.slice(cut + 1) };
-  });
+/** Stored as a list of their own, owed posts stay on the device when newer ones push them out of the feed. */
+const OWED_POSTS = { path: 'news', key: 'news?owed' };
 
-async function forgetAllBut(kept: Set<string>): Promise<void> {
-  const gone = ({ postId }: { postId: string }) => !kept.has(postId);
-  const posts = mirror
-    .heldIds('news')
-    .filter((postId) => gone({ postId }))
-    .map(postSource);
-  const images = (await Promise.all(posts.map(mirror.readDoc))).flatMap((post) =>
-    post ? imagesOf(post) : [],
-  );
-  const sources: DocSource<unknown>[] = [
-    ...posts,
-    ...heldByPost('newsRevisions')
-      .filter(gone)
-      .map(({ postId, rest }) => revisionSource(postId, Number(rest))),
-    ...heldByPost('receipts')
-      .filter(gone)
-      .map(({ postId, rest }) => receiptSource(postId, rest)),
-  ];
-  await Promise.all([...sources.map((source) => mirror.writeDoc(source, null)), forgetImages(images)]);
+const notes = createShelf('news', 50_000);
+
+const readIfAllowed = <Row>(source: DocSource<Row>) =>
+  source.read().catch((error: unknown) => (isRefusal(error) ? null : Promise.reject(error)));
+
+async function forgetOtherPosts(kept: Post[]): Promise<void> {
+  // The ids of revisions and receipts start with that of their post.
+  const isKept = (held: string) => kept.some(({ id }) => held === id || held.startsWith(`${id}_`));
+  await Promise.all(['news', 'newsRevisions', 'receipts'].map((path) => mirror.keepOnly(path, isKept)));
+
+  const shown = kept.flatMap(imagesOf);
+  const gone = notes.peek('images', z.array(z.string()))?.filter((url) => !shown.includes(url)) ?? [];
+  await forgetImages(gone);
+  // An older post can still be opened, and must then fetch its images again.
+  for (const url of gone)
+    void queryClient.invalidateQueries({ queryKey: ['file', url], refetchType: 'none' });
+  await notes.write('images', shown);
 }
 
 /**
@@ -42,26 +40,21 @@ async function forgetAllBut(kept: Set<string>): Promise<void> {
  * Once `signal` is aborted it stores nothing more.
  */
 export async function keepNewsOffline(newest: Post[], owed: RequiredRead[], signal: AbortSignal) {
-  async function fetchDoc<Row>(source: DocSource<Row>): Promise<Row | null> {
-    const row = await source
-      .read()
-      .catch((error: unknown) => (isRefusal(error) ? null : Promise.reject(error)));
-    if (!signal.aborted) await mirror.writeDoc(source, row);
-    return row;
-  }
-
-  async function owedPost({ postId, revision }: RequiredRead): Promise<Post | null> {
+  async function postOf({ postId, revision }: RequiredRead): Promise<Post | null> {
     const held = newest.find(({ id }) => id === postId) ?? (await mirror.readDoc(postSource(postId)));
-    return held && held.revision >= revision ? held : fetchDoc(postSource(postId));
+    return held && held.revision >= revision ? held : readIfAllowed(postSource(postId));
   }
 
-  await forgetAllBut(new Set([...newest.map(({ id }) => id), ...owed.map(({ postId }) => postId)]));
-  const owedPosts = (await Promise.all(owed.map(owedPost))).filter((post) => post !== null);
+  const owedPosts = (await Promise.all(owed.map(postOf))).filter((post) => post !== null);
+  const kept = [...new Set([...owedPosts, ...newest])];
+  if (signal.aborted) return;
+  await Promise.all([mirror.writeList(OWED_POSTS, owedPosts), forgetOtherPosts(kept)]);
 
-  const heldWordings = new Set(mirror.heldIds('newsRevisions'));
-  for (const { id, revision, bodyCut } of new Set([...owedPosts, ...newest])) {
+  for (const { id, revision } of kept.filter(({ bodyCut }) => bodyCut)) {
     const source = revisionSource(id, revision);
-    if (bodyCut && !heldWordings.has(source.id) && !signal.aborted) await fetchDoc(source);
+    if (signal.aborted || mirror.heldIds(source.path).includes(source.id)) continue;
+    const wording = await readIfAllowed(source);
+    if (!signal.aborted) await mirror.writeDoc(source, wording);
   }
   if (!signal.aborted) await prefetchImages(owedPosts.flatMap(imagesOf), 'small');
 }
