@@ -97,6 +97,7 @@ describe('publishing', () => {
     const postId = await post({});
     await post({ postId });
     await refuses({ postId, title: 'Another' }, 'news.refusals.alreadyPublished');
+    await refuses({ postId, audience: members }, 'news.refusals.alreadyPublished');
     expect(await server.readAll('auditLog')).toHaveLength(1);
     const colleagues = await publish(server, people[0], { publishAt: server.now() + DAY });
     await refuses({ postId: colleagues }, 'news.refusals.notYours');

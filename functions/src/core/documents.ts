@@ -49,6 +49,13 @@ export async function readMany<S extends z.ZodType>(
   return parseDocs(schema, await db.getAll(...ids.map((id) => db.collection(collection).doc(id))));
 }
 
+/** All of a query's documents, a page at a time. A query with `select` must select the fields that order it. */
+export async function* pagesOf(query: Query): AsyncIterable<QueryDocumentSnapshot[]> {
+  const { docs } = await query.limit(PAGE).get();
+  yield docs;
+  if (docs.length === PAGE) yield* pagesOf(query.startAfter(docs.at(-1)));
+}
+
 /** Changes one page of a query's documents in one batch and returns their number. The change must take them out of the query. */
 export async function changePage(
   query: Query,

@@ -1,11 +1,10 @@
 import { chunked } from '@domain/common/lists';
 import { audienceKeysOf } from '@domain/news/audience';
 import { post as postRecord } from '@domain/news/post';
-import { requiredRead } from '@domain/news/required-read';
 import { user, type User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
-import { parseDoc, parseDocs } from '../core/documents';
+import { pagesOf, parseDoc, parseDocs } from '../core/documents';
 import { userRef } from '../people/records';
 import { settleReads } from './reads';
 import { postRef } from './records';
@@ -19,24 +18,23 @@ const ANNOUNCED_MAX = 3;
 
 /** The live required posts that reach the person, newest first, then any others that still count them. */
 async function postsConcerning(ctx: Context, person: User): Promise<string[]> {
-  const [reaching, counting] = await Promise.all([
-    ctx.db
-      .collection('news')
-      .where('status', '==', 'published')
-      .where('requiresReceipt', '==', true)
-      .where('audienceKeys', 'array-contains-any', audienceKeysOf(person))
-      .orderBy('publishedAt', 'desc')
-      .select()
-      .get(),
-    ctx.db
-      .collection('requiredReads')
-      .where('userId', '==', person.id)
-      .where('archived', '==', false)
-      .select('postId')
-      .get(),
-  ]);
-  const counted = parseDocs(requiredRead.pick({ postId: true }), counting.docs);
-  return [...new Set([...reaching.docs.map(({ id }) => id), ...counted.map(({ postId }) => postId)])];
+  const reaching = ctx.db
+    .collection('news')
+    .where('status', '==', 'published')
+    .where('requiresReceipt', '==', true)
+    .where('audienceKeys', 'array-contains-any', audienceKeysOf(person))
+    .orderBy('publishedAt', 'desc')
+    .select('publishedAt');
+  const counting = ctx.db
+    .collection('requiredReads')
+    .where('userId', '==', person.id)
+    .where('archived', '==', false)
+    .select('postId');
+
+  const postIds = new Set<string>();
+  for await (const posts of pagesOf(reaching)) posts.forEach(({ id }) => postIds.add(id));
+  for await (const reads of pagesOf(counting)) reads.forEach((read) => postIds.add(read.get('postId')));
+  return [...postIds];
 }
 
 /** Says whether it queued any mail. */

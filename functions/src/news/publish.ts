@@ -1,3 +1,4 @@
+import { sameSet } from '@domain/common/lists';
 import { keysOfAudience } from '@domain/news/audience';
 import { imagesOf, openingOf, sameWording, type PostContent, type Wording } from '@domain/news/content';
 import { post as postRecord, type Post } from '@domain/news/post';
@@ -57,6 +58,11 @@ export function publishPost(ctx: Context, writer: Writer, content: NewPost): voi
   audit(ctx, writer, { action: 'publishedPost', actorId: post.authorId, detail: post.title });
 }
 
+const wentOutAs = (post: Post, content: PostContent) =>
+  post.status === 'published' &&
+  sameSet(post.audienceKeys, keysOfAudience(content.audience)) &&
+  (['requiresReceipt', 'confirmBy', 'publishAt'] as const).every((field) => post[field] === content[field]);
+
 export function publishOrSchedule(ctx: Context, input: PostContent & { postId: string }, caller: User) {
   const { postId, ...chosen } = input;
   const content = {
@@ -72,13 +78,7 @@ export function publishOrSchedule(ctx: Context, input: PostContent & { postId: s
     if (stored && stored.revision > 0) {
       // The same request again, after its answer was lost, has nothing left to do.
       const first = parseDoc(postRevision, await tx.get(revisionRef(ctx, postId, 1)));
-      if (
-        stored.status === 'published' &&
-        publishAt === stored.publishAt &&
-        first &&
-        sameWording(first, content)
-      )
-        return;
+      if (first && sameWording(first, content) && wentOutAs(stored, content)) return;
       throw new Refusal('news.refusals.alreadyPublished');
     }
     if (stored && stored.authorId !== caller.id) throw new Refusal('news.refusals.notYours');
