@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { id } from '../common/fields';
-import { LOCATIONS_MAX } from '../people/location';
+import { LOCATIONS_MAX, type Location } from '../people/location';
 import { STAFF_ROLES } from '../people/roles';
 import type { User } from '../people/user';
 
@@ -34,3 +34,21 @@ export function keysOfAudience({ roles, locationIds, guests }: Audience): string
 
 export const reaches = (audienceKeys: readonly string[], person: Placed) =>
   audienceKeysOf(person).some((key) => audienceKeys.includes(key));
+
+/** The regions whose locations are all among the chosen ones. */
+export function wholeRegions(locations: Location[], locationIds: string[]): string[] {
+  const chosen = new Set(locationIds);
+  const regions = new Set(locations.map(({ region }) => region).filter(Boolean));
+  for (const location of locations) if (!chosen.has(location.id)) regions.delete(location.region);
+  return [...regions].sort((a, b) => a.localeCompare(b));
+}
+
+/** The chosen locations once the whole regions among them are exactly these. */
+export function withRegions(locations: Location[], locationIds: string[], regions: string[]): string[] {
+  const before = wholeRegions(locations, locationIds);
+  const chosenSingly = (location: Location) =>
+    locationIds.includes(location.id) && !before.includes(location.region);
+  return locations.flatMap((location) =>
+    regions.includes(location.region) || chosenSingly(location) ? location.id : [],
+  );
+}

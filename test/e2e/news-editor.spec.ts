@@ -16,7 +16,8 @@ test('a post survives a closed app, a draft and a second save with its time and 
   device,
 }) => {
   const editor = await backend.addPerson({ roles: ['editor', 'admin'] });
-  const north = await backend.call(editor, 'people.saveLocation', { name: 'North', region: '' });
+  const north = await backend.call(editor, 'people.saveLocation', { name: 'North', region: 'Coast' });
+  await backend.call(editor, 'people.saveLocation', { name: 'South', region: 'Alps' });
   await backend.addCrowd([{ locationId: north.id }]);
   const page = await device(editor, { viewport: LAPTOP });
   await text(page, 'Manage news').click();
@@ -49,8 +50,8 @@ test('a post survives a closed app, a draft and a second save with its time and 
   await page.getByRole('switch', { name: 'All staff' }).click();
   await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toContainText('Choose at least one role or location');
-  await page.getByRole('button', { name: /^Locations:/ }).click();
-  await page.getByRole('checkbox', { name: 'North' }).click();
+  await page.getByRole('button', { name: /^Regions:/ }).click();
+  await page.getByRole('checkbox', { name: 'Coast' }).click();
   await button(page, 'Done').click();
   // The day after the clocks go forward in Berlin.
   await field(page, 'Publish at').fill('2100-03-29T08:00');

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Wording } from '@domain/news/content';
 
+import { useLayout } from '@/hooks/ui/use-layout';
+
 import { Photo } from '../files/photo';
 import { LongMarkdown } from '../markdown/long-markdown';
 import { Card, Divider } from '../ui/card';
@@ -13,13 +15,16 @@ interface Props {
   wording: Wording;
   badges?: ReactNode;
   byline?: ReactNode;
+  /** Stands between the heading and the text. */
+  notice?: ReactNode;
   /** Follows the text and images. */
   children?: ReactNode;
 }
 
 /** A post as its readers see it, on its own screen and in the editor's preview. */
-export function Article({ wording: { title, body, imageUrls }, badges, byline, children }: Props) {
+export function Article({ wording: { title, body, imageUrls }, badges, byline, notice, children }: Props) {
   const { t } = useTranslation();
+  const { tablet } = useLayout();
   return (
     <Card>
       <Stack gap="sm">
@@ -29,6 +34,7 @@ export function Article({ wording: { title, body, imageUrls }, badges, byline, c
         </Text>
         {byline}
       </Stack>
+      {notice}
       <Divider />
       <LongMarkdown body={body} />
       {imageUrls.map((url, index) => (
@@ -36,7 +42,7 @@ export function Article({ wording: { title, body, imageUrls }, badges, byline, c
           key={url}
           url={url}
           among={imageUrls}
-          rendition="full"
+          rendition={tablet ? 'full' : 'small'}
           label={t('files.imageNumber', { number: index + 1 })}
         />
       ))}

@@ -24,6 +24,8 @@ export function PostBadges({ post }: { post: Post }) {
     return <Badge label={t(`news.status.${status}`)} color={statusColors[status]} />;
   if (is === 'confirmed') return <Badge label={t('news.confirmed')} color="green" icon={IconCheck} />;
   if (is === 'waiting') return <Badge label={t('news.confirmedHere')} color="blue" icon={IconClock} />;
+  // Editors also see required posts that are meant for others.
+  if (is === 'notAsked' && post.requiresReceipt) return <Badge label={t('news.readRequired')} color="grey" />;
   if (is !== 'required') return null;
 
   const overdue = confirmBy !== null && confirmBy < now;

@@ -17,10 +17,13 @@ import { Text } from '../ui/text';
 import { Byline } from './byline';
 import { PostBadges } from './post-badges';
 
+/** A finished sentence before a heading, list or table, whose words would run together in one line. */
+const END_OF_LEAD = /(?<=[.!?])\n+(?:#|\||[*-] |\d+\. )/;
+
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   const navigation = useAppNavigation();
   const [cover] = imagesOf(post);
-  const opening = excerpt(post.body);
+  const opening = excerpt(post.body.split(END_OF_LEAD, 1).join());
   return (
     <Card onPress={() => navigation.navigate('Post', { postId: post.id })}>
       <Stack gap="sm">

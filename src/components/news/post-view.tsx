@@ -12,7 +12,8 @@ import { useReading } from '@/hooks/news/use-reading';
 
 import { ReadersLink } from '../reports/readers-link';
 import { Button } from '../ui/button';
-import { Section } from '../ui/card';
+import { Callout } from '../ui/callout';
+import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Article } from './article';
 import { Byline } from './byline';
@@ -28,10 +29,17 @@ function ChangesSinceConfirming({ post }: { post: Post }) {
   const { data: confirmed } = useRevision(post.id, earlier);
   if (earlier === null) return null;
   return (
-    <Section title={t('news.changes.title')} icon={IconHistory}>
-      <Text kind="small">{t('news.changes.askedAgain')}</Text>
-      {confirmed && <WordingChanges before={confirmed} after={post} />}
-    </Section>
+    <Stack gap="sm">
+      <Callout accent="warning" icon={IconHistory} message={t('news.changes.askedAgain')} />
+      {confirmed && (
+        <>
+          <Text kind="heading" level={3}>
+            {t('news.changes.title')}
+          </Text>
+          <WordingChanges before={confirmed} after={post} />
+        </>
+      )}
+    </Stack>
   );
 }
 
@@ -44,8 +52,12 @@ export function PostView({ post }: { post: Post }) {
     <>
       {isEditor && <EditorPanel post={post} />}
       {isEditor && post.requiresReceipt && post.revision > 0 && <ReadersLink postId={post.id} />}
-      <ChangesSinceConfirming post={post} />
-      <Article wording={post} badges={<PostBadges post={post} />} byline={<Byline post={post} />}>
+      <Article
+        wording={post}
+        badges={<PostBadges post={post} />}
+        byline={<Byline post={post} />}
+        notice={<ChangesSinceConfirming post={post} />}
+      >
         {!!manualId && isStaff && (
           <Button
             kind="secondary"

@@ -22,9 +22,15 @@ export const STEPS = [
 /** What is typed is kept even while it breaks a limit. The id is kept because uploaded images belong to it. */
 const unsavedPost = z.object({
   postId: id,
-  /** The revision that the editor started from. */
-  revision: z.number(),
-  values: draftContent.extend({ title: z.string(), body: z.string(), askAgain: z.boolean().nullable() }),
+  /** The `updatedAt` of the post that the editor started from. */
+  basedOn: z.number(),
+  values: draftContent.extend({
+    title: z.string(),
+    body: z.string(),
+    confirmBy: z.number().nullable(),
+    publishAt: z.number().nullable(),
+    askAgain: z.boolean().nullable(),
+  }),
 });
 export type UnsavedPost = KeptDraft<z.infer<typeof unsavedPost>>;
 
@@ -34,7 +40,7 @@ export const useUnsavedPost = (postId = 'new') => useKeptDraft(`post/${postId}`,
 export function usePostForm(post: Post | null, { restored, keep, forget }: UnsavedPost) {
   const [start, setStart] = useState(() => ({
     postId: post?.id ?? restored?.postId ?? randomUUID(),
-    revision: restored?.revision ?? post?.revision ?? 0,
+    basedOn: restored?.basedOn ?? post?.updatedAt ?? 0,
     restored: !!restored,
   }));
   const saved = post ? formOf(post) : EMPTY_FORM;
@@ -49,17 +55,18 @@ export function usePostForm(post: Post | null, { restored, keep, forget }: Unsav
         callback({ values, name }) {
           const field = name as FieldPath<PostForm> | undefined;
           if (!field) return;
-          keep({ postId: start.postId, revision: start.revision, values });
+          keep({ postId: start.postId, basedOn: start.basedOn, values });
           if (getFieldState(field).invalid) void trigger(field);
         },
       }),
     [subscribe, getFieldState, trigger, keep, start],
   );
 
-  /** Checks the steps up to this one, and opens the first that has a problem. */
-  async function check(upTo: number): Promise<boolean> {
-    for (const [index, { fields }] of STEPS.slice(0, upTo + 1).entries()) {
-      if (await trigger(fields, { shouldFocus: true })) continue;
+  /** Checks some of the fields, and opens the first step that has a problem. */
+  async function check(wanted: (field: keyof PostForm, stepIndex: number) => boolean): Promise<boolean> {
+    for (const [index, { fields }] of STEPS.entries()) {
+      const checked = fields.filter((field) => wanted(field, index));
+      if (checked.length === 0 || (await trigger(checked, { shouldFocus: true }))) continue;
       setStep(index);
       return false;
     }
@@ -73,21 +80,19 @@ export function usePostForm(post: Post | null, { restored, keep, forget }: Unsav
     unsaved: form.formState.isDirty || start.restored,
     forget,
     back: () => setStep(step - 1),
-    next: async () => (await check(step)) && setStep(step + 1),
+    next: async () => (await check((_, index) => index <= step)) && setStep(step + 1),
     /** The values, if they can be published. */
-    finished: async () => ((await check(STEPS.length)) ? postForm.parse(form.getValues()) : null),
+    finished: async () => ((await check(() => true)) ? postForm.parse(form.getValues()) : null),
     /** The values, if they can be saved as a draft. */
     async unfinished() {
       const { data, error } = draftContent.safeParse(form.getValues());
-      if (data) return data;
-      setStep(0);
-      await trigger(STEPS[0].fields.filter((field) => error.issues.some(({ path }) => path[0] === field)));
-      return null;
+      if (error) await check((field) => error.issues.some(({ path }) => path[0] === field));
+      return data;
     },
     dropRestored() {
       form.reset(saved);
       forget();
-      setStart({ postId: post?.id ?? randomUUID(), revision: post?.revision ?? 0, restored: false });
+      setStart({ postId: post?.id ?? randomUUID(), basedOn: post?.updatedAt ?? 0, restored: false });
     },
   };
 }

@@ -35,7 +35,7 @@ export function usePostSaving(post: Post | null, form: PostFormState) {
   }
 
   async function correct(current: Post, { askAgain, requiresReceipt, publishAt, ...content }: PostForm) {
-    if (current.revision !== form.revision && !(await ask('overwrite'))) return null;
+    if (current.updatedAt !== form.basedOn && !(await ask('overwrite'))) return null;
     await runCommand('news.correct', {
       ...content,
       postId,

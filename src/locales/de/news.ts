@@ -80,6 +80,8 @@ export const news: typeof english = {
     allStaffHint: 'Ausschalten, um Rollen oder Standorte zu wählen.',
     roles: 'Rollen',
     rolesHint: 'Alle mit einer dieser Rollen, an jedem Standort.',
+    regions: 'Regionen',
+    regionsHint: 'Wählt alle Standorte, die eine Region heute hat.',
     locations: 'Standorte',
     locationsHint: 'Dazu alle Mitarbeitenden an diesen Standorten, in jeder Rolle.',
     manyLocations: '{{number, number}} Standorte',
@@ -118,9 +120,9 @@ export const news: typeof english = {
   },
   overwrite: {
     action: 'Ersetzen',
-    question: 'Die neuere Korrektur ersetzen?',
+    question: 'Die neueren Änderungen ersetzen?',
     consequence:
-      'Der Beitrag wurde korrigiert, nachdem Sie begonnen haben. Ihre Fassung würde diese ersetzen.',
+      'Der Beitrag wurde geändert, nachdem Sie begonnen haben. Es gelten dann Ihr Text und Ihre Zielgruppe.',
   },
   takeOver: {
     action: 'Übernehmen',

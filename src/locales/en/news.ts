@@ -74,6 +74,8 @@ export const news = {
     allStaffHint: 'Turn this off to choose roles or locations.',
     roles: 'Roles',
     rolesHint: 'Everyone with one of these roles, at any location.',
+    regions: 'Regions',
+    regionsHint: 'Chooses all the locations that a region has today.',
     locations: 'Locations',
     locationsHint: 'And all staff at these locations, in any role.',
     manyLocations: '{{number, number}} locations',
@@ -111,8 +113,8 @@ export const news = {
   },
   overwrite: {
     action: 'Replace',
-    question: 'Replace the newer correction?',
-    consequence: 'This post was corrected after you started. Your wording would take its place.',
+    question: 'Replace the newer changes?',
+    consequence: 'This post was changed after you started. Your wording and audience would take its place.',
   },
   takeOver: {
     action: 'Take over',

@@ -8,7 +8,6 @@ import type { Post } from '@domain/news/post';
 import { STAFF_ROLES } from '@domain/people/roles';
 
 import type { PostControl } from '@/hooks/news/use-post-form';
-import { useLocations } from '@/hooks/people/use-locations';
 import { useNow } from '@/hooks/ui/use-now';
 
 import { Section } from '../../ui/card';
@@ -16,18 +15,18 @@ import { Chips } from '../../ui/chips';
 import { FormDate } from '../../ui/date-field';
 import { Field } from '../../ui/field';
 import { FormSwitch } from '../../ui/form-fields';
-import { Picker } from '../../ui/picker';
 import { SwitchRow } from '../../ui/switch-row';
 import { HeadCount } from './head-count';
+import { LocationFields } from './location-fields';
 
 function AudienceFields({ control }: { control: PostControl }) {
   const { t } = useTranslation();
-  const { data: locations = [] } = useLocations();
   const { field, fieldState } = useController({ control, name: 'audience' });
   const audience = field.value;
   const change = (part: Partial<Audience>) => field.onChange({ ...audience, ...part });
   return (
     <Section title={t('news.audience.title')} icon={IconUsers}>
+      <HeadCount audience={audience} invalid={fieldState.invalid} />
       <SwitchRow
         label={t('news.audience.allStaff')}
         hint={t('news.audience.allStaffHint')}
@@ -48,15 +47,7 @@ function AudienceFields({ control }: { control: PostControl }) {
               onChange={(roles) => change({ roles })}
             />
           </Field>
-          <Field label={t('news.audience.locations')} hint={t('news.audience.locationsHint')}>
-            <Picker
-              multiple
-              label={t('news.audience.locations')}
-              options={locations.map(({ id, name, region }) => ({ value: id, label: name, hint: region }))}
-              value={audience.locationIds}
-              onChange={(locationIds) => change({ locationIds })}
-            />
-          </Field>
+          <LocationFields value={audience.locationIds} onChange={(locationIds) => change({ locationIds })} />
         </>
       )}
       <SwitchRow
@@ -65,7 +56,6 @@ function AudienceFields({ control }: { control: PostControl }) {
         value={audience.guests}
         onChange={(guests) => change({ guests })}
       />
-      <HeadCount audience={audience} invalid={fieldState.invalid} />
     </Section>
   );
 }
@@ -77,7 +67,6 @@ export function AudienceStep({ control, published }: { control: PostControl; pub
   const requiresReceipt = useWatch({ control, name: 'requiresReceipt' });
   return (
     <>
-      <AudienceFields control={control} />
       <Section title={t('news.editor.delivery')} icon={IconCalendarTime}>
         {!published?.requiresReceipt && (
           <FormSwitch
@@ -108,6 +97,7 @@ export function AudienceStep({ control, published }: { control: PostControl; pub
           />
         )}
       </Section>
+      <AudienceFields control={control} />
     </>
   );
 }
