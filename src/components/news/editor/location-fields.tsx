@@ -40,7 +40,7 @@ export function LocationFields({
           label={t('news.audience.locations')}
           options={locations.map(({ id, name, region }) => ({ value: id, label: name, hint: region }))}
           value={value}
-          onChange={onChange}
+          onChange={(chosen) => onChange(chosen)}
         />
       </Field>
     </>
