@@ -16,6 +16,7 @@ import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWaiting } from '@/hooks/outbox/use-waiting';
 import { usePerson } from '@/hooks/people/use-person';
 import { formatDay, formatTime } from '@/lib/format';
+import { useTheme } from '@/lib/theme';
 import { isBlank } from '@/services/chat/drafts';
 import { asMessage, queuedMessage, threadOf } from '@/services/chat/send';
 
@@ -58,6 +59,7 @@ function LastMessage({ chat }: { chat: Chat }) {
 /** `open` marks the one that is shown in the other pane. */
 export function ChatRow({ chat, open }: { chat: Chat; open?: boolean }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const openChat = useOpenChat();
   const { name } = useChatName(chat);
   const draft = useChatDraft(chat.id);
@@ -66,7 +68,7 @@ export function ChatRow({ chat, open }: { chat: Chat; open?: boolean }) {
   const standing = (
     <Stack gap="xs" align="flex-end">
       <Text kind={unread ? 'tag' : 'caption'} ink={unread && !muted ? 'brand' : 'muted'}>
-        {isToday(lastMessageAt) ? formatTime(lastMessageAt) : formatDay(lastMessageAt)}
+        {lastMessageAt > 0 && (isToday(lastMessageAt) ? formatTime : formatDay)(lastMessageAt)}
       </Text>
       <Row gap="xs" style={styles.marks}>
         {muted && <Icon icon={IconBellOff} size={16} ink="muted" label={t('chat.muted')} />}
@@ -83,7 +85,8 @@ export function ChatRow({ chat, open }: { chat: Chat; open?: boolean }) {
       title={name || t('common.loading')}
       leading={<ChatAvatar chat={chat} size={48} />}
       trailing={standing}
-      highlighted={open}
+      // Not the usual green, in which an avatar would vanish.
+      style={open && { backgroundColor: colors.fill }}
       onPress={() => openChat(chat.id)}
     >
       {open || unread || isBlank(draft) ? (

@@ -63,12 +63,13 @@ function useForgetUnlisted(conversations: Conversation[] | undefined): void {
 /** The list of chats. A direct chat in which nobody has written is in it only while it is open. */
 export function useChats(openId: string | undefined): Paged<Chat> {
   const page = useConversations();
-  const unsent = useWaiting(queuedMessage).map(({ payload }) => payload.conversationId);
+  const unsentAt = new Map(useWaiting(queuedMessage).map((item) => [item.payload.conversationId, item.createdAt]));
   useForgetUnlisted(page.data);
-  const begun = page.data?.filter(
-    ({ id, lastMessageAt }) => lastMessageAt > 0 || id === openId || unsent.includes(id),
-  );
-  return { ...page, data: useStanding(begun) };
+  const data = useStanding(page.data)
+    ?.map((chat) => ({ ...chat, lastMessageAt: Math.max(chat.lastMessageAt, unsentAt.get(chat.id) ?? 0) }))
+    .filter(({ id, lastMessageAt }) => lastMessageAt > 0 || id === openId)
+    .sort((a, b) => b.lastMessageAt - a.lastMessageAt);
+  return { ...page, data };
 }
 
 /** The chats that wait to be read and are not muted. The inbox knows of those too old to be followed. */
