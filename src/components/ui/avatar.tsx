@@ -7,7 +7,7 @@ import { themedStyles } from '@/lib/theme';
 import { Text } from './text';
 
 function initialsOf(name: string): string {
-  const [first = '', ...others] = name.match(/\p{L}[\p{L}\p{M}'-]*/gu) ?? [];
+  const [first = '', ...others] = name.replace(/\s\(.*\)$/, '').match(/\p{L}[\p{L}\p{M}'-]*/gu) ?? [];
   return [first, others.at(-1) ?? ''].map((word) => [...word][0]?.toUpperCase() ?? '').join('');
 }
 
