@@ -5,8 +5,8 @@ import { CATEGORY_NAME_MAX } from '../manuals/category';
 
 export const IMPORT_LIMITS = {
   unzippedMegabytes: 150,
-  /** Of Markdown, or of a Word file's XML, which takes some thirty times its size in memory. */
-  textMegabytes: 20,
+  /** Of Markdown, or of a Word file's XML, which takes up to eighty times its size in memory. */
+  textMegabytes: 16,
   chapters: 300,
   images: 1000,
 };

@@ -6,6 +6,7 @@ import { Refusal, type RefusalKey } from '@domain/refusal';
 
 import { areas } from './areas';
 import type { Context, Services, Trigger } from './core/context';
+import { JOB_MEMORY } from './core/jobs';
 import { sweep } from './core/sweep';
 import { dispatch } from './dispatch';
 import { serveFiles } from './files/endpoint';
@@ -26,8 +27,8 @@ export function createFunctions(connect: () => Services) {
   let connected: Context | undefined;
   const context = () => (connected ??= { ...connect(), areas });
 
-  const deploy = ({ document, on, run }: Trigger) => {
-    const options = { document, retry: true, ...longRunning };
+  const deploy = ({ document, on, run, memory = longRunning.memory }: Trigger) => {
+    const options = { document, retry: true, ...longRunning, memory };
     const handle = ({ params }: { params: Record<string, string> }) =>
       run(context(), params.id ?? '', params);
     return on === 'create' ? onDocumentCreated(options, handle) : onDocumentWritten(options, handle);
@@ -36,7 +37,9 @@ export function createFunctions(connect: () => Services) {
 
   return {
     ...Object.fromEntries(triggers.map(([name, trigger]) => [name, deploy(trigger)])),
-    sweep: onSchedule({ schedule: 'every 1 minutes', ...longRunning }, () => sweep(context())),
+    sweep: onSchedule({ schedule: 'every 1 minutes', ...longRunning, memory: JOB_MEMORY }, () =>
+      sweep(context()),
+    ),
     // Each request may hold a decoded photo, so an instance takes few at once. Tokens, not cookies, say who asks.
     files: onRequest({ ...longRunning, memory: '1GiB', concurrency: 16, cors: true }, (request, response) =>
       serveFiles(context(), request, response),

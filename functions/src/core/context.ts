@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { MemoryOption } from 'firebase-functions/options';
 import type { z } from 'zod';
 
 import type { Command, ResultOf } from '@domain/common/command';
@@ -39,6 +40,8 @@ export interface Trigger {
   /** A path whose last wildcard is `{id}`, such as `tickets/{id}`. */
   document: string;
   on: 'create' | 'write';
+  /** Where it needs more than usual. */
+  memory?: MemoryOption;
   run: (ctx: Context, id: string, params: Record<string, string>) => Promise<void>;
 }
 

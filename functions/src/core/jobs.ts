@@ -10,6 +10,9 @@ import { parseDoc, stamp, won, type Writer } from './documents';
 /** How long a step may take before the sweep takes its worker for dead. */
 export const LEASE = 2 * MINUTE;
 
+/** The largest Word document that can be imported takes over a gigabyte to convert. */
+export const JOB_MEMORY = '2GiB';
+
 const jobRecord = z.object({ kind: z.string(), state: z.unknown(), dueAt: instant });
 
 export interface Job<State> extends JobKind {
@@ -71,6 +74,7 @@ export const jobsArea: Area = {
     jobCreated: {
       document: 'jobs/{id}',
       on: 'create',
+      memory: JOB_MEMORY,
       run: async (ctx, id) => runJob(ctx, await ctx.db.collection('jobs').doc(id).get()),
     },
   },
