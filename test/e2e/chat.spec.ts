@@ -65,10 +65,10 @@ test('a group is made, shares a photo, is muted, and closes to someone who is re
   const his = await device(franchise.secondMember, { path: '/chat' });
 
   await expect(chatRow(hers, 'Team Altona')).toHaveAccessibleName(/2 unread/);
+  await inspect(hers, 'chat-list');
   await chatRow(hers, 'Store managers').click();
   await expect(text(hers, 'New messages')).toBeVisible();
   await say(hers, 'Will do, thank you.');
-  await inspect(hers, 'chat-list');
 
   await button(hers, 'New chat').click();
   await expect(chatRow(hers, 'Astrid')).toBeVisible();
@@ -164,4 +164,11 @@ test('a long chat opens at its end, pages back without jumping, and holds still 
   expect(Math.abs((await top()) - before)).toBeLessThan(4);
   await button(page, 'Go to the latest message').click();
   await expect(message(46)).toBeInViewport();
+
+  await page.getByTestId('messages').evaluate((list) => (list.scrollTop = 0));
+  await expect(message(1)).toBeInViewport();
+  await say(page, 'Number 47.');
+  await expect(clocks(page)).toHaveCount(0);
+  await expect(message(47)).toBeInViewport();
+  await expect(button(page, 'Go to the latest message')).toBeHidden();
 });

@@ -40,7 +40,12 @@ export function MessageBubble({ message, item, startsRun, own, named, onMenu }: 
       onLongPress={onMenu}
       accessibilityActions={onMenu && [{ name: 'menu', label: t('chat.menu.open') }]}
       onAccessibilityAction={onMenu}
-      style={[styles.bubble, own && styles.own, startsRun && (own ? styles.ownFirst : styles.first)]}
+      style={[
+        styles.bubble,
+        own && styles.own,
+        !!message.attachmentUrl && styles.withPhoto,
+        startsRun && (own ? styles.ownFirst : styles.first),
+      ]}
     >
       {named && (
         <Text kind="tag" ink="brand" numberOfLines={1}>
@@ -99,10 +104,9 @@ const useStyles = themedStyles((colors) => ({
   first: { borderTopLeftRadius: radius.small },
   ownFirst: { borderTopRightRadius: radius.small },
   // A set size keeps the list still while photos load.
+  withPhoto: { width: 280 },
   photo: {
-    width: 232,
-    maxWidth: '100%',
-    height: 174,
+    height: 192,
     marginVertical: space.xs,
     borderRadius: radius.control,
   },

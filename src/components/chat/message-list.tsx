@@ -30,9 +30,6 @@ const anchoring = {
   animateAutoScrollToBottom: false,
 };
 
-const isFarFromEnd = ({ contentSize, contentOffset, layoutMeasurement: { height } }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y - height > height * FOLLOWS_WITHIN;
-
 type Paging = Pick<Paged<MessageRow>, 'hasMore' | 'loadMore'>;
 
 function Earlier({ hasMore, loadMore }: Paging) {
@@ -67,11 +64,20 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
   useMarkRead(chat.id, useInView() && !scrolledBack ? newestAt : undefined);
   const since = useChatRead(chat.id)?.lastReadAt ?? 0;
 
+  function follow({ contentSize, contentOffset: { y }, layoutMeasurement: { height } }: NativeScrollEvent) {
+    const farFromEnd = contentSize.height - y - height > height * FOLLOWS_WITHIN;
+    setScrolledBack(farFromEnd);
+    if (farFromEnd && y < height / 2) paging.loadMore();
+  }
+
+  // Writing goes to the end, and so does the server's answer, since the list may have shifted in between.
   const toLatest = () => void list.current?.scrollToEnd({ animated: false });
-  const justWritten = rows.at(-1)?.item?.id;
+  const unsentId = rows.at(-1)?.item?.id;
+  const followedId = useRef(unsentId);
   useEffect(() => {
-    if (justWritten) toLatest();
-  }, [justWritten]);
+    if (unsentId !== followedId.current) toLatest();
+    followedId.current = unsentId;
+  }, [unsentId]);
 
   return (
     <>
@@ -85,9 +91,7 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
         ListHeaderComponent={<Earlier {...paging} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={anchoring}
-        onStartReached={() => scrolledBack && paging.loadMore()}
-        onStartReachedThreshold={0.5}
-        onScroll={({ nativeEvent }) => setScrolledBack(isFarFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => follow(nativeEvent)}
         keyboardShouldPersistTaps="handled"
         // In a browser, any scrolling would take the focus out of the composer.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -111,7 +115,13 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
 }
 
 const styles = StyleSheet.create({
-  earlier: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
+  earlier: {
+    minHeight: TOUCH,
+    marginTop: space.snug,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+  },
   content: { paddingBottom: space.snug },
   toLatest: {
     position: 'absolute',

@@ -22,7 +22,7 @@ import { ListRow } from '../ui/list-row';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { SearchBox } from '../ui/text-box';
-import { PersonAvatar } from './person-avatar';
+import { PortraitAvatar } from './person-avatar';
 
 /** One tap picks a person, or taps gather the ids of several. */
 export type PeopleChoice =
@@ -56,7 +56,6 @@ export function PeopleSearch(props: StaffScope & PeopleChoice & { header?: React
     return {
       role: 'checkbox' as const,
       'aria-checked': chosen,
-      highlighted: chosen,
       trailing: (
         <Icon icon={chosen ? IconCircleCheck : IconCircle} size={24} ink={chosen ? 'brand' : 'muted'} />
       ),
@@ -117,7 +116,7 @@ export function PeopleSearch(props: StaffScope & PeopleChoice & { header?: React
           <ListRow
             title={item.displayName}
             subtitle={describe(item)}
-            leading={<PersonAvatar userId={item.id} />}
+            leading={<PortraitAvatar person={item} />}
             {...behaviour(item)}
           />
         )}

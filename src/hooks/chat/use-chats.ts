@@ -63,7 +63,9 @@ function useForgetUnlisted(conversations: Conversation[] | undefined): void {
 /** The list of chats. A direct chat in which nobody has written is in it only while it is open. */
 export function useChats(openId: string | undefined): Paged<Chat> {
   const page = useConversations();
-  const unsentAt = new Map(useWaiting(queuedMessage).map((item) => [item.payload.conversationId, item.createdAt]));
+  const unsentAt = new Map(
+    useWaiting(queuedMessage).map((item) => [item.payload.conversationId, item.createdAt]),
+  );
   useForgetUnlisted(page.data);
   const data = useStanding(page.data)
     ?.map((chat) => ({ ...chat, lastMessageAt: Math.max(chat.lastMessageAt, unsentAt.get(chat.id) ?? 0) }))

@@ -1,5 +1,6 @@
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import IconMessagePlus from '@tabler/icons-react-native/IconMessagePlus';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatRow } from '@/components/chat/chat-row';
@@ -12,6 +13,7 @@ import { SplitView } from '@/components/templates/split-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { TabProps } from '@/constants/routes';
 import { useChats } from '@/hooks/chat/use-chats';
+import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useLayout } from '@/hooks/ui/use-layout';
 
@@ -36,9 +38,19 @@ function ChatList({ openId }: { openId?: string }) {
   );
 }
 
-export function ChatScreen({ route }: TabProps<'Chat'>) {
+export function ChatScreen({ route, navigation }: TabProps<'Chat'>) {
   const { t } = useTranslation();
-  const openId = useLayout().wide ? route.params?.open : undefined;
+  const { wide } = useLayout();
+  const openChat = useEffectEvent(useOpenChat());
+  const openId = route.params?.open;
+
+  // Turning a tablet upright takes the right pane away, so its conversation gets a screen of its own.
+  useEffect(() => {
+    if (wide || !openId) return;
+    navigation.setParams({ open: undefined });
+    if (navigation.isFocused()) openChat(openId);
+  }, [wide, openId, navigation]);
+
   const detail = openId ? (
     <ConversationView key={openId} id={openId} />
   ) : (
