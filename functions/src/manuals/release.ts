@@ -4,6 +4,7 @@ import { changedCatalogue, RELEASED_MAX } from '@domain/manuals/catalogue';
 import type { ReleaseDetails } from '@domain/manuals/commands';
 import { wordingOf } from '@domain/manuals/editing';
 import { manual, manualHead, versionId, type Manual, type VersionKey } from '@domain/manuals/manual';
+import { compareWordings } from '@domain/markdown/compare';
 import type { User } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
 
@@ -32,7 +33,6 @@ export async function releaseDrafts(
   const before = await readCatalogue(ctx, tx);
   const categories = await allCategories(ctx, tx);
   const earlier = await readVersions(ctx, tx, earlierIds);
-  const { compareWordings } = await import('@domain/markdown/compare');
   const now = ctx.now();
 
   for (const draft of drafts) {
