@@ -35,6 +35,11 @@ export interface RecordListProps<Row> {
   header?: ReactNode;
   /** The list returns to its top whenever this changes, such as the text of a search. */
   topWith?: string;
+  /**
+   * For rows that often change places. FlashList moves a row without moving its element, which in a browser would
+   * leave the keyboard and screen readers with the old order.
+   */
+  reorders?: boolean;
 }
 
 /** A long list with its loading, empty, failed and offline states, paging and pull to refresh. */
@@ -45,6 +50,7 @@ export function RecordList<Row extends { id: string }>({
   layout = 'cards',
   header,
   topWith,
+  reorders,
 }: RecordListProps<Row>) {
   const { t } = useTranslation();
   const online = useOnline();
@@ -58,7 +64,7 @@ export function RecordList<Row extends { id: string }>({
     <FlashList
       ref={list}
       data={query.data}
-      keyExtractor={({ id }) => id}
+      keyExtractor={({ id }, index) => (reorders ? String(index) : id)}
       renderItem={({ item, index }) => (
         <View style={cell}>
           {renderRow(item, index)}
