@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DisableButton } from '@/components/people/disable-button';
 import { InvitationSection } from '@/components/people/invitation-section';
 import { PersonFacts, PersonHistory, PersonLead } from '@/components/people/person-cards';
+import { FileDeletionButton } from '@/components/privacy/file-deletion-button';
 import { DetailScreen } from '@/components/templates/detail-screen';
 import type { RouteProps } from '@/constants/routes';
 import { useAccount } from '@/hooks/people/use-people';
@@ -18,6 +19,7 @@ export function PersonScreen({ route }: RouteProps<'Person'>) {
           <PersonFacts person={person} />
           <PersonHistory person={person} />
           <DisableButton person={person} />
+          <FileDeletionButton person={person} />
         </>
       )}
     </DetailScreen>
