@@ -15,8 +15,10 @@ import { allLocations } from '../../people/locations';
 import { invitedReaders, withNames } from '../readers';
 import { allReaders, pastOrNull, reportedPost } from '../records';
 import { describePost } from '../report';
+import { embedImages } from './images';
 import { printablePage } from './page';
 import { exportStyle, peopleTable, type ExportStyle } from './table';
+import { printedWording } from './wordings';
 
 /** Leaves room in a function's response for the JSON around the file. */
 const MEGABYTES_MAX = 9;
@@ -32,13 +34,15 @@ function spreadsheet(style: ExportStyle, report: ReadReport, readers: Reader[]) 
   return { ending: 'csv', type: CSV_TYPE, content: toCsv(rows, style.locale) };
 }
 
-async function page(ctx: Context, style: ExportStyle, report: ReadReport, readers: Reader[]) {
+async function page(ctx: Context, style: ExportStyle, report: ReadReport, readers: Reader[], caller: User) {
   const ids = report.wordings.map(({ revision }) => revisionId(report.postId, revision));
   const wordings = await readMany(ctx.db, 'newsRevisions', postRevision, ids);
+  const images = await embedImages(ctx, wordings, caller);
+  const printed = wordings.map((wording) => printedWording(style, wording, images));
   return {
     ending: 'html',
     type: 'text/html',
-    content: printablePage(style, report, readers, wordings, ctx.now()),
+    content: printablePage(style, report, readers, printed, ctx.now()),
   };
 }
 
@@ -52,7 +56,9 @@ export async function exportReport(ctx: Context, order: ExportOrder, caller: Use
 
   const style = exportStyle(order, await allLocations(ctx));
   const { ending, type, content } =
-    order.format === 'csv' ? spreadsheet(style, report, readers) : await page(ctx, style, report, readers);
+    order.format === 'csv'
+      ? spreadsheet(style, report, readers)
+      : await page(ctx, style, report, readers, caller);
   if (Buffer.byteLength(content) > MEGABYTES_MAX * 1e6)
     throw new Refusal('reports.refusals.tooLarge', { megabytes: MEGABYTES_MAX });
 

@@ -1,9 +1,6 @@
 import escape from 'escape-html';
 
 import type { CsvCell } from '@domain/common/csv';
-import { linkTarget } from '@domain/markdown/links';
-import { createParser } from '@domain/markdown/parser';
-import type { PostRevision } from '@domain/news/revision';
 import { outstandingOf, percentOf, type Progress } from '@domain/reports/progress';
 import { isCounted, type Reader } from '@domain/reports/reader';
 import { placesOf, type ReadReport } from '@domain/reports/report';
@@ -26,6 +23,7 @@ tr { break-inside: avoid }
 article { margin: 12px 0; padding: 4px 16px; border: 1px solid #d4d4d4; border-radius: 8px }
 article :is(h1, h2) { font-size: 16px }
 blockquote { margin: 0; padding-left: 12px; border-left: 4px solid #15803d }
+img { max-width: 100%; max-height: 60mm; margin: 0 8px 8px 0 }
 pre { white-space: pre-wrap }`;
 
 const cells = (tag: string, row: CsvCell[]) =>
@@ -36,30 +34,15 @@ const table = ([headings = [], ...rows]: CsvCell[][]) =>
 
 const score = ({ confirmed, asked }: Progress) => `${confirmed}/${asked} (${percentOf(confirmed, asked)}%)`;
 
-/** Paper has no links, so their addresses are spelled out. An image is named, since it opens only in the app. */
-function wordingRenderer({ words }: ExportStyle) {
-  const parser = createParser();
-  let address = '';
-  parser.renderer.rules.image = (tokens, at) => `[${words.image}: ${escape(tokens[at]?.content ?? '')}]`;
-  parser.renderer.rules.link_open = (tokens, at) => {
-    const href = String(tokens[at]?.attrGet('href'));
-    address = tokens[at]?.info !== 'auto' && linkTarget(href) ? ` (${escape(href)})` : '';
-    return '<u>';
-  };
-  parser.renderer.rules.link_close = () => `</u>${address}`;
-  return parser;
-}
-
 /** The whole report as one file that needs no network and runs no script. */
 export function printablePage(
   style: ExportStyle,
   report: ReadReport,
   readers: Reader[],
-  wordings: PostRevision[],
+  printedWordings: string[],
   now: number,
 ) {
   const { words, time, place } = style;
-  const renderer = wordingRenderer(style);
   const apart = readers.filter((reader) => !isCounted(reader));
   const facts = [
     [words.states.confirmed, score(report)],
@@ -79,12 +62,7 @@ export function printablePage(
     `<p class="brand">Branchline · ${words.report}</p><h1>${escape(report.title)}</h1>`,
     `<dl>${facts.map(([label, value]) => `<div><dt>${label}<dd>${escape(value)}</div>`).join('')}</dl>`,
     `<h2>${words.wordings}</h2>`,
-    ...wordings.flatMap(({ revision, createdAt, asksToConfirm, title, body, imageUrls }) => [
-      `<article><p class="note">${words.version} ${revision} · ${time(createdAt)} · ${asksToConfirm ? words.asksToConfirm : words.asksNothing}</p>`,
-      `<h3>${escape(title)}</h3>${renderer.render(body)}`,
-      imageUrls.length > 0 ? `<p class="note">${words.attachedImages}: ${imageUrls.length}</p>` : '',
-      '</article>',
-    ]),
+    ...printedWordings,
     `<h2>${words.locations}</h2>`,
     table([
       [words.region, words.location, words.states.confirmed, words.states.outstanding],
