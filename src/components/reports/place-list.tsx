@@ -93,6 +93,7 @@ export function PlaceList({
   return (
     <RecordList
       layout="rows"
+      topWith={search}
       header={header}
       query={{ data: rows, error: null, refetch: askReportAgain }}
       empty={{ icon: IconMapPin, title: t(search ? 'common.noMatches' : 'reports.empty.places') }}

@@ -91,6 +91,7 @@ export function ReaderList({ report, group, placeId, search = '', header }: Prop
   return (
     <RecordList
       layout="rows"
+      topWith={sought}
       header={header}
       query={useReaders(report, { group, placeId, search: sought })}
       empty={{ icon: IconUsers, title: t(sought ? 'common.noMatches' : `reports.empty.${group}`) }}

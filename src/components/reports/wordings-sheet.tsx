@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReadReport } from '@domain/reports/report';
 
-import { useWording } from '@/hooks/reports/use-wording';
+import { useRevision } from '@/hooks/news/use-post';
 import { formatDateTime } from '@/lib/format';
 
 import { LongMarkdown } from '../markdown/long-markdown';
@@ -17,7 +17,7 @@ import { Text } from '../ui/text';
 export function WordingsSheet({ report, onClose }: { report: ReadReport; onClose: () => void }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(report.wordings.at(-1)?.revision ?? 1);
-  const wording = useWording(report.postId, shown);
+  const wording = useRevision(report.postId, shown);
   const options = report.wordings.map(({ revision }) => ({
     value: revision,
     label: t('reports.version', { revision }),

@@ -34,7 +34,6 @@ const en = {
   asksToConfirm: 'everyone was asked to confirm',
   asksNothing: 'no new confirmation asked',
   image: 'Image',
-  attachedImages: 'Attached images',
 };
 
 export type ExportWords = typeof en;
@@ -75,6 +74,5 @@ export const exportWords: Record<Locale, ExportWords> = {
     asksToConfirm: 'von allen zu bestätigen',
     asksNothing: 'keine neue Bestätigung verlangt',
     image: 'Bild',
-    attachedImages: 'Angehängte Bilder',
   },
 };
