@@ -2,7 +2,8 @@ import type { z } from 'zod';
 
 import { postRevision } from '../news/revision';
 import type { Curve } from './curve';
-import type { Progress, RegionProgress } from './progress';
+import { outstandingOf, type Progress, type RegionProgress } from './progress';
+import type { ReaderGroup } from './reader';
 
 export const wordingFacts = postRevision.pick({
   revision: true,
@@ -41,3 +42,10 @@ export const placesOf = ({ regions }: ReadReport) => regions.flatMap(({ places }
 
 export const progressAt = (report: ReadReport, placeId: string): Progress =>
   placesOf(report).find(({ id }) => id === placeId) ?? { asked: 0, confirmed: 0 };
+
+/** How many people a list holds. The invited are not counted by place. */
+export function groupSize(report: ReadReport, group: ReaderGroup, placeId?: string): number | undefined {
+  if (group === 'invited') return placeId ? undefined : report.invited;
+  const progress = placeId ? progressAt(report, placeId) : report;
+  return group === 'confirmed' ? progress.confirmed : outstandingOf(progress);
+}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { FileScope } from '@domain/files/scope';
 import { image } from '@domain/markdown/edits';
 
-import { radius, space } from '@/constants/tokens';
+import { radius, space, typeScale } from '@/constants/tokens';
 import { useUpload } from '@/hooks/files/use-upload';
 import { useEdits } from '@/hooks/markdown/use-edits';
 import { useLayout } from '@/hooks/ui/use-layout';
@@ -92,7 +92,7 @@ export function FormMarkdown<Values extends FieldValues, Output>({
           placeholder={placeholder}
           invalid={invalid}
           onBlur={onBlur}
-          style={{ height: BOX_HEIGHT[tablet ? 'roomy' : 'phone'] }}
+          style={{ height: BOX_HEIGHT[tablet ? 'roomy' : 'phone'], lineHeight: typeScale.body.lineHeight }}
         />
       ) : (
         <View style={styles.preview}>

@@ -16,8 +16,8 @@ export const useMarkdownStyles = themedStyles((colors) => {
   return {
     body: { ...typeScale.body, color: colors.text, gap: space.snug },
     paragraph: { gap: space.sm },
-    heading1: { fontSize: 26, lineHeight: 34, fontWeight: '700', marginTop: space.sm },
-    heading2: { fontSize: 21, lineHeight: 28, fontWeight: '600', marginTop: space.sm },
+    heading1: { fontSize: 23, lineHeight: 30, fontWeight: '700', marginTop: space.sm },
+    heading2: { fontSize: 20, lineHeight: 28, fontWeight: '600', marginTop: space.sm },
     heading3: { ...typeScale.title, marginTop: space.xs },
     heading4: typeScale.heading,
     heading5: typeScale.strong,

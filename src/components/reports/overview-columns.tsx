@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OVERVIEW_MEASURES, type OverviewRow } from '@domain/reports/overview';
 
+import { space } from '@/constants/tokens';
 import { usePlaceName } from '@/hooks/reports/use-report';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { formatNumber } from '@/lib/format';
@@ -17,7 +19,7 @@ export function useOverviewColumns(): Column<OverviewRow>[] {
   return [
     {
       title: t('reports.overview.location'),
-      flex: 1.4,
+      flex: 1.6,
       cell: (row) => (
         <>
           <Text kind="strong">{placeName(row)}</Text>
@@ -41,7 +43,13 @@ export function useOverviewColumns(): Column<OverviewRow>[] {
       return {
         title,
         cell: (row: OverviewRow) =>
-          row[measure].all > 0 ? <ShareBar {...row[measure]} label={title} /> : '–',
+          row[measure].all > 0 ? (
+            <View style={tablet && { marginRight: space.lg }}>
+              <ShareBar {...row[measure]} label={title} />
+            </View>
+          ) : (
+            '–'
+          ),
       };
     }),
   ];

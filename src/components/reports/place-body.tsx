@@ -25,6 +25,7 @@ export function PlaceBody({
   const [group, setGroup] = useState<ReaderGroup>(outstandingOf(progress) > 0 ? 'outstanding' : 'confirmed');
   return (
     <ReportLayout
+      stacked
       summary={<ProgressCard report={report} progress={progress} stale={stale} />}
       controls={<Segments options={groups} value={group} onChange={setGroup} />}
     >

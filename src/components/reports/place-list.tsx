@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { matchesSearch } from '@domain/common/text';
 import { outstandingOf, percentOf, type PlaceProgress, type RegionProgress } from '@domain/reports/progress';
-import type { ReadReport } from '@domain/reports/report';
+import { placesOf, type ReadReport } from '@domain/reports/report';
 
 import { space } from '@/constants/tokens';
 import { askReportAgain, usePlaceName } from '@/hooks/reports/use-report';
@@ -19,6 +19,7 @@ import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
+import { ListCount } from './list-count';
 import { ShareBar } from './share-bar';
 
 function RegionRow({ region: { name, confirmed, asked } }: { region: RegionProgress }) {
@@ -91,16 +92,20 @@ export function PlaceList({
     return places.length > 0 ? [{ ...region, id: `region ${region.name}` }, ...places] : [];
   });
   return (
-    <RecordList
-      layout="rows"
-      topWith={search}
-      header={header}
-      query={{ data: rows, error: null, refetch: askReportAgain }}
-      empty={{ icon: IconMapPin, title: t(search ? 'common.noMatches' : 'reports.empty.places') }}
-      renderRow={(row) =>
-        'places' in row ? <RegionRow region={row} /> : <PlaceRow place={row} report={report} />
-      }
-    />
+    <>
+      {' '}
+      <RecordList
+        layout="rows"
+        topWith={search}
+        header={header}
+        query={{ data: rows, error: null, refetch: askReportAgain }}
+        empty={{ icon: IconMapPin, title: t(search ? 'common.noMatches' : 'reports.empty.places') }}
+        renderRow={(row) =>
+          'places' in row ? <RegionRow region={row} /> : <PlaceRow place={row} report={report} />
+        }
+      />
+      <ListCount shown={rows.filter((row) => 'region' in row).length} total={placesOf(report).length} />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Reader, ReaderGroup } from '@domain/reports/reader';
-import type { ReadReport } from '@domain/reports/report';
+import { groupSize, type ReadReport } from '@domain/reports/report';
 
 import { space } from '@/constants/tokens';
 import { useReaders } from '@/hooks/reports/use-readers';
@@ -17,6 +17,7 @@ import { Avatar } from '../ui/avatar';
 import { Badge } from '../ui/badge';
 import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { ListCount } from './list-count';
 
 const TYPING_PAUSE = 300;
 
@@ -88,20 +89,29 @@ export function ReaderList({ report, group, placeId, search = '', header }: Prop
   const { t } = useTranslation();
   const placeName = usePlaceName();
   const sought = useSettled(search.trim(), TYPING_PAUSE);
+  const readers = useReaders(report, { group, placeId, search: sought });
+  const shown = readers.data?.length ?? 0;
   return (
-    <RecordList
-      layout="rows"
-      topWith={sought}
-      header={header}
-      query={useReaders(report, { group, placeId, search: sought })}
-      empty={{ icon: IconUsers, title: t(sought ? 'common.noMatches' : `reports.empty.${group}`) }}
-      renderRow={(reader) => (
-        <ReaderRow
-          reader={reader}
-          overdue={report.overdue}
-          place={placeId ? undefined : placeName({ id: reader.placeId })}
-        />
-      )}
-    />
+    <>
+      {' '}
+      <RecordList
+        layout="rows"
+        topWith={sought}
+        header={header}
+        query={readers}
+        empty={{ icon: IconUsers, title: t(sought ? 'common.noMatches' : `reports.empty.${group}`) }}
+        renderRow={(reader) => (
+          <ReaderRow
+            reader={reader}
+            overdue={report.overdue}
+            place={placeId ? undefined : placeName({ id: reader.placeId })}
+          />
+        )}
+      />
+      <ListCount
+        shown={shown}
+        total={!readers.hasMore ? shown : sought ? undefined : groupSize(report, group, placeId)}
+      />
+    </>
   );
 }

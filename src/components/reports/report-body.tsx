@@ -11,16 +11,18 @@ import { useLayout } from '@/hooks/ui/use-layout';
 import { Segments } from '../ui/segments';
 import { SearchBox } from '../ui/text-box';
 import { CurveCard } from './curve-card';
+import { MomentSheet } from './moment-sheet';
 import { PlaceList } from './place-list';
 import { ProgressCard } from './progress-card';
 import { ReaderList } from './reader-list';
 import { ReportLayout } from './report-layout';
-import { SummaryCard } from './summary-card';
+import { SummaryCard, type ReportSheet } from './summary-card';
+import { WordingsSheet } from './wordings-sheet';
 
 interface Props {
   report: ReadReport;
   stale: boolean;
-  onMoment: (asOf: number | null) => void;
+  onMoment: (asOf: number) => void;
 }
 
 export function ReportBody({ report, stale, onMoment }: Props) {
@@ -28,6 +30,8 @@ export function ReportBody({ report, stale, onMoment }: Props) {
   const { wide } = useLayout();
   const [view, setView] = useState<'places' | ReaderGroup>('places');
   const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState<ReportSheet | null>(null);
+  const close = () => setSheet(null);
   const views = [{ value: 'places', label: t('reports.locations') } as const, ...useReaderGroups(report)];
 
   const controls = (
@@ -54,7 +58,7 @@ export function ReportBody({ report, stale, onMoment }: Props) {
   const summary =
     wide || view === 'places' ? (
       <>
-        <SummaryCard report={report} stale={stale} onMoment={onMoment} />
+        <SummaryCard report={report} stale={stale} onOpen={setSheet} />
         <CurveCard report={report} />
       </>
     ) : (
@@ -62,14 +66,18 @@ export function ReportBody({ report, stale, onMoment }: Props) {
     );
 
   return (
-    <ReportLayout summary={summary} controls={controls}>
-      {(header) =>
-        view === 'places' ? (
-          <PlaceList report={report} search={wide ? search : ''} header={header} />
-        ) : (
-          <ReaderList key={view} report={report} group={view} search={search} header={header} />
-        )
-      }
-    </ReportLayout>
+    <>
+      <ReportLayout summary={summary} controls={controls}>
+        {(header) =>
+          view === 'places' ? (
+            <PlaceList report={report} search={wide ? search : ''} header={header} />
+          ) : (
+            <ReaderList key={view} report={report} group={view} search={search} header={header} />
+          )
+        }
+      </ReportLayout>
+      {sheet === 'moment' && <MomentSheet report={report} onChoose={onMoment} onClose={close} />}
+      {sheet === 'wordings' && <WordingsSheet report={report} onClose={close} />}
+    </>
   );
 }

@@ -14,12 +14,14 @@ interface Props {
   summary: ReactNode;
   /** What chooses the list. */
   controls: ReactNode;
+  /** Keeps a short summary above the list on a wide screen too. */
+  stacked?: boolean;
   /** The list, given what scrolls away above its rows. */
   children: (header: ReactNode) => ReactNode;
 }
 
 /** Figures beside the list on a wide screen. On a phone the controls stay at the top, and the figures lead the list. */
-export function ReportLayout({ summary, controls, children }: Props) {
+export function ReportLayout({ summary, controls, stacked, children }: Props) {
   const styles = useStyles();
   const { wide } = useLayout();
   const toolbar = (
@@ -39,6 +41,17 @@ export function ReportLayout({ summary, controls, children }: Props) {
           ),
         )}
       </>
+    );
+  }
+  if (stacked) {
+    return (
+      <Stack grow style={[styles.frame, styles.cards, column('reading')]}>
+        {summary}
+        <Card flush style={styles.side}>
+          {toolbar}
+          {children(null)}
+        </Card>
+      </Stack>
     );
   }
   return (

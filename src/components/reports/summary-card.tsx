@@ -1,6 +1,5 @@
 import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
 import IconVersions from '@tabler/icons-react-native/IconVersions';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { outstandingOf } from '@domain/reports/progress';
@@ -11,22 +10,20 @@ import { Callout } from '../ui/callout';
 import { Figures } from '../ui/figures';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
-import { MomentSheet } from './moment-sheet';
 import { ProgressCard } from './progress-card';
-import { WordingsSheet } from './wordings-sheet';
 
 const SILENT_NAMED = 5;
+
+export type ReportSheet = 'moment' | 'wordings';
 
 interface Props {
   report: ReadReport;
   stale: boolean;
-  onMoment: (asOf: number | null) => void;
+  onOpen: (sheet: ReportSheet) => void;
 }
 
-export function SummaryCard({ report, stale, onMoment }: Props) {
+export function SummaryCard({ report, stale, onOpen }: Props) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'moment' | 'wordings' | null>(null);
-  const close = () => setSheet(null);
   const { confirmed, invited, overdue, wordings } = report;
   const locations = placesOf(report).filter(({ name }) => name);
   const complete = locations.filter((place) => outstandingOf(place) === 0);
@@ -68,7 +65,7 @@ export function SummaryCard({ report, stale, onMoment }: Props) {
           kind="secondary"
           icon={IconCalendarTime}
           label={t('reports.asOf.open')}
-          onPress={() => setSheet('moment')}
+          onPress={() => onOpen('moment')}
         />
         {wordings.length > 0 && (
           <Button
@@ -76,12 +73,10 @@ export function SummaryCard({ report, stale, onMoment }: Props) {
             kind="secondary"
             icon={IconVersions}
             label={t('reports.wordings.title')}
-            onPress={() => setSheet('wordings')}
+            onPress={() => onOpen('wordings')}
           />
         )}
       </Row>
-      {sheet === 'moment' && <MomentSheet report={report} onChoose={onMoment} onClose={close} />}
-      {sheet === 'wordings' && <WordingsSheet report={report} onClose={close} />}
     </ProgressCard>
   );
 }

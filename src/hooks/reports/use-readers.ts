@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReaderQuery } from '@domain/reports/commands';
 import { READER_GROUPS } from '@domain/reports/reader';
-import { placesOf, type ReadReport } from '@domain/reports/report';
+import { isLive, placesOf, type ReadReport } from '@domain/reports/report';
 
 import { callCommand } from '@/api-client/commands';
 
-import { useAskedPages } from './use-asked-pages';
+import { useAskedPages } from '../data/use-asked-pages';
 
-/** One list of a report's people. It is read again only when the figures above it have moved. */
+/** For what the figures do not show, such as a reminder. */
+const REFRESH_EVERY = 30_000;
+
+/** One list of a report's people. It is read again as soon as the figures above it have moved. */
 export function useReaders(report: ReadReport, list: Pick<ReaderQuery, 'group' | 'placeId' | 'search'>) {
   const input = { postId: report.postId, asOf: report.asOf, ...list };
-  const readers = useAskedPages(['reports.readers', input], null as ReaderQuery['after'], (after) =>
-    callCommand('reports.readers', { ...input, after }),
+  const readers = useAskedPages(
+    ['reports.readers', input],
+    (after?: ReaderQuery['after']) => callCommand('reports.readers', { ...input, after }),
+    { every: isLive(report) ? REFRESH_EVERY : undefined },
   );
 
   const places = placesOf(report);

@@ -15,11 +15,16 @@ export const useReadProgress = (postId: string) => useAsked('reports.progress', 
 /** The report that a screen's address names. The past does not change, so only the live one is asked again. */
 export function useReport(address: { postId: string; asOf?: string }) {
   const asOf = millis.safeParse(Number(address.asOf || NaN)).data ?? null;
-  return useAsked(
+  const { postId } = address;
+  const past = useAsked('reports.read', asOf === null ? null : { postId, asOf });
+  // The server's clock decides whether a moment has passed.
+  const live = asOf === null || past.data?.asOf === null;
+  const now = useAsked(
     'reports.read',
-    { postId: address.postId, asOf },
-    asOf === null ? REFRESH_EVERY : undefined,
+    live ? { postId, asOf: null } : null,
+    live ? REFRESH_EVERY : undefined,
   );
+  return live ? now : past;
 }
 
 export const askReportAgain = () => queryClient.invalidateQueries({ queryKey: ['asked', 'reports.read'] });

@@ -1,6 +1,7 @@
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OVERVIEW_MEASURES, type OverviewRow } from '@domain/reports/overview';
 
@@ -9,11 +10,15 @@ import { useOverviewColumns } from '@/components/reports/overview-columns';
 import { ListScreen } from '@/components/templates/list-screen';
 import { RecordTable } from '@/components/templates/record-table';
 import { Segments } from '@/components/ui/segments';
+import { Row } from '@/components/ui/stack';
 import { SearchBox } from '@/components/ui/text-box';
 import { useOverview, type OverviewOrder } from '@/hooks/reports/use-overview';
 import { usePlaceName } from '@/hooks/reports/use-report';
 
 const ORDERS = ['name', ...OVERVIEW_MEASURES] as const;
+
+/** Side by side where there is room. */
+const half = { flexGrow: 1, flexShrink: 1, flexBasis: 360 };
 
 export function OverviewScreen() {
   const { t } = useTranslation();
@@ -34,13 +39,18 @@ export function OverviewScreen() {
       width="table"
       refreshes={overview}
       toolbar={
-        <>
-          <SearchBox label={t('reports.findLocation')} value={search} onChangeText={setSearch} />
-          <Segments options={orders} value={order} onChange={setOrder} />
-        </>
+        <Row wrap>
+          <View style={half}>
+            <SearchBox label={t('reports.findLocation')} value={search} onChangeText={setSearch} />
+          </View>
+          <View style={half}>
+            <Segments options={orders} value={order} onChange={setOrder} />
+          </View>
+        </Row>
       }
     >
       <RecordTable
+        key={order}
         query={overview}
         total={overview.total}
         columns={columns}

@@ -3,8 +3,8 @@ import { isLive, progressAt } from '@domain/reports/report';
 
 import { PlaceBody } from '@/components/reports/place-body';
 import { RemindButton } from '@/components/reports/remind-button';
+import { ReportScreen } from '@/components/reports/report-screen';
 import { Loaded } from '@/components/templates/loaded';
-import { Screen } from '@/components/templates/screen';
 import type { RouteProps } from '@/constants/routes';
 import { usePlaceName, useReport } from '@/hooks/reports/use-report';
 
@@ -15,14 +15,14 @@ export function PlaceReadersScreen({ route: { params } }: RouteProps<'PlaceReade
   const report = query.data;
   const remindable = report && isLive(report) ? outstandingOf(progressAt(report, placeId)) : 0;
   return (
-    <Screen
+    <ReportScreen
       title={placeName({ id: placeId })}
       subtitle={report?.title}
-      footer={remindable > 0 && <RemindButton postId={postId} placeId={placeId} count={remindable} />}
+      main={remindable > 0 && <RemindButton postId={postId} placeId={placeId} count={remindable} />}
     >
       <Loaded query={query}>
         {(loaded) => <PlaceBody report={loaded} placeId={placeId} stale={query.isError} />}
       </Loaded>
-    </Screen>
+    </ReportScreen>
   );
 }

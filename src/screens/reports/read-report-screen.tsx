@@ -6,8 +6,8 @@ import { isLive } from '@domain/reports/report';
 import { ExportButton } from '@/components/reports/export-button';
 import { RemindButton } from '@/components/reports/remind-button';
 import { ReportBody } from '@/components/reports/report-body';
+import { ReportScreen } from '@/components/reports/report-screen';
 import { Loaded } from '@/components/templates/loaded';
-import { Screen } from '@/components/templates/screen';
 import { Button } from '@/components/ui/button';
 import type { RouteProps } from '@/constants/routes';
 import { useReport } from '@/hooks/reports/use-report';
@@ -21,11 +21,11 @@ export function ReadReportScreen({ route: { params }, navigation }: RouteProps<'
   const remindable = report && isLive(report) ? outstandingOf(report) : 0;
 
   return (
-    <Screen
+    <ReportScreen
       title={t('reports.title')}
       subtitle={report?.title}
       actions={report && <ExportButton report={report} />}
-      footer={
+      main={
         past ? (
           <Button grow label={t('reports.asOf.leave')} onPress={() => showMoment(null)} />
         ) : (
@@ -38,6 +38,6 @@ export function ReadReportScreen({ route: { params }, navigation }: RouteProps<'
           <ReportBody key={loaded.asOf} report={loaded} stale={query.isError} onMoment={showMoment} />
         )}
       </Loaded>
-    </Screen>
+    </ReportScreen>
   );
 }

@@ -9,6 +9,7 @@ import { peopleTable, type ExportStyle } from './table';
 
 const STYLES = `
 @page { size: A4 landscape; margin: 14mm; @bottom-right { content: counter(page) " / " counter(pages); font: 11px system-ui } }
+html { color-scheme: only light; background: #fff }
 body { max-width: 1100px; margin: 24px auto; padding: 0 16px; color: #262626; font: 14px/1.5 system-ui, sans-serif; overflow-wrap: break-word }
 h1 { margin: 0 0 12px; font-size: 26px; line-height: 1.25 }
 body > h2 { margin: 28px 0 8px; padding-bottom: 4px; border-bottom: 2px solid #15803d; font-size: 18px }
@@ -56,7 +57,7 @@ export function printablePage(
 
   return [
     `<!doctype html><html lang="${style.locale}"><meta charset="utf-8">`,
-    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
+    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">`,
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<title>${words.report}: ${escape(report.title)}</title><style>${STYLES}</style><body>`,
     `<p class="brand">Branchline · ${words.report}</p><h1>${escape(report.title)}</h1>`,
