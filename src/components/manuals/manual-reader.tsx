@@ -1,31 +1,35 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import IconHistory from '@tabler/icons-react-native/IconHistory';
 import IconList from '@tabler/icons-react-native/IconList';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Manual } from '@domain/manuals/manual';
 import { splitSections } from '@domain/markdown/sections';
 
-import { radius, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useCan } from '@/hooks/auth/use-me';
+import { useScrollTarget } from '@/hooks/manuals/use-scroll-target';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useGradually } from '@/hooks/ui/use-gradually';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
 import { MarkdownView } from '../markdown/markdown-view';
 import { marking } from '../search/marked';
-import { column } from '../templates/page';
+import { Page } from '../templates/page';
 import { Screen } from '../templates/screen';
 import { Button, IconButton } from '../ui/button';
+import { Card } from '../ui/card';
 import { Sheet } from '../ui/sheet';
-import { Row, Stack } from '../ui/stack';
+import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Contents } from './contents';
 import { ManualActions } from './manual-actions';
 import { ManualLead } from './manual-lead';
 import { WhatChanged } from './what-changed';
+
+const PARTS_AT_ONCE = 12;
 
 interface Props {
   manual: Manual;
@@ -35,7 +39,7 @@ interface Props {
   find?: string;
 }
 
-/** One version of a manual. Its text is a list of parts, so a long one opens at any section as fast as a short one. */
+/** One version of a manual. It is one page rather than a recycling list, so that it is read out, selected and found in order. */
 export function ManualReader({ manual, section, find }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,21 +48,19 @@ export function ManualReader({ manual, section, find }: Props) {
   const editor = useCan('editor');
   const [choosing, setChoosing] = useState(false);
   const sections = useMemo(() => splitSections(manual.body), [manual.body]);
-  const parts = useMemo(
-    () => sections.flatMap(({ anchor, parts: own }) => own.map((body) => ({ anchor, body }))),
-    [sections],
-  );
   const renderText = useMemo(() => (find ? marking(new Set(find.split(' '))) : undefined), [find]);
-  const list = useRef<FlashListRef<(typeof parts)[number]>>(null);
+  const { anchor, goTo, content, target, pageProps } = useScrollTarget(section);
 
-  function goTo(anchor: string | undefined) {
-    const index = parts.findIndex((part) => part.anchor === anchor);
+  const parts = sections.flatMap((one) => one.parts.map((body) => ({ anchor: one.anchor, body })));
+  const targetIndex = parts.findIndex((part) => part.anchor === anchor);
+  const drawn = Math.max(useGradually(parts.length, PARTS_AT_ONCE), targetIndex + PARTS_AT_ONCE);
+
+  function choose(chosen: string) {
     setChoosing(false);
-    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+    goTo(chosen);
   }
-
   const headings = sections.filter(({ level, title }) => title && level <= 3);
-  const contents = headings.length > 1 && <Contents headings={headings} onChoose={goTo} />;
+  const contents = headings.length > 1 && <Contents headings={headings} onChoose={choose} />;
   const inSheet = contents &&
     !wide && { icon: IconList, label: t('manuals.contents'), onPress: () => setChoosing(true) };
   const history = () => navigation.navigate('ManualHistory', { manualId: manual.manualId }, { pop: true });
@@ -75,38 +77,24 @@ export function ManualReader({ manual, section, find }: Props) {
       footer={editor && <ManualActions manual={manual} />}
     >
       <Row grow gap="none" align="stretch">
-        <Stack grow>
-          <FlashList
-            ref={list}
-            data={parts}
-            extraData={renderText}
-            onLoad={() => goTo(section)}
-            // A page of plain text must scroll by keyboard too.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            ListHeaderComponent={
-              <Stack style={[styles.head, column('reading')]}>
-                <ManualLead manual={manual}>{inSheet && <Button kind="secondary" {...inSheet} />}</ManualLead>
-                <WhatChanged manual={manual} />
-              </Stack>
-            }
-            renderItem={({ item, index }) => (
-              <View style={[styles.gutter, column('reading')]}>
-                <View
-                  style={[
-                    styles.paper,
-                    index === 0 && styles.first,
-                    index === parts.length - 1 && styles.last,
-                  ]}
-                >
-                  <MarkdownView body={item.body} renderText={renderText} />
-                </View>
-              </View>
+        <Page {...pageProps} style={styles.page}>
+          <View ref={content} collapsable={false} style={styles.cards}>
+            <ManualLead manual={manual}>{inSheet && <Button kind="secondary" {...inSheet} />}</ManualLead>
+            <WhatChanged manual={manual} />
+            {parts.length > 0 && (
+              <Card style={styles.text}>
+                {parts.slice(0, drawn).map(({ body }, index) => (
+                  <View key={index} ref={index === targetIndex ? target : null} collapsable={false}>
+                    <MarkdownView body={body} renderText={renderText} />
+                  </View>
+                ))}
+              </Card>
             )}
-          />
-        </Stack>
+          </View>
+        </Page>
         {contents && wide && (
           <ScrollView style={styles.side}>
-            <Text kind="overline" ink="muted" level={2} style={styles.head}>
+            <Text kind="overline" ink="muted" level={2} style={styles.sideTitle}>
               {t('manuals.contents')}
             </Text>
             {contents}
@@ -123,25 +111,9 @@ export function ManualReader({ manual, section, find }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  head: { padding: space.md },
-  gutter: { paddingHorizontal: space.md },
-  // The parts together look like one card.
-  paper: {
-    paddingHorizontal: space.md,
-    paddingTop: space.snug,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: space.md,
-    paddingBottom: space.md,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+  page: { flex: 1 },
+  cards: { gap: space.md },
+  text: { gap: space.snug },
   side: {
     flexGrow: 0,
     width: 260,
@@ -149,4 +121,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  sideTitle: { padding: space.md, paddingBottom: space.xs },
 }));

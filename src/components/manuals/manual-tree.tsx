@@ -71,6 +71,7 @@ export function ManualTree({ header }: { header?: ReactNode }) {
     <RecordList
       query={{ ...catalogue, data: rows }}
       layout="rows"
+      reorders
       header={header}
       renderRow={renderRow}
       empty={{

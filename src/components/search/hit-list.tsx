@@ -30,6 +30,7 @@ export function HitList({ query, kinds, named, fetching }: Props) {
       <RecordList
         query={{ ...search, data: search.data?.length ? search.data : final }}
         layout="rows"
+        reorders
         topWith={query}
         renderRow={(hit) => <HitRow hit={hit} named={named} />}
         empty={{ icon: IconSearchOff, title: t('search.none.title'), message: t('search.none.message') }}

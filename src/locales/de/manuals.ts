@@ -109,7 +109,8 @@ export const manuals: typeof english = {
     note: 'Änderungshinweis',
     noteHint: 'Sagen Sie in ein, zwei Sätzen, was neu ist.',
     confirm: 'Lesebestätigung anfordern',
-    confirmHint: 'Veröffentlicht einen Pflichtbeitrag mit dem Änderungshinweis und einem Link zum Handbuch.',
+    confirmHint:
+      'Veröffentlicht einen Pflichtbeitrag für alle Mitarbeitenden, mit dem Änderungshinweis und einem Link zum Handbuch.',
     confirmBy: 'Bestätigen bis',
     done: 'Version {{version}} freigegeben',
   },

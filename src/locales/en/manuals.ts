@@ -105,7 +105,7 @@ export const manuals = {
     note: 'Change note',
     noteHint: 'Tell readers in a sentence or two what is new.',
     confirm: 'Ask for confirmation',
-    confirmHint: 'Publishes a required post with the change note and a link to the manual.',
+    confirmHint: 'Publishes a required post for all staff, with the change note and a link to the manual.',
     confirmBy: 'Confirm by',
     done: 'Version {{version}} released',
   },

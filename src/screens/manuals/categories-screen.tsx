@@ -1,4 +1,5 @@
 import IconFolders from '@tabler/icons-react-native/IconFolders';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,32 +7,46 @@ import { treeUnder, type Category } from '@domain/manuals/category';
 
 import { CategoryRow } from '@/components/manuals/category-row';
 import { CategorySheet } from '@/components/manuals/category-sheet';
-import { ListScreen } from '@/components/templates/list-screen';
-import { RecordList } from '@/components/templates/record-list';
+import { DetailScreen } from '@/components/templates/detail-screen';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Stack } from '@/components/ui/stack';
 import { useCategories } from '@/hooks/manuals/use-catalogue';
 
 export function CategoriesScreen() {
   const { t } = useTranslation();
   const categories = useCategories();
   const [editing, setEditing] = useState<{ category?: Category }>();
-  const all = categories.data;
   return (
-    <ListScreen
+    <DetailScreen
       title={t('manuals.categories.title')}
-      create={{ label: t('manuals.categories.add'), onPress: () => setEditing({}) }}
+      query={categories}
+      footer={
+        categories.data && (
+          <Button grow icon={IconPlus} label={t('manuals.categories.add')} onPress={() => setEditing({})} />
+        )
+      }
     >
-      <RecordList
-        query={{ ...categories, data: all && treeUnder(all, null) }}
-        renderRow={(category) => (
-          <CategoryRow category={category} all={all ?? []} onEdit={() => setEditing({ category })} />
-        )}
-        empty={{
-          icon: IconFolders,
-          title: t('manuals.categories.emptyTitle'),
-          message: t('manuals.categories.emptyMessage'),
-        }}
-      />
-      {editing && <CategorySheet {...editing} onClose={() => setEditing(undefined)} />}
-    </ListScreen>
+      {(all) => (
+        <Stack gap="sm">
+          {all.length === 0 && (
+            <EmptyState
+              icon={IconFolders}
+              title={t('manuals.categories.emptyTitle')}
+              message={t('manuals.categories.emptyMessage')}
+            />
+          )}
+          {treeUnder(all, null).map((category) => (
+            <CategoryRow
+              key={category.id}
+              category={category}
+              all={all}
+              onEdit={() => setEditing({ category })}
+            />
+          ))}
+          {editing && <CategorySheet {...editing} onClose={() => setEditing(undefined)} />}
+        </Stack>
+      )}
+    </DetailScreen>
   );
 }
