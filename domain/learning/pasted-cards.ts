@@ -15,11 +15,18 @@ export interface PasteProblem {
 
 const HEADINGS = ['front back', 'question answer', 'vorderseite ruckseite', 'frage antwort'];
 
+const isHeading = (front: string, back: string) => HEADINGS.includes(fold(`${front} ${back}`));
+
+/** Spreadsheets differ in which cells they quote. Without a sign that this one did, quotation marks are the editor's own. */
 function rowsOf(text: string): string[][] {
-  const quoted = Papa.parse<string[]>(text, { delimiter: '\t' });
-  // Spreadsheets quote only cells with a line break or a tab. Without any such cell, quotation marks are the editor's own.
-  const usesQuoting = quoted.errors.length === 0 && quoted.data.flat().some((cell) => /[\t\r\n]/.test(cell));
-  return usesQuoting ? quoted.data : Papa.parse<string[]>(text, { delimiter: '\t', fastMode: true }).data;
+  const literal = Papa.parse<string[]>(text, { delimiter: '\t', fastMode: true }).data;
+  const unquoted = Papa.parse<string[]>(text, { delimiter: '\t' });
+  const cells = literal.flat().filter(Boolean);
+  const wasQuoted =
+    unquoted.data.flat().some((cell) => /[\t\n]/.test(cell)) ||
+    cells.some((cell) => /^".*""/.test(cell)) ||
+    cells.every((cell) => cell.startsWith('"'));
+  return wasQuoted && unquoted.errors.length === 0 ? unquoted.data : literal;
 }
 
 /** Reads two columns as a spreadsheet puts them on the clipboard. `room` is how many more cards the lesson can take. */
@@ -28,6 +35,7 @@ export function readPastedCards(text: string, room: number): { cards: Sides[] } 
   if (text.length > COURSE_BYTES_MAX) return tooMany;
 
   const cards: Sides[] = [];
+  let swapped = false;
   for (const [index, row] of rowsOf(text.replace(/\r\n?/g, '\n')).entries()) {
     const [front, back, ...more] = row.map((cell) => cell.trim()).filter(Boolean);
     if (front === undefined) continue;
@@ -36,7 +44,8 @@ export function readPastedCards(text: string, room: number): { cards: Sides[] } 
     if (Math.max(front.length, back.length) > CARD_TEXT_MAX) {
       return { problem: { kind: 'tooLong', limit: CARD_TEXT_MAX, ...where } };
     }
-    if (!HEADINGS.includes(fold(`${front} ${back}`))) cards.push({ front, back });
+    if (isHeading(back, front)) swapped = true;
+    else if (!isHeading(front, back)) cards.push(swapped ? { front: back, back: front } : { front, back });
   }
   return cards.length > room ? tooMany : { cards };
 }

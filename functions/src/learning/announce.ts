@@ -9,13 +9,14 @@ import { defineJob } from '../core/jobs';
 import { notify } from '../notifications/notify';
 import { activeStaff, readPublication } from './records';
 
-/** Tells all staff of a version, for as long as the course stays published. */
+/** Tells all other staff of a version, for as long as the course stays published. */
 export const announceCourse = defineJob(
   'learning.announce',
   z.object({ courseId: id, version: z.int(), title: z.string(), after: id.nullable() }),
   async (ctx, state) => {
     const { courseId, version, title, after } = state;
-    if (!(await readPublication(ctx, courseId))?.published) return null;
+    const course = await readPublication(ctx, courseId);
+    if (!course?.published) return null;
     const staff = activeStaff(ctx).orderBy(FieldPath.documentId()).select().limit(PAGE);
     const userIds = (await (after ? staff.startAfter(after) : staff).get()).docs.map((person) => person.id);
     await notify(
@@ -27,7 +28,7 @@ export const announceCourse = defineJob(
         actorId: null,
         path: coursePath(courseId),
       },
-      userIds,
+      userIds.filter((userId) => userId !== course.ownerId),
     );
     const last = userIds[PAGE - 1];
     return last ? { ...state, after: last } : null;

@@ -19,6 +19,7 @@ export const activeStaff = (ctx: Context) =>
 
 const publication = z.object({
   title: z.string(),
+  ownerId: z.string(),
   published: z.boolean(),
   version: z.int(),
   publishedLessonIds: z.array(partId).default([]),

@@ -32,9 +32,11 @@ export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, c
   const navigation = useAppNavigation();
   const unguarded = useLeaveGuard(unsaved, onDiscard);
   const step = steps?.current;
-  const [submittedIn, setSubmittedIn] = useState(step);
+  // A failure is shown until its step is left.
+  const [submitted, setSubmitted] = useState<{ step?: number }>();
+  if (submitted && submitted.step !== step) setSubmitted(undefined);
   const sending = useSubmit(() => {
-    setSubmittedIn(step);
+    setSubmitted({ step });
     return unguarded(() => submit.onPress?.());
   });
   const typing = useKeyboardShown();
@@ -45,7 +47,7 @@ export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, c
 
   const footer = (
     <>
-      {!!sending.failure && submittedIn === step && (
+      {!!sending.failure && submitted && (
         <View style={{ width: '100%' }}>
           <Callout accent="danger" message={sending.failure} />
         </View>

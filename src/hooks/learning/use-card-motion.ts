@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, PanResponder, Platform } from 'react-native';
 
 /** How far a thumb moves before it counts as a swipe, and before that swipe answers. */
@@ -24,7 +24,8 @@ export function useCardMotion(flipped: boolean, onSwipe: ((known: boolean) => vo
 
   useEffect(() => void glide(entry, 1, 200), [entry]);
   useEffect(() => void glide(turn, flipped ? 1 : 0, 340), [turn, flipped]);
-  useEffect(() => void (swiped && onSwipe?.(swiped.known)), [swiped, onSwipe]);
+  const answer = useEffectEvent((known: boolean) => onSwipe?.(known));
+  useEffect(() => swiped && answer(swiped.known), [swiped]);
 
   // A responder holds its gesture's state, so it must not be made anew while a thumb is down.
   const { panHandlers } = useMemo(

@@ -45,6 +45,3 @@ const gather = (results: UseQueryResult<Course | null>[]) =>
 /** The content of these courses, as far as it can be had; undefined while it loads. */
 export const useCourses = (outlines: CourseOutline[]): Course[] | undefined =>
   useQueries({ queries: outlines.map(courseQuery), combine: gather });
-
-/** Every published course with its lessons and cards, also offline. */
-export const usePublishedCourses = () => useCourses(useCourseOutlines().data ?? []);

@@ -1,39 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import type { ReportPage } from '@domain/learning/report';
+import type { ReportPage, StateCounts } from '@domain/learning/report';
 
 import type { Paged } from '../data/use-paged-list';
+import { useAskedPages } from '../reports/use-asked-pages';
 
 export const REPORT_REFRESH = 30_000;
 
-/** The rows of a report's pages as one list. A page that a filter left empty is followed by the next at once. */
-export function useReportPages<Row, Cursor>(
+/** One list of a course's report. It is read again when the course's counts move. */
+export function useReportPages<Row extends { id: string }, Cursor>(
   key: unknown[],
+  counts: StateCounts,
   fetchPage: (after: Cursor | undefined) => Promise<ReportPage<Row, Cursor>>,
 ): Paged<Row> {
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetching } = useInfiniteQuery({
-    queryKey: ['asked', ...key],
-    initialPageParam: {} as { after?: Cursor },
-    queryFn: ({ pageParam }) => fetchPage(pageParam.after),
-    getNextPageParam: ({ next }) => (next === null ? null : { after: next }),
-    staleTime: 0,
-    // A refresh asks for every page again, so a list that has been scrolled waits for the button.
-    refetchInterval: ({ state }) => state.data?.pages.length === 1 && REPORT_REFRESH,
-    subscribed: useIsFocused(),
-  });
+  const pages = useAskedPages<Cursor | undefined, ReportPage<Row, Cursor>>(key, undefined, fetchPage);
 
-  const skip = hasNextPage && !isFetching && !error && data?.pages.at(-1)?.rows.length === 0;
+  const follow = useEffectEvent(() => void (pages.data && pages.refetch({ cancelRefetch: false })));
+  useEffect(() => follow(), [counts]);
+
+  // A filter can leave the first pages empty, and an empty list has no end to scroll to.
+  const blank = pages.data?.length === 0 && pages.hasMore && !pages.isFetching && !pages.error;
+  const loadMore = useEffectEvent(() => void pages.loadMore());
   useEffect(() => {
-    if (skip) void fetchNextPage();
-  }, [skip, fetchNextPage]);
+    if (blank) loadMore();
+  }, [blank, pages.data]);
 
-  return {
-    data: data?.pages.flatMap(({ rows }) => rows),
-    error,
-    refetch,
-    hasMore: hasNextPage,
-    loadMore: () => fetchNextPage({ cancelRefetch: false }),
-  };
+  return pages;
 }

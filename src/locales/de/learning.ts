@@ -53,7 +53,6 @@ export const learning: typeof english = {
     onceMore: 'Karten noch einmal durchgehen',
   },
   video: {
-    name: 'Video',
     minutes: 'Video, {{minutes}} Min.',
     watched: '{{value}} % angesehen',
     rule: 'Die Lektion ist abgeschlossen, sobald Sie {{value}} % angesehen haben. Übersprungenes zählt nicht.',
@@ -148,6 +147,7 @@ export const learning: typeof english = {
       cards: 'Lernkarten hinzufügen',
       video: 'Video hinzufügen',
     },
+    uploading: 'Wird hochgeladen …',
     card: 'Karte {{number}}',
     addCard: 'Karte hinzufügen',
     testHint: 'Der Abschlusstest ist optional. Ohne Fragen endet der Kurs mit der letzten Lektion.',
@@ -188,6 +188,10 @@ export const learning: typeof english = {
   publish: {
     action: 'Kurs veröffentlichen',
     changes: 'Änderungen veröffentlichen',
+    question: 'Diesen Kurs jetzt veröffentlichen?',
+    loudly: 'Alle Mitarbeitenden erhalten ihn sofort und werden benachrichtigt.',
+    quietly: 'Alle Mitarbeitenden erhalten ihn sofort, ohne Benachrichtigung.',
+    uploading: 'Ein Video wird noch hochgeladen. Veröffentlichen Sie, sobald es fertig ist.',
     done: 'Der Kurs ist veröffentlicht',
     cards: 'Karten',
     questions: 'Fragen',

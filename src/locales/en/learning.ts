@@ -51,7 +51,6 @@ export const learning = {
     onceMore: 'Go through the deck again',
   },
   video: {
-    name: 'Video',
     minutes: 'Video, {{minutes}} min',
     watched: '{{value}}% watched',
     rule: 'The lesson is complete once you have watched {{value}}%. Skipped parts do not count.',
@@ -145,6 +144,7 @@ export const learning = {
       cards: 'Add flashcards',
       video: 'Add a video',
     },
+    uploading: 'Uploading…',
     card: 'Card {{number}}',
     addCard: 'Add a card',
     testHint: 'The final test is optional. Without questions, the course ends with its last lesson.',
@@ -183,6 +183,10 @@ export const learning = {
   publish: {
     action: 'Publish the course',
     changes: 'Publish changes',
+    question: 'Publish this course now?',
+    loudly: 'All staff get it at once, and are notified.',
+    quietly: 'All staff get it at once, without a notification.',
+    uploading: 'A video is still uploading. Publish once it is there.',
     done: 'The course is published',
     cards: 'Cards',
     questions: 'Questions',

@@ -93,13 +93,24 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
         )
       }
     >
-      {view === 'overview' && (
-        <Loaded query={summary}>{(data) => <ReportOverview courseId={courseId} summary={data} />}</Loaded>
-      )}
-      {view === 'locations' && (
-        <LocationsTable courseId={courseId} search={search.locations} onOpen={showPeopleAt} />
-      )}
-      {view === 'people' && <PeopleTable courseId={courseId} search={search.people} {...filters} />}
+      <Loaded query={summary}>
+        {(data) => (
+          <>
+            {view === 'overview' && <ReportOverview courseId={courseId} summary={data} />}
+            {view === 'locations' && (
+              <LocationsTable
+                courseId={courseId}
+                totals={data.counts}
+                search={search.locations}
+                onOpen={showPeopleAt}
+              />
+            )}
+            {view === 'people' && (
+              <PeopleTable courseId={courseId} totals={data.counts} search={search.people} {...filters} />
+            )}
+          </>
+        )}
+      </Loaded>
     </ListScreen>
   );
 }

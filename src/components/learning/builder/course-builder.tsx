@@ -9,8 +9,10 @@ import { Refusal } from '@domain/refusal';
 
 import type { OpenCourse } from '@/hooks/learning/use-course-editor';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { Problem } from '@/lib/errors';
 import { showSuccess } from '@/lib/feedback';
 import { runCommand } from '@/services/commands';
+import { confirm } from '@/stores/confirm';
 
 import { FormScreen } from '../../templates/form-screen';
 import { IconButton } from '../../ui/button';
@@ -53,12 +55,18 @@ export function CourseBuilder(course: OpenCourse) {
   const [openId, onOpen] = useState<string>();
   const [announceChosen, setAnnounce] = useState<boolean>();
   const announce = announceChosen ?? !stored?.published;
+  const [uploading, setUploading] = useState<Record<string, boolean>>({});
+  const anyUploading = Object.values(uploading).includes(true);
+  const publishLabel = t(stored?.published ? 'learning.publish.changes' : 'learning.publish.action');
   const step = STEPS[current];
   const editing = { content, change: editor.change, openId, onOpen };
 
   async function publish() {
+    if (anyUploading) throw new Problem(t('learning.publish.uploading'));
     const revision = await editor.save();
     if (!revision || gapsOf(content).length > 0) throw new Refusal('learning.refusals.incomplete');
+    const message = t(announce ? 'learning.publish.loudly' : 'learning.publish.quietly');
+    if (!(await confirm({ title: t('learning.publish.question'), message, action: publishLabel }))) return;
     await runCommand('learning.publish', { courseId, revision, announce });
     setAnnounce(undefined);
     showSuccess(t('learning.publish.done'));
@@ -80,7 +88,7 @@ export function CourseBuilder(course: OpenCourse) {
           : undefined
       }
       actions={<DraftLinks {...course} />}
-      unsaved={dirty && atRisk}
+      unsaved={(dirty && atRisk) || anyUploading}
       steps={steps}
       others={
         current > 0 ? [{ label: t('learning.builder.previous'), onPress: () => setCurrent(current - 1) }] : []
@@ -88,7 +96,7 @@ export function CourseBuilder(course: OpenCourse) {
       submit={
         step === 'publish'
           ? {
-              label: t(stored?.published ? 'learning.publish.changes' : 'learning.publish.action'),
+              label: publishLabel,
               disabled: upToDate,
               onPress: publish,
             }
@@ -98,7 +106,12 @@ export function CourseBuilder(course: OpenCourse) {
       <SaveNotice {...course} />
       {step === 'details' && <DetailsStep {...editing} />}
       <Kept shown={step === 'lessons'}>
-        <LessonsStep {...editing} courseId={courseId} />
+        <LessonsStep
+          {...editing}
+          courseId={courseId}
+          uploading={uploading}
+          onUploading={(id, busy) => setUploading((before) => ({ ...before, [id]: busy }))}
+        />
       </Kept>
       {step === 'test' && <TestStep {...editing} />}
       {step === 'publish' && (

@@ -10,6 +10,7 @@ import { newPartId } from '@/services/learning/ids';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { Row, Stack } from '../../ui/stack';
+import { VideoUploadField } from '../../video/video-upload-field';
 import { lessonIcons } from '../lesson-icons';
 import { Block } from './block';
 import { BuilderText } from './builder-text';
@@ -18,9 +19,15 @@ import type { BlocksProps, Change } from './step-props';
 
 interface Props extends BlocksProps {
   courseId: string;
+  /** Whether a video is on its way, by lesson. */
+  uploading: Record<string, boolean>;
+  onUploading: (lessonId: string, busy: boolean) => void;
 }
 
 function LessonBlock({
+  courseId,
+  uploading,
+  onUploading,
   lesson,
   index,
   content,
@@ -43,7 +50,11 @@ function LessonBlock({
   return (
     <Block
       name={t('learning.builder.lesson', { number: index + 1 })}
-      detail={kind === 'cards' ? t('learning.cards', { count: filled }) : t('learning.video.name')}
+      detail={
+        kind === 'cards'
+          ? t('learning.cards', { count: filled })
+          : t(uploading[id] ? 'learning.builder.uploading' : 'video.name')
+      }
       title={title || t('learning.untitled')}
       open={open}
       onToggle={() => onOpen(open ? undefined : id)}
@@ -64,6 +75,16 @@ function LessonBlock({
         />
       )}
       {open && kind === 'cards' && <CardsEditor cards={cards} change={changeCards} />}
+      {kind === 'video' && (
+        <VideoUploadField
+          required
+          label={t('video.name')}
+          courseId={courseId}
+          videoUrl={lesson.videoUrl}
+          onChange={(video) => changeLesson((one) => ({ ...one, ...video }))}
+          onBusyChange={(busy) => onUploading(id, busy)}
+        />
+      )}
     </Block>
   );
 }

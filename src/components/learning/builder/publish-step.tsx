@@ -50,7 +50,7 @@ export function PublishStep({ courseId, editor, stored, content, announce, onAnn
   async function remove() {
     if (!(await agrees('delete'))) return;
     await editor.remove();
-    navigation.goBack();
+    navigation.popTo('ManageCourses');
   }
 
   return (

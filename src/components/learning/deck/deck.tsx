@@ -1,5 +1,3 @@
-import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconRepeat from '@tabler/icons-react-native/IconRepeat';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
@@ -14,9 +12,9 @@ import { showError, tick } from '@/lib/feedback';
 
 import { Page } from '../../templates/page';
 import { Screen, type ScreenProps } from '../../templates/screen';
-import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { Tally } from '../tally';
+import { DeckButtons } from './deck-buttons';
 import { FlipCard } from './flip-card';
 
 interface Props<Card> extends Pick<ScreenProps, 'title' | 'subtitle'> {
@@ -67,31 +65,13 @@ export function Deck<Card extends Flashcard>({
 
   useKeys({ ' ': flip, ArrowLeft: () => answer(false), ArrowRight: () => answer(true) });
 
-  const buttons = revealed ? (
-    <>
-      <Button
-        key="again"
-        kind="secondary"
-        icon={IconRepeat}
-        label={t('learning.deck.again')}
-        onPress={() => answer(false)}
-        style={styles.thumb}
-      />
-      <Button
-        key="known"
-        icon={IconCheck}
-        label={t('learning.deck.known')}
-        onPress={() => answer(true)}
-        style={styles.thumb}
-      />
-    </>
-  ) : (
-    <Button label={t('learning.deck.reveal')} onPress={flip} style={styles.thumb} />
-  );
   const touchHint = revealed ? 'learning.deck.swipeHint' : 'learning.deck.tapHint';
 
   return (
-    <Screen {...screen} footer={card && buttons}>
+    <Screen
+      {...screen}
+      footer={card && <DeckButtons revealed={revealed} onReveal={flip} onAnswer={answer} />}
+    >
       <Page contentContainerStyle={styles.fill}>
         {card ? (
           <>
@@ -120,5 +100,4 @@ export function Deck<Card extends Flashcard>({
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  thumb: { flexGrow: 1, flexBasis: 120, minHeight: 56 },
 });

@@ -1,6 +1,10 @@
 import { CardLesson } from './card-lesson';
 import type { LessonProps } from './onward-button';
+import { VideoLesson } from './video-lesson';
+
+const views = { cards: CardLesson, video: VideoLesson };
 
 export function LessonView(props: LessonProps) {
-  return <CardLesson key={props.lesson.id} {...props} />;
+  const View = views[props.lesson.kind];
+  return <View key={props.lesson.id} {...props} />;
 }

@@ -47,5 +47,11 @@ export function OnwardButton({
       />
     );
   }
-  return <Button grow={grow} label={t('common.done')} onPress={() => navigation.goBack()} />;
+  return (
+    <Button
+      grow={grow}
+      label={t('common.done')}
+      onPress={() => (leadsOn ? navigation.popTo('Course', { courseId }) : navigation.goBack())}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CommandInput } from '@domain/commands';
 import type { LearnerCursor } from '@domain/learning/commands';
-import type { LocationRow } from '@domain/learning/report';
+import type { LocationRow, StateCounts } from '@domain/learning/report';
 import { COURSE_STATES } from '@domain/learning/standing';
 
 import { callCommand } from '@/api-client/commands';
@@ -18,11 +18,12 @@ import { StateBadge } from '../state-badge';
 import { Finished } from './report-overview';
 
 export function LocationsTable({
+  totals,
   onOpen,
   ...filter
-}: CommandInput<'learning.byLocation'> & { onOpen: (locationId: string) => void }) {
+}: CommandInput<'learning.byLocation'> & { totals: StateCounts; onOpen: (locationId: string) => void }) {
   const { t } = useTranslation();
-  const rows = useReportPages(['learning.byLocation', filter], (after?: number) =>
+  const rows = useReportPages(['learning.byLocation', filter], totals, (after?: number) =>
     callCommand('learning.byLocation', { ...filter, after }),
   );
   return (
@@ -51,10 +52,13 @@ export function LocationsTable({
   );
 }
 
-export function PeopleTable(filter: CommandInput<'learning.byPerson'>) {
+export function PeopleTable({
+  totals,
+  ...filter
+}: CommandInput<'learning.byPerson'> & { totals: StateCounts }) {
   const { t } = useTranslation();
   const locationName = useLocationName();
-  const rows = useReportPages(['learning.byPerson', filter], (after?: LearnerCursor) =>
+  const rows = useReportPages(['learning.byPerson', filter], totals, (after?: LearnerCursor) =>
     callCommand('learning.byPerson', { ...filter, after }),
   );
   return (
