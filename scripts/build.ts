@@ -7,7 +7,7 @@ const platforms = positionals.length > 0 ? positionals : ['web', 'ios', 'android
 
 async function main() {
   for (const platform of platforms) await exportApp(platform, `dist/${platform}`);
-  if (platforms.includes('web')) await packFunctions('dist/web', 'functions/lib');
+  if (platforms.includes('web')) await packFunctions('dist/web', 'functions');
 }
 
 void main();

@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 
 import { functionsBundle } from './bundle-functions';
 import { offlineExpo } from './expo-env';
+import { lockFunctions } from './lock-functions';
 import { runTool } from './run-tool';
 
 // Hermes ships no compiler for Linux on Arm.
@@ -31,10 +32,12 @@ async function compress(folder: string): Promise<void> {
   }
 }
 
-/** Fills the functions' `lib` folder: the production entry, and the web build that it serves. */
-export async function packFunctions(webBuild: string, lib: string): Promise<void> {
+/** Makes a functions folder ready to deploy: the production entry, the web build that it serves, and a lockfile. */
+export async function packFunctions(webBuild: string, folder: string): Promise<void> {
+  const lib = join(folder, 'lib');
   await rm(lib, { recursive: true, force: true });
   await build(functionsBundle('functions/src/index.ts', join(lib, 'index.js')));
   await cp(webBuild, join(lib, 'web'), { recursive: true });
   await compress(join(lib, 'web'));
+  await lockFunctions(folder);
 }
