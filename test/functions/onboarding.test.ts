@@ -146,6 +146,16 @@ test('what happens between confirming and running wins: a deletion, an invite, b
   expect(await invited()).toMatchObject([{ email, roles: ['editor'] }]);
 });
 
+test('an import writes nothing about someone whose deletion has begun', async () => {
+  const { server, start } = await office();
+  const leaver = await server.addPerson({ status: 'disabled' });
+  const begun = { status: 'pending', filedByAdmin: true, createdAt: new Date(), startedAt: new Date() };
+  await server.db.doc(`deletionRequests/${leaver.id}`).set({ ...begun, userId: leaver.id });
+  await start([`${leaver.email};Leaver;editor`], 'late');
+  await server.runJobs();
+  expect(await server.read('imports/late')).toMatchObject({ changed: 0, skipped: 1 });
+});
+
 test('with SMTP down during an import, few attempts are spent, and each invite arrives once it is back', async () => {
   const { line, mailer } = await smtpLine();
   const { server, call, start, invited } = await office({ mailer });

@@ -6,8 +6,8 @@ import { Fault, type Cause } from './problems';
 import type { ImportRow } from './records';
 import { languageNamed, roleNamed, type ColumnName } from './vocabulary';
 
-/** A replacement character, UTF-8 that was once read as Windows-1252, or Excel's "?" for a letter that it could not save. */
-const LOST_LETTERS = /\uFFFD|[ÃÄÅ][\u0080-\u009F¡-¿‚„…†‡‰‹–›œŸ™]|\?\p{L}|\p{L}\?|\?\?/u;
+/** A replacement or control character, UTF-8 that was once read as Windows-1252, or Excel's "?" for a letter that it could not save. */
+const LOST_LETTERS = /[\uFFFD\p{Cc}]|[ÃÄÅ][\u0080-\u009F¡-¿‚„…†‡‰‹–›œŸ™]|\?\p{L}|\p{L}\?|\?\?/u;
 
 const CELL_ERROR = /^#(N\/A|NV|(REF|BEZUG|VALUE|WERT|DIV\/0|NULL|NUM|ZAHL)!|NAME\?)$/;
 
@@ -36,10 +36,16 @@ function readEmail(text: string): string {
   return emailAddress.safeParse(bare).data ?? fail('badEmail', text);
 }
 
-/** Beside a first name, a column "Name" usually holds the last name alone. */
-function readName(whole: string, first: string, last: string): string {
-  const complete = whole && (last || !first || ` ${whole} `.includes(` ${first} `));
-  const name = intact(complete ? whole : `${first} ${last || whole}`.trim()) || fail('noName');
+/** Beside only a first name, or only a last name, a column "Name" holds the other half unless it has both. */
+function joinName(name: string, first: string, last: string): string {
+  if (first && last) return name || `${first} ${last}`;
+  const hasBoth = name !== first + last && ` ${name.replaceAll(',', '')} `.includes(` ${first + last} `);
+  return hasBoth ? name : `${first} ${name} ${last}`.trim();
+}
+
+function readName(cell: (column: ColumnName) => string): string {
+  const name =
+    joinName(intact(cell('name')), intact(cell('firstName')), intact(cell('lastName'))) || fail('noName');
   return displayName.safeParse(name).data ?? fail('tooLong', name);
 }
 
@@ -63,7 +69,7 @@ export function readCells(cell: (column: ColumnName) => string): Omit<ImportRow,
   const language = optional('language');
   return {
     email: readEmail(cell('email')),
-    displayName: readName(cell('name'), intact(cell('firstName')), intact(cell('lastName'))),
+    displayName: readName(cell),
     roles: readRoles(optional('roles')),
     location: readPlace(optional('location')) || null,
     region: readPlace(optional('region')),

@@ -61,8 +61,11 @@ export function InvitationSection({ person }: { person: User }) {
     showSuccess(t('people.invitation.resent'));
   }
 
+  const why = state === 'failed' && (
+    <Button kind="quiet" label={t('people.mail.why')} onPress={() => navigation.navigate('UnsentMail')} />
+  );
   return (
-    <Section title={t('people.invitation.title')} icon={IconMail}>
+    <Section title={t('people.invitation.title')} icon={IconMail} aside={why}>
       <Callout
         accent={state === 'failed' ? 'danger' : 'info'}
         message={t(`people.invitation.${state}`, { days: INVITE_DAYS })}
@@ -70,13 +73,6 @@ export function InvitationSection({ person }: { person: User }) {
       <Row wrap>
         <Button kind="secondary" icon={IconSend} label={t('people.resend.action')} onPress={resend} />
         <Button kind="secondary" label={t('people.invitation.correct')} onPress={() => setCorrecting(true)} />
-        {state === 'failed' && (
-          <Button
-            kind="quiet"
-            label={t('people.mail.why')}
-            onPress={() => navigation.navigate('UnsentMail')}
-          />
-        )}
       </Row>
       {correcting && <CorrectAddressSheet person={person} onClose={() => setCorrecting(false)} />}
     </Section>

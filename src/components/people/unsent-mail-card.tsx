@@ -59,7 +59,7 @@ export function UnsentMailCard({ mail }: { mail: UnsentMail }) {
       </Row>
       <Stack gap="none">
         <Text kind="strong">{displayName}</Text>
-        <Text kind="small" ink="muted" selectable>{`${email} · ${formatDateTime(mail.createdAt)}`}</Text>
+        <Text kind="small" ink="muted" selectable>{`${email}\n${formatDateTime(mail.createdAt)}`}</Text>
       </Stack>
       <Fact label={t('people.mail.cause', { count: mail.attempts })}>{mail.error ?? ''}</Fact>
       <Row wrap>

@@ -4,17 +4,29 @@ import { z } from 'zod';
 import { id } from '@domain/common/fields';
 import { merge, outcomeOf } from '@domain/people/import/merge';
 import { importProgress } from '@domain/people/import/records';
+import type { User } from '@domain/people/user';
+import { deletionRequest } from '@domain/privacy/deletion';
 
 import { inviteMail } from '../../auth/invites';
 import type { Context } from '../../core/context';
-import { parseDoc, stamp } from '../../core/documents';
+import { parseDoc, parseDocs, stamp } from '../../core/documents';
 import { defineJob } from '../../core/jobs';
 import { sendMailSoon } from '../../mail/delivery';
+import { requests } from '../../privacy/records';
 import { auditChanges, auditInvite } from '../audit';
 import { activeAdmins, followUp, isActiveAdmin, standingDiffers } from '../change';
 import { allLocations } from '../locations';
 import { findByEmail, newPerson, writePerson } from '../records';
 import { importPage, importRef, pageRef } from './pages';
+
+/** The ids of those whose deletion has begun. Writing them would put back what it has erased. */
+async function beingDeleted(ctx: Context, tx: Transaction, people: User[]): Promise<string[]> {
+  const refs = people
+    .filter(({ status }) => status === 'disabled')
+    .map((person) => requests(ctx).doc(person.id));
+  const filed = refs.length > 0 ? parseDocs(deletionRequest, await tx.getAll(...refs)) : [];
+  return filed.filter(({ startedAt }) => startedAt !== null).map(({ userId }) => userId);
+}
 
 /** Applies rows to the people as they are now, who may have changed since the preview. */
 async function applyPage(ctx: Context, tx: Transaction, page: z.infer<typeof importPage>, actorId: string) {
@@ -29,6 +41,7 @@ async function applyPage(ctx: Context, tx: Transaction, page: z.infer<typeof imp
   const locationNames = new Map<string | null, string>(locations.map((place) => [place.id, place.name]));
   const listedAdmins = [...known.values()].filter(isActiveAdmin).length;
   let admins = listedAdmins && (await tx.get(activeAdmins(ctx).limit(listedAdmins + 1))).size;
+  const leaving = await beingDeleted(ctx, tx, [...known.values()]);
 
   const counts = { added: 0, changed: 0 };
   const moved: string[] = [];
@@ -45,7 +58,7 @@ async function applyPage(ctx: Context, tx: Transaction, page: z.infer<typeof imp
       inviteMail.queue(ctx, tx, person, {});
       auditInvite(ctx, tx, actorId, person);
       counts.added += 1;
-    } else if (outcomeOf(before, fields) === 'changed') {
+    } else if (outcomeOf(before, fields) === 'changed' && !leaving.includes(before.id)) {
       const after = { ...before, ...fields };
       if (isActiveAdmin(before) && !isActiveAdmin(after) && --admins < 1) continue;
       writePerson(ctx, tx, after);

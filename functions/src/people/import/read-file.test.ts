@@ -56,6 +56,15 @@ test.each([
   });
 });
 
+test.each([
+  ['Last name;First name', 'Keller;Mia'],
+  ['Name;Surname', 'Mia;Keller'],
+  ['Name;Vorname', 'Mia Keller;Mia'],
+  ['Full name;First name;Last name', 'Mia Keller;Maria;Keller'],
+])('the columns %s give the whole name', async (headings, cells) => {
+  expect((await read(`Mail;${headings}\na@example.com;${cells}`)).people[0].displayName).toBe('Mia Keller');
+});
+
 test('each fault has its row and cause, and costs no other row', async () => {
   const file = `email,name,roles,location,language
     SHOP1@example.com, "One, Shop",Support Agent,,
@@ -83,7 +92,8 @@ test.each([
   ['Ирина', 'windows-1251'],
   ['Łukasz', 'windows-1252'],
   ['MÃ¼ller', 'utf-8'],
-])('%s saved as %s is reported, not garbled', async (name, encoding) => {
+  ['\u001b[32mMia', 'utf-8'],
+])('%j saved as %s is reported, not garbled', async (name, encoding) => {
   expect(
     await faults(iconv.encode(`E-Mail;Name\na@example.com;${name}\nb@example.com;Plain`, encoding)),
   ).toEqual(['2 garbled']);
