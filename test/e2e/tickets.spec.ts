@@ -91,11 +91,18 @@ test('a resolved ticket reopens on day 3, and closes for good after 14 days @che
   await button(member, 'Reopen').click();
   await expect(exactly(agent, 'Open')).toBeVisible();
 
+  await agent.getByRole('switch').click();
+  await field(agent, 'Write an internal note').fill('The update did not help.');
+  await inspect(agent, 'tickets-note');
+  await agent.getByRole('switch').click();
+
   await button(agent, 'Resolve').click();
   await expect(button(member, 'Reopen')).toBeVisible();
   await pass(14);
   await expect(exactly(member, 'Closed')).toBeVisible();
   await expect(button(member, 'Reopen')).toBeHidden();
+  await expect(text(agent, 'The update did not help.')).toBeVisible();
+  await expect(member.getByText('The update did not help.')).toHaveCount(0);
   for (const page of [member, agent]) await expect(field(page, 'Write a reply')).toBeHidden();
 });
 
@@ -161,6 +168,7 @@ test('an agent works the queue beside the open ticket', async ({ backend, device
   await field(page, 'Write an internal note').fill('Refuse the refund');
   await button(page, 'Save note').click();
   await expect(field(page, 'Write an internal note')).toHaveValue('');
+  await page.getByRole('switch', { name: 'Internal note' }).click();
   await inspect(page, 'tickets-queue');
 
   await expect(text(member, 'Your turn')).toBeVisible();
@@ -184,13 +192,14 @@ test('an agent works the queue beside the open ticket', async ({ backend, device
         .then(() => route.fallback()),
     { times: 1 },
   );
-  await page.getByRole('switch', { name: 'Internal note' }).click();
   await field(page, 'Write a reply').fill('A new terminal is on its way.');
   await button(page, 'Send and resolve').click();
   await expect(text(page, /^Someone else was quicker/)).toBeVisible();
   await expect(text(member, 'Kim Sample took on the ticket')).toBeVisible();
   await expect(field(page, 'Write a reply')).toHaveValue('A new terminal is on its way.');
   await expect(member.getByText('A new terminal')).toHaveCount(0);
+  await field(page, 'Write a reply').fill('Good news. A new terminal is on its way.');
+  await expect(text(page, /^Kim Sample was quicker/)).toBeVisible();
 
   await button(page, 'Assign…').click();
   await text(page.getByRole('dialog'), 'Samira Roth').click();

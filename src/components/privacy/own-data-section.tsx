@@ -25,7 +25,7 @@ export function OwnDataSection() {
         title={t('privacy.download.title')}
         subtitle={t(`privacy.download.${phase ?? 'hint'}`)}
         leading={<IconTile icon={IconDownload} />}
-        trailing={phase ? <Spinner /> : undefined}
+        trailing={!!phase && <Spinner />}
         aria-busy={!!phase}
         onPress={download}
       />

@@ -37,15 +37,15 @@ function SubjectCell({ ticket, now }: { ticket: Ticket; now: number }) {
   return (
     <Stack gap="xxs">
       <Row gap="xxs">
-        {useIsUnread(ticket.id) && (
-          <Icon icon={IconPointFilled} size={16} ink="brand" label={t('tickets.unread')} />
-        )}
+        <Text kind="strong" numberOfLines={2} style={{ flexShrink: 1 }}>
+          {ticket.subject}
+        </Text>
         {ticket.priority === 'high' && (
           <Icon icon={IconArrowUp} size={16} ink="danger" label={t('tickets.urgent')} />
         )}
-        <Text kind="strong" numberOfLines={2} grow>
-          {ticket.subject}
-        </Text>
+        {useIsUnread(ticket.id) && (
+          <Icon icon={IconPointFilled} size={16} ink="brand" label={t('tickets.unread')} />
+        )}
       </Row>
       <Text kind="caption" ink="muted">
         {facts.filter(Boolean).join(' · ')}

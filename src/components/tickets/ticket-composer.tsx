@@ -11,7 +11,7 @@ import { solid } from '@/constants/palette';
 import { radius, TOUCH } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
 import { usePerson } from '@/hooks/people/use-person';
-import { useComposer } from '@/hooks/tickets/use-composer';
+import { useCommentDraft, useComposer } from '@/hooks/tickets/use-composer';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
@@ -29,7 +29,8 @@ export function TicketComposer({ ticket, entries }: { ticket: Ticket; entries: C
   const styles = useStyles();
   const { tablet } = useLayout();
   const parties = partiesOf(useMe(), ticket);
-  const [noting, setNoting] = useState(false);
+  const note = useCommentDraft(ticket.id, true);
+  const [noting, setNoting] = useState(note.text !== '');
   const internal = noting && seesNotes(parties);
   const { draft, filled, change, send, busy, failure, quickerId } = useComposer(ticket, entries, internal);
   const quicker = usePerson(quickerId);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { numberOf, type Ticket } from '@domain/tickets/ticket';
 
+import { space } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
 import type { Shown } from '@/hooks/tickets/unsent';
 import { useIsUnread } from '@/hooks/tickets/use-unread-tickets';
@@ -35,7 +36,7 @@ export function TicketRow({ ticket, open, onPress }: Props) {
       highlighted={open}
       onPress={onPress}
     >
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" style={{ marginTop: space.xxs, columnGap: space.sm }}>
         <StatusBadge ticket={ticket} />
         <PriorityBadge priority={ticket.priority} />
         {ticket.status === 'waiting' && ticket.creatorId === me.id && (

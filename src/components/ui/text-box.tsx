@@ -25,7 +25,14 @@ export function TextBox({ label, invalid, icon, trailing, style, onFocus, onBlur
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        focused && invalid && styles.focusedInvalid,
+      ]}
+    >
       {icon && (
         <View style={styles.icon}>
           <Icon icon={icon} ink="muted" />
@@ -92,6 +99,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   icon: { paddingLeft: space.snug },
   input: {
     flex: 1,

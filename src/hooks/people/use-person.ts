@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DirectoryEntry } from '@domain/people/user';
 
 import { personSource } from '@/api-client/directory';
+import { forgetFormerPeople } from '@/services/former-people';
 import { mirror } from '@/services/mirror';
 
 import { useCan, useMe } from '../auth/use-me';
@@ -11,6 +12,7 @@ import { useCan, useMe } from '../auth/use-me';
 async function fetchPerson(userId: string, signal: AbortSignal): Promise<DirectoryEntry | null> {
   const person = await personSource(userId).read();
   if (!signal.aborted) mirror.writeDoc(personSource(userId), person).catch(console.warn);
+  if (!signal.aborted && !person) forgetFormerPeople(userId).catch(console.warn);
   return person;
 }
 

@@ -8,11 +8,13 @@ import { RequestCard } from '@/components/privacy/request-card';
 import { ListScreen } from '@/components/templates/list-screen';
 import { RecordList } from '@/components/templates/record-list';
 import { Segments } from '@/components/ui/segments';
+import { useShowing } from '@/hooks/notifications/use-showing';
 import { useRequests } from '@/hooks/privacy/use-deletion-requests';
 
 export function DeletionRequestsScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<DeletionRequest['status']>('pending');
+  useShowing('/deletion-requests');
   const options = deletionRequest.shape.status.options.map((value) => ({
     value,
     label: t(`privacy.states.${value}`),

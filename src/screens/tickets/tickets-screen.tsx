@@ -6,17 +6,14 @@ import { OwnScreenOrPane, SplitView } from '@/components/templates/split-view';
 import { TicketLists } from '@/components/tickets/ticket-lists';
 import { TicketView } from '@/components/tickets/ticket-view';
 import { EmptyState } from '@/components/ui/empty-state';
-import type { RouteProps, TabProps } from '@/constants/routes';
-import { useLayout } from '@/hooks/ui/use-layout';
+import type { RouteProps } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useOpenPane } from '@/hooks/ui/use-open-pane';
 
-export function TicketsScreen({ route, navigation: tab }: TabProps<'Tickets'>) {
+export function TicketsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { wide } = useLayout();
-  const openId = wide ? route.params?.open : undefined;
-  const open = ({ id }: { id: string }) =>
-    wide ? tab.setParams({ open: id }) : navigation.navigate('Ticket', { ticketId: id });
+  const { openId, open } = useOpenPane((ticketId) => navigation.navigate('Ticket', { ticketId }));
   const detail = openId ? (
     <TicketView key={openId} ticketId={openId} />
   ) : (
@@ -24,7 +21,13 @@ export function TicketsScreen({ route, navigation: tab }: TabProps<'Tickets'>) {
       <EmptyState icon={IconTicket} title={t('tickets.choose.title')} message={t('tickets.choose.message')} />
     </Screen>
   );
-  return <SplitView listWidth="44%" list={<TicketLists openId={openId} onOpen={open} />} detail={detail} />;
+  return (
+    <SplitView
+      listWidth="44%"
+      list={<TicketLists openId={openId} onOpen={({ id }) => open(id)} />}
+      detail={detail}
+    />
+  );
 }
 
 export function TicketScreen({ route: { params } }: RouteProps<'Ticket'>) {
