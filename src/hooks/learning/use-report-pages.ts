@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { ReportPage, StateCounts } from '@domain/learning/report';
 
 import type { Paged } from '../data/use-paged-list';
-import { useAskedPages } from '../reports/use-asked-pages';
+import { useAskedPages } from '../data/use-asked-pages';
 
 export const REPORT_REFRESH = 30_000;
 
@@ -13,13 +13,13 @@ export function useReportPages<Row extends { id: string }, Cursor>(
   counts: StateCounts,
   fetchPage: (after: Cursor | undefined) => Promise<ReportPage<Row, Cursor>>,
 ): Paged<Row> {
-  const pages = useAskedPages<Cursor | undefined, ReportPage<Row, Cursor>>(key, undefined, fetchPage);
+  const pages = useAskedPages<Cursor, ReportPage<Row, Cursor>>(key, fetchPage);
 
   const follow = useEffectEvent(() => void (pages.data && pages.refetch({ cancelRefetch: false })));
   useEffect(() => follow(), [counts]);
 
   // A filter can leave the first pages empty, and an empty list has no end to scroll to.
-  const blank = pages.data?.length === 0 && pages.hasMore && !pages.isFetching && !pages.error;
+  const blank = pages.data?.length === 0 && pages.hasMore && !pages.error;
   const loadMore = useEffectEvent(() => void pages.loadMore());
   useEffect(() => {
     if (blank) loadMore();
