@@ -5,6 +5,7 @@ import { user, type User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
 import { pagesOf, parseDoc, parseDocs } from '../core/documents';
+import { withDevices } from '../notifications/push';
 import { userRef } from '../people/records';
 import { settleReads } from './reads';
 import { postRef } from './records';
@@ -41,6 +42,7 @@ async function postsConcerning(ctx: Context, person: User): Promise<string[]> {
 async function followPerson(ctx: Context, changed: User): Promise<boolean> {
   let [announced, mailed] = [0, false];
   for (const postIds of chunked(await postsConcerning(ctx, changed), POSTS_AT_ONCE)) {
+    const recipient = await withDevices(ctx, [changed]);
     const fresh = await ctx.db.runTransaction(async (tx) => {
       const person = parseDoc(user, await tx.get(userRef(ctx, changed.id)));
       if (!person) return [];
@@ -50,11 +52,11 @@ async function followPerson(ctx: Context, changed: User): Promise<boolean> {
         ANNOUNCED_MAX - announced,
       );
       const requests = owed.map(({ post }) => ({ postId: post.id, person, kind: 'news.required' as const }));
-      mailed = (await mailUnreachable(ctx, tx, requests)) || mailed;
+      mailed = mailUnreachable(ctx, tx, requests, recipient) || mailed;
       return owed;
     });
     announced += fresh.length;
-    for (const { post, person } of fresh) await tell(ctx, post, 'news.required', [person]);
+    for (const { post } of fresh) await tell(ctx, post, 'news.required', recipient);
   }
   return mailed;
 }

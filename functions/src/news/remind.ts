@@ -7,6 +7,7 @@ import { user } from '@domain/people/user';
 import type { Context } from '../core/context';
 import { PAGE, parseDoc, parseDocs, readMany, stamp, won } from '../core/documents';
 import { runEach } from '../core/jobs';
+import { withDevices } from '../notifications/push';
 import { readRef, requirePost } from './records';
 import { mailUnreachable, startMail, tell, type ReadRequest } from './tell';
 
@@ -32,15 +33,13 @@ async function remindPage(ctx: Context, postId: string, userIds: string[], at: n
     batch.update(snapshot.ref, marks, { lastUpdateTime: snapshot.updateTime });
   }
 
-  // The notice can be repeated and the mail cannot, so the notice goes first and the mail goes with the marks.
-  await tell(
+  const recipients = await withDevices(
     ctx,
-    post,
-    'news.reminder',
     requests.map(({ person }) => person),
-    at,
   );
-  const mailed = await mailUnreachable(ctx, batch, requests);
+  // The notice can be repeated and the mail cannot, so the notice goes first and the mail goes with the marks.
+  await tell(ctx, post, 'news.reminder', recipients, at);
+  const mailed = mailUnreachable(ctx, batch, requests, recipients);
   return (await won(batch.commit())) ? mailed : remindPage(ctx, postId, userIds, at);
 }
 

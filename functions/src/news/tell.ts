@@ -12,7 +12,7 @@ import type { Writer } from '../core/documents';
 import { sendMailSoon } from '../mail/delivery';
 import { defineMail } from '../mail/queue';
 import { notify } from '../notifications/notify';
-import { pushDevices } from '../notifications/push';
+import type { Recipients } from '../notifications/push';
 import { findUser } from '../people/records';
 import { requiredReadLetter } from './letters';
 import { findPost, readRef } from './records';
@@ -41,11 +41,14 @@ export interface ReadRequest {
 }
 
 /** Queues a mail for each request whose person push cannot reach, unless they turned news off. Says whether there was any. */
-export async function mailUnreachable(ctx: Context, writer: Writer, requests: ReadRequest[]) {
-  const willing = requests.filter(({ person }) => person.notifyPrefs.news);
-  const devices = await pushDevices(ctx, [...new Set(willing.map(({ person }) => person.id))]);
+export function mailUnreachable(
+  ctx: Context,
+  writer: Writer,
+  requests: ReadRequest[],
+  { devices }: Recipients,
+) {
   const reachable = new Set(devices.map(({ userId }) => userId));
-  const mailed = willing.filter(({ person }) => !reachable.has(person.id));
+  const mailed = requests.filter(({ person }) => person.notifyPrefs.news && !reachable.has(person.id));
   for (const { person, ...params } of mailed)
     requiredReadMail.queue(ctx, writer, person, params, params.postId);
   return mailed.length > 0;
@@ -63,12 +66,13 @@ export const tell = (
   ctx: Context,
   post: Post,
   kind: keyof typeof newsNotices,
-  people: User[],
+  recipients: Recipients,
   occasion = post.askedRevision,
 ) =>
   notify(
     ctx,
     // No actor: guests read these too, and may not learn who works at head office.
     { key: `news-${post.id}-${occasion}`, kind, subject: post.title, actorId: null, path: postPath(post.id) },
-    people.map((person) => person.id),
+    recipients.people.map((person) => person.id),
+    recipients,
   );

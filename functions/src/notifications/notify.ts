@@ -2,7 +2,7 @@ import { chunked } from '@domain/common/lists';
 
 import type { Context } from '../core/context';
 import { PAGE, stamp, won } from '../core/documents';
-import { entryId, push, type Announcement } from './push';
+import { entryId, push, type Announcement, type Recipients } from './push';
 
 export interface Notification extends Announcement {
   /**
@@ -14,22 +14,26 @@ export interface Notification extends Announcement {
 }
 
 /** Writes the entries that are missing, and returns whose they are. */
-async function writeEntries(ctx: Context, notification: Notification, userIds: string[]): Promise<string[]> {
+async function writeEntries(
+  ctx: Context,
+  notification: Notification,
+  userIds: string[],
+  look: boolean,
+): Promise<string[]> {
   const { key, threadEventAt, ...fields } = notification;
   const createdAt = stamp(threadEventAt ?? ctx.now());
-  const stored = await ctx.db.getAll(
-    ...userIds.map((id) => ctx.db.collection('inbox').doc(entryId(key, id))),
-  );
+  const refOf = (userId: string) => ctx.db.collection('inbox').doc(entryId(key, userId));
+  const stored = look ? await ctx.db.getAll(...userIds.map(refOf)) : [];
 
   const batch = ctx.db.batch();
   const written: string[] = [];
   for (const [index, userId] of userIds.entries()) {
     const before = stored[index];
     const entry = { ...fields, userId, read: false, createdAt };
-    if (before?.exists === false) batch.create(before.ref, entry);
+    if (!before?.exists) batch.create(refOf(userId), entry);
     else if (
       threadEventAt !== undefined &&
-      before?.get('read') === true &&
+      before.get('read') === true &&
       before.get('createdAt') < createdAt
     ) {
       batch.set(before.ref, entry);
@@ -39,13 +43,20 @@ async function writeEntries(ctx: Context, notification: Notification, userIds: s
   // Losing means that a second delivery of the same event wrote some of them, so fewer are left.
   return written.length === 0 || (await won(batch.commit()))
     ? written
-    : writeEntries(ctx, notification, userIds);
+    : writeEntries(ctx, notification, userIds, true);
 }
 
 /** The one way to tell people something: always the inbox, then push. Saying the same thing twice changes nothing. */
-export async function notify(ctx: Context, notification: Notification, userIds: string[]): Promise<void> {
+export async function notify(
+  ctx: Context,
+  notification: Notification,
+  userIds: string[],
+  known?: Recipients,
+): Promise<void> {
+  const inThread = notification.threadEventAt !== undefined;
   for (const page of chunked([...new Set(userIds)], PAGE)) {
-    const written = await writeEntries(ctx, notification, page);
-    await push(ctx, notification, notification.threadEventAt === undefined ? written : page);
+    // Outside a thread the entries are nearly always new, so they are read only if creating them fails.
+    const written = await writeEntries(ctx, notification, page, inThread);
+    await push(ctx, notification, inThread ? page : written, known);
   }
 }

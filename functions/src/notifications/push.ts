@@ -3,7 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { chunked } from '@domain/common/lists';
 import { device, type Device, type InboxEntry } from '@domain/notifications/inbox';
 import { notices } from '@domain/notifications/notices';
-import { directoryEntry, user } from '@domain/people/user';
+import { directoryEntry, user, type User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
 import { parseDocs, readMany } from '../core/documents';
@@ -28,15 +28,35 @@ export async function pushDevices(ctx: Context, userIds: string[]): Promise<Devi
   return pages.flatMap((page) => parseDocs(device, page.docs));
 }
 
+/** People whom a caller has read already, with their devices, so that neither is read again. */
+export interface Recipients {
+  people: User[];
+  devices: Device[];
+}
+
+export const withDevices = async (ctx: Context, people: User[]): Promise<Recipients> => ({
+  people,
+  devices: await pushDevices(
+    ctx,
+    people.map(({ id }) => id),
+  ),
+});
+
 /** Pushes to those whose toggle is on, in their language. The inbox already holds the news, so a failure is only logged. */
-export async function push(ctx: Context, announcement: Announcement, userIds: string[]): Promise<void> {
-  const devices = await pushDevices(ctx, userIds);
+export async function push(
+  ctx: Context,
+  announcement: Announcement,
+  userIds: string[],
+  known?: Recipients,
+): Promise<void> {
+  const devices =
+    known?.devices.filter(({ userId }) => userIds.includes(userId)) ?? (await pushDevices(ctx, userIds));
   if (!ctx.pushSender || devices.length === 0) return;
 
   const { key, kind, subject, actorId, path } = announcement;
   const notice = notices[kind];
   const [owners, [actor]] = await Promise.all([
-    readMany(ctx.db, 'users', user, [...new Set(devices.map(({ userId }) => userId))]),
+    known?.people ?? readMany(ctx.db, 'users', user, [...new Set(devices.map(({ userId }) => userId))]),
     readMany(ctx.db, 'directory', directoryEntry, actorId ? [actorId] : []),
   ]);
   const willing = owners.filter(
