@@ -46,3 +46,6 @@ export const headCount = (counts: StateCounts) =>
   Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 export const finishedCount = (counts: StateCounts) => counts.complete + counts.passed;
+
+/** How often an open report is counted again, in milliseconds. */
+export const REPORT_REFRESH = 30_000;

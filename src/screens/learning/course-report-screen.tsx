@@ -2,7 +2,7 @@ import IconDownload from '@tabler/icons-react-native/IconDownload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NO_LOCATION } from '@domain/learning/report';
+import { NO_LOCATION, REPORT_REFRESH } from '@domain/learning/report';
 import { COURSE_STATES, type CourseState } from '@domain/learning/standing';
 
 import { ReportOverview } from '@/components/learning/report/report-overview';
@@ -15,7 +15,6 @@ import { Segments } from '@/components/ui/segments';
 import { SearchBox } from '@/components/ui/text-box';
 import type { RouteProps } from '@/constants/routes';
 import { useAsked } from '@/hooks/data/use-asked';
-import { REPORT_REFRESH } from '@/hooks/learning/use-report-pages';
 import { useLocationName, useLocations } from '@/hooks/people/use-locations';
 import { useSettled } from '@/hooks/ui/use-settled';
 import { queryClient } from '@/lib/query-client';
@@ -100,14 +99,12 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
             {view === 'locations' && (
               <LocationsTable
                 courseId={courseId}
-                totals={data.counts}
+
                 search={search.locations}
                 onOpen={showPeopleAt}
               />
             )}
-            {view === 'people' && (
-              <PeopleTable courseId={courseId} totals={data.counts} search={search.people} {...filters} />
-            )}
+            {view === 'people' && <PeopleTable courseId={courseId} search={search.people} {...filters} />}
           </>
         )}
       </Loaded>

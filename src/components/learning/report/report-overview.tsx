@@ -2,11 +2,16 @@ import IconHelpCircle from '@tabler/icons-react-native/IconHelpCircle';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useTranslation } from 'react-i18next';
 
-import { finishedCount, headCount, type CourseSummary, type StateCounts } from '@domain/learning/report';
+import {
+  finishedCount,
+  headCount,
+  REPORT_REFRESH,
+  type CourseSummary,
+  type StateCounts,
+} from '@domain/learning/report';
 import { COURSE_STATES } from '@domain/learning/standing';
 
 import { useAsked } from '@/hooks/data/use-asked';
-import { REPORT_REFRESH } from '@/hooks/learning/use-report-pages';
 
 import { Loaded } from '../../templates/loaded';
 import { Page } from '../../templates/page';

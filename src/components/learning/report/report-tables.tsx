@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CommandInput } from '@domain/commands';
 import type { LearnerCursor } from '@domain/learning/commands';
-import type { LocationRow, StateCounts } from '@domain/learning/report';
+import { REPORT_REFRESH, type LocationRow } from '@domain/learning/report';
 import { COURSE_STATES } from '@domain/learning/standing';
 
 import { callCommand } from '@/api-client/commands';
-import { useReportPages } from '@/hooks/learning/use-report-pages';
+import { useAskedPages } from '@/hooks/data/use-asked-pages';
 import { useLocationName } from '@/hooks/people/use-locations';
 import { formatDate, formatNumber } from '@/lib/format';
 
@@ -18,13 +18,14 @@ import { StateBadge } from '../state-badge';
 import { Finished } from './report-overview';
 
 export function LocationsTable({
-  totals,
   onOpen,
   ...filter
-}: CommandInput<'learning.byLocation'> & { totals: StateCounts; onOpen: (locationId: string) => void }) {
+}: CommandInput<'learning.byLocation'> & { onOpen: (locationId: string) => void }) {
   const { t } = useTranslation();
-  const rows = useReportPages(['learning.byLocation', filter], totals, (after?: number) =>
-    callCommand('learning.byLocation', { ...filter, after }),
+  const rows = useAskedPages(
+    ['learning.byLocation', filter],
+    (after?: number) => callCommand('learning.byLocation', { ...filter, after }),
+    { every: REPORT_REFRESH },
   );
   return (
     <RecordTable
@@ -52,14 +53,13 @@ export function LocationsTable({
   );
 }
 
-export function PeopleTable({
-  totals,
-  ...filter
-}: CommandInput<'learning.byPerson'> & { totals: StateCounts }) {
+export function PeopleTable(filter: CommandInput<'learning.byPerson'>) {
   const { t } = useTranslation();
   const locationName = useLocationName();
-  const rows = useReportPages(['learning.byPerson', filter], totals, (after?: LearnerCursor) =>
-    callCommand('learning.byPerson', { ...filter, after }),
+  const rows = useAskedPages(
+    ['learning.byPerson', filter],
+    (after?: LearnerCursor) => callCommand('learning.byPerson', { ...filter, after }),
+    { every: REPORT_REFRESH },
   );
   return (
     <RecordTable
