@@ -95,7 +95,7 @@ test('after a person who used every area is deleted, nothing holds their id, nam
   expect([...new Set(before.map((path) => path.split('/').at(-2)))]).toEqual(
     expect.arrayContaining(
       `allowances attempts auditLog chatPairs comments conversations courses courseStandings devices directory files
-      imports inbox jobs mail manuals messages news progress receipts requiredReads reviews tickets users`.split(
+      imports inbox mail manualImports manuals messages news progress receipts requiredReads reviews tickets users`.split(
         /\s+/,
       ),
     ),

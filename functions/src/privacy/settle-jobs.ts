@@ -8,7 +8,8 @@ import { runEach, runJob } from '../core/jobs';
 
 export const DELETION_JOB = 'privacy.delete';
 
-const LOOKS = 20;
+/** About a minute in all, which is well within this job's own lease. */
+const LOOKS = 200;
 const BETWEEN_LOOKS = 250;
 
 async function jobsNaming(ctx: Context, userId: string) {
