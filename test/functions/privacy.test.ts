@@ -125,9 +125,7 @@ test('an interrupted deletion cannot be undone, and the sweep finishes it under 
 test('a job that names the person and keeps failing delays the deletion by an hour at most', async () => {
   const { server, leaver, begin, traces, addArea } = await franchise();
   addArea({ jobs: [{ kind: 'stuck', advance: () => Promise.reject(new Error('Stuck')) }] });
-  await server.db
-    .doc('jobs/stuck')
-    .set({ kind: 'stuck', state: { actorId: leaver.id }, dueAt: new Date(0) });
+  await server.db.doc('jobs/stuck').set({ kind: 'stuck', state: { actorId: leaver.id }, dueAt: new Date(0) });
   await begin();
   const { id } = (await server.readAll('jobs')).find(({ kind }) => kind === 'privacy.delete');
   await expect(server.fire('jobCreated', id)).rejects.toThrow('Stuck');

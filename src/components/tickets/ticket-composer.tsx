@@ -51,6 +51,7 @@ export function TicketComposer({ ticket, entries }: { ticket: Ticket; entries: C
         </ScrollView>
       )}
       <Row align="flex-end">
+        <AttachButton compact value={draft.attachments} onChange={attach} most={ATTACHMENTS_MAX} />
         <Stack grow>
           <TextBox
             label={t(internal ? 'tickets.composer.note' : 'tickets.composer.reply')}
@@ -60,14 +61,11 @@ export function TicketComposer({ ticket, entries }: { ticket: Ticket; entries: C
             // What is typed during a move would be cleared with the reply. `readOnly` would close the keyboard.
             onChangeText={(text) => busy || change({ text })}
             style={[draft.text ? styles.writing : styles.idle, internal && styles.noteText]}
-            trailing={
-              <AttachButton compact value={draft.attachments} onChange={attach} most={ATTACHMENTS_MAX} />
-            }
           />
         </Stack>
         <IconButton
           kind="primary"
-          icon={internal ? IconLock : IconSend}
+          icon={IconSend}
           label={t(internal ? 'tickets.composer.saveNote' : 'tickets.composer.send')}
           disabled={!filled}
           onPress={() => send()}
