@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import '../../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-notifications', () => ({}));
 
 test('the production app, built without its settings, names them', async () => {
   const [[Root]] = registerRootComponent.mock.calls;
