@@ -47,7 +47,11 @@ export async function inspectVideo(input: Input) {
   if (!PLAYABLE_PROFILE.test(profile) || Math.max(width, height) > EDGE_MAX) throw refuseVideo('profile');
   await requireShortSegments(picture);
 
+  // A file that was cut off simply has fewer frames than it announces.
+  const end = await picture.computeDuration();
+  if (((await picture.getDurationFromMetadata()) ?? end) > end + 1) throw refuseVideo('damaged');
+
   // Rounded down, so that playing to the end covers all of it.
-  const durationSec = Math.max(Math.floor((await picture.computeDuration()) + 0.001), 1);
+  const durationSec = Math.max(Math.floor(end + 0.001), 1);
   return { width, height, durationSec };
 }
