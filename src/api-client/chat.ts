@@ -23,6 +23,8 @@ export const conversationsSource = (userId: string, limit: number) =>
 export const messageSource = (conversationId: string, id: string) =>
   docSource(messagesPath(conversationId), id, message);
 
+export const MESSAGES_PAGE = 30;
+
 /** Newest first. */
 export const messagesSource = (conversationId: string, limit: number) =>
   listSource({

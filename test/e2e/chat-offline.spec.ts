@@ -1,5 +1,5 @@
-import { newManualId, writeDraft } from '@server/manuals/drafts';
-
+import { addReleased } from '../../dev/manuals';
+import { publish } from '../../dev/news';
 import { addPair, chatRow, clocks, deleteFromMenu, messages, say, shownTexts } from './support/chat';
 import { inspect } from './support/inspect';
 import { expectOffline, goOffline, goOnline } from './support/network';
@@ -92,32 +92,8 @@ test('after signing out with an unsent message, a guest finds nothing on the pho
     await backend.addPerson({ roles: ['guest'] }),
   ];
   const secrets = ['Staff bonus', 'Safe combination', 'I will be late'];
-  await backend.call(editor, 'news.publish', {
-    postId: 'bonus',
-    title: secrets[0],
-    body: 'For staff only.',
-    imageUrls: [],
-    audience: { roles: ['member'], locationIds: [], guests: false },
-    requiresReceipt: false,
-    confirmBy: null,
-    publishAt: null,
-  });
-  const { id: categoryId } = await backend.call(editor, 'manuals.saveCategory', {
-    name: 'Cash',
-    parentId: null,
-  });
-  const draft = {
-    manualId: newManualId(backend.ctx),
-    ownerId: editor.id,
-    categoryId,
-    title: secrets[1],
-    body: 'Left, right.',
-  };
-  await backend.call(
-    editor,
-    'manuals.release',
-    await backend.db.runTransaction(async (tx) => writeDraft(backend.ctx, tx, draft)),
-  );
+  await publish(backend, editor, { postId: 'bonus', title: secrets[0] });
+  const { manualId } = await addReleased(backend, editor, { title: secrets[1], body: 'Left, right.' });
 
   const page = await device(mia, { path: '/news' });
   const held = async () => {
@@ -125,8 +101,8 @@ test('after signing out with an unsent message, a guest finds nothing on the pho
     return secrets.filter((secret) => storage.includes(secret));
   };
   await expect(text(page, secrets[0])).toBeVisible();
-  await page.goto(`/manuals/${draft.manualId}`);
-  await expect(text(page, draft.body)).toBeVisible();
+  await page.goto(`/manuals/${manualId}`);
+  await expect(text(page, 'Left, right.')).toBeVisible();
   await page.goto(path);
   await expect(text(page, 'No messages yet')).toBeVisible();
   await goOffline(page);
@@ -145,13 +121,13 @@ test('after signing out with an unsent message, a guest finds nothing on the pho
   await expect(text(page, 'No news yet')).toBeVisible();
 
   await goOffline(page);
-  for (const address of ['/news/bonus', `/manuals/${draft.manualId}`, path]) {
+  for (const address of ['/news/bonus', `/manuals/${manualId}`, path]) {
     await page.goto(address);
     await expectOffline(page);
     await expect(page.getByText(new RegExp(secrets.join('|')))).toHaveCount(0);
   }
   expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toMatch(
-    new RegExp([...secrets, draft.manualId, mia.id].join('|')),
+    new RegExp([...secrets, manualId, mia.id].join('|')),
   );
   expect(await stored()).toEqual([]);
 });

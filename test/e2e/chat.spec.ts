@@ -49,6 +49,11 @@ test('@check-5 a message appears on the other device, and the unread count follo
   await field(his, 'Message').fill('Half a thought');
   await button(his, 'Back').click();
   await expect(tab(his, 'Chat')).toHaveAccessibleName('Chat');
+  const heldByHim = () => his.evaluate(() => JSON.stringify(localStorage));
+  expect(await heldByHim()).toContain('three');
+  await button(messages(hers).filter({ hasText: 'three' }), 'Message options').click();
+  await deleteFromMenu(hers);
+  await expect.poll(heldByHim).not.toContain('three');
   await his.reload();
   await expect(chatRow(his, 'Mia Keller')).toHaveAccessibleName(/Draft: Half a thought [\d:]+$/);
   await chatRow(his, 'Mia Keller').click();

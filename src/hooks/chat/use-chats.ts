@@ -1,13 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { conversationAt, type Conversation } from '@domain/chat/conversation';
-import { messagesPath } from '@domain/chat/message';
 
 import { chatReadSource, conversationSource, conversationsSource } from '@/api-client/chat';
 import { queuedMessage } from '@/services/chat/send';
 import { unreadQuery } from '@/services/chat/unread';
-import { mirror } from '@/services/mirror';
 
 import { useMe } from '../auth/use-me';
 import { useLiveList, type Loading } from '../data/use-live';
@@ -15,6 +12,7 @@ import { useLiveDocs } from '../data/use-live-docs';
 import { usePagedList, type Paged } from '../data/use-paged-list';
 import { useUnreadEntries } from '../notifications/use-inbox';
 import { useWaiting } from '../outbox/use-waiting';
+import { useFollowDeletions, useForgetUnlisted } from './use-message-mirror';
 
 /** How many conversations are followed from the start of the app, at two reads each. */
 const FOLLOWED = 10;
@@ -25,6 +23,7 @@ export type Chat = Conversation & { unread: number; muted: boolean };
 function useStanding(conversations: Conversation[] | undefined): Chat[] | undefined {
   const me = useMe();
   const all = conversations ?? [];
+  useFollowDeletions(conversations);
   const reads = useLiveDocs(all.map(({ id }) => chatReadSource(id, me.id)));
   const counts = useQueries({
     queries: all.map((chat, index) => unreadQuery(chat, me.id, reads[index])),
@@ -47,17 +46,6 @@ export function useConversations(): Paged<Conversation> {
   // The followed ones were mirrored more lately than the whole page, and are here before it.
   const rest = page.data?.filter(({ id }) => !followed.data?.some((chat) => chat.id === id)) ?? [];
   return page.confirmed || !followed.data ? page : { ...page, data: [...followed.data, ...rest] };
-}
-
-/** The device keeps the messages of the listed conversations, and of no others. */
-function useForgetUnlisted(conversations: Conversation[] | undefined): void {
-  const listed = useRef<string[]>([]);
-  useEffect(() => {
-    const ids = conversations?.map(({ id }) => id) ?? listed.current;
-    for (const id of listed.current)
-      if (!ids.includes(id)) mirror.forget(messagesPath(id)).catch(console.warn);
-    listed.current = ids;
-  }, [conversations]);
 }
 
 /** The list of chats. A direct chat in which nobody has written is in it only while it is open. */

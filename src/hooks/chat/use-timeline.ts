@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Conversation } from '@domain/chat/conversation';
 import { timeline, type TimelineRow } from '@domain/chat/timeline';
 
-import { messagesSource } from '@/api-client/chat';
+import { MESSAGES_PAGE, messagesSource } from '@/api-client/chat';
 import { asMessage, queuedMessage, threadOf } from '@/services/chat/send';
 import type { Waiting } from '@/services/outbox/kind';
 
@@ -11,8 +11,6 @@ import { useMe } from '../auth/use-me';
 import { usePagedList, type Paged } from '../data/use-paged-list';
 import { useWaiting } from '../outbox/use-waiting';
 import { useChatRead } from './use-conversation';
-
-const MESSAGES_PAGE = 30;
 
 /** A row, with its item of the outbox while it waits. */
 export type MessageRow = TimelineRow & { item?: Waiting };
