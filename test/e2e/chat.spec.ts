@@ -5,6 +5,7 @@ import { addChat } from '../../dev/sample/chat';
 import { addPeople } from '../../dev/sample/people';
 import { addPair, chatRow, clocks, deleteFromMenu, messages, say, shownTexts } from './support/chat';
 import { inspect } from './support/inspect';
+import { goOffline, goOnline } from './support/network';
 import { button, expect, expectConsoleError, field, LAPTOP, tab, test, text } from './support/test';
 
 test('@check-5 a message appears on the other device, and the unread count follows it', async ({
@@ -125,9 +126,15 @@ test('a group is made, shares a photo, is muted, and closes to someone who is re
   await inspect(hers, 'chat-details');
 
   expectConsoleError(his, /status of 403/);
+  await goOffline(his);
+  await say(his, 'One more thing');
   await button(hers, 'Remove Jonas Weber (sample)').click();
   await button(hers, 'Remove').click();
+  await expect(text(hers, '3 members')).toBeVisible();
+  await goOnline(his);
+  await expect(text(his, 'it was kept as a draft')).toBeVisible();
   await expect(text(his, 'You are not a member of this chat.')).toBeVisible();
+  await expect(text(his, 'One more thing')).toBeVisible();
   await expect
     .poll(() => his.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain('the colour that we are after');
