@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import type { Loading } from '@/hooks/data/use-live';
 import type { Paged } from '@/hooks/data/use-paged-list';
+import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { usePress } from '@/hooks/ui/use-press';
 import { useOnline } from '@/stores/connection';
 
@@ -54,6 +55,7 @@ export function RecordList<Row extends { id: string }>({
 }: RecordListProps<Row>) {
   const { t } = useTranslation();
   const online = useOnline();
+  const navigation = useAppNavigation();
   const pull = usePress(() => refresh(query));
   const cell = layout === 'cards' && [styles.card, column('reading')];
   const list = useRef<FlashListRef<Row>>(null);
@@ -82,7 +84,8 @@ export function RecordList<Row extends { id: string }>({
           )}
         </View>
       }
-      onEndReached={() => query.hasMore && query.loadMore?.()}
+      // In the browser a covered screen has no height, so its list would seem to be at its end after every page.
+      onEndReached={() => navigation.isFocused() && query.hasMore && query.loadMore?.()}
       onEndReachedThreshold={0.3}
       onRefresh={() => void pull.press()}
       refreshing={pull.busy}
