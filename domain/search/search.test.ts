@@ -28,7 +28,7 @@ describe('spelling', () => {
     Kühlraum: 'Die Kühlraum\u00adreinigung ist am Montag. Olivenöl steht links.',
     Lieferung: 'Der truck hält in der Hauptstraße. Groesse 4711 passt.',
     Kasse: 'Das Wechselgeld.',
-    Geschirr: 'Jede Tasse.',
+    Geschirr: 'Jede Tasse mit cream.',
   });
 
   test.each([
@@ -42,6 +42,7 @@ describe('spelling', () => {
       q,
       'Kühlraum',
     ]),
+    ['craem', 'Geschirr'],
     ['kasse', 'Kasse'],
     ['Wann ist die Reinigung?', 'Kühlraum'],
   ])('%s finds only %s', (query, title) => expect(titles(index, query)).toEqual([title]));

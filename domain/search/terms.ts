@@ -17,25 +17,28 @@ export function termsOf(text: string): string[] {
   return fold(marked).match(/[\p{L}\p{N}_]+/gu) ?? [];
 }
 
+const ANY_LETTER = '?';
+
 /** A pattern for each letter of a typed term, which takes ä, ae and a for one another. */
 export function letterPatterns(term: string): string[] {
   return (term.match(/[aou][_e]?|[^_]/gu) ?? []).map((letter) => {
     const [first = '', second] = letter;
+    if (letter === ANY_LETTER) return '[^_]_?';
     if (!'aou'.includes(first)) return letter;
     return first + (second === '_' ? '[_e]?' : second === 'e' ? '(?:_e?|e)' : '_?');
   });
 }
 
-const ANY_LETTER = '[^_]_?';
-
-/** A pattern for these letters with one of them wrong, missing, surplus or swapped with its neighbour. */
-export function typoPattern(letters: string[]): string {
-  const spelled = (at: number, dropped: number, ...put: string[]) =>
-    [...letters.slice(0, at), ...put, ...letters.slice(at + dropped)].join('');
+/** A pattern for a term with one letter wrong, missing, surplus or swapped with its neighbour. */
+export function typoPattern(term: string): string {
+  const letters = term.match(/[^_]_?/gu) ?? [];
+  const spelled = (at: number, dropped: number, put: string) =>
+    [...letters.slice(0, at), put, ...letters.slice(at + dropped)].join('');
   const variants = letters.flatMap((letter, at) => [
-    spelled(at, 1, `(?:${ANY_LETTER})?`),
+    spelled(at, 1, ANY_LETTER),
     spelled(at, 0, ANY_LETTER),
-    spelled(at, 2, letters[at + 1] ?? '', letter),
+    spelled(at, 1, ''),
+    spelled(at, 2, (letters[at + 1] ?? '') + letter),
   ]);
-  return `(?:${[...variants, spelled(letters.length, 0, ANY_LETTER)].join('|')})`;
+  return `(?:${[...variants, term + ANY_LETTER].map((one) => letterPatterns(one).join('')).join('|')})`;
 }

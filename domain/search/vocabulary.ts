@@ -52,7 +52,7 @@ export class Vocabulary {
     const middle = Math.floor(letters.length / 2);
     const [left, right] = [letters.slice(0, middle).join(''), letters.slice(middle + 1).join('')];
     const candidates = this.matching(inside ? `${left}|${right}` : `\n${left}|${right}(?=\n)`);
-    const near = new RegExp(inside ? typoPattern(letters) : `^${typoPattern(letters)}$`);
+    const near = new RegExp(inside ? typoPattern(word) : `^${typoPattern(word)}$`);
     return this.closest(
       candidates.filter((term) => near.test(term)),
       () => WEIGHT.typo,

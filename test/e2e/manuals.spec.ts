@@ -208,6 +208,8 @@ test('an editor reorders, moves, renames and deletes categories', async ({ backe
   const page = await device(editor, { path: '/knowledge' });
   expectConsoleError(page, /status of 400.*command/);
   const names = text(page, /^(Shop|Ovens?|Safety)$/);
+  await expect(text(page, 'No manuals yet')).toBeVisible();
+  await inspect(page, 'manuals-empty');
   await button(page, 'Categories').click();
   await button(page, 'Edit Oven').click();
   await field(page, 'Name').fill('Ovens');

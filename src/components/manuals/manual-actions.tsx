@@ -1,5 +1,5 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Manual } from '@domain/manuals/manual';
@@ -9,16 +9,15 @@ import { useMe } from '@/hooks/auth/use-me';
 import { useLatestVersion } from '@/hooks/manuals/use-latest-version';
 import { useManualActions } from '@/hooks/manuals/use-manual-actions';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { showSuccess } from '@/lib/feedback';
 
 import { Button, IconButton } from '../ui/button';
 import { ReleaseSheet } from './release-sheet';
 
-function DraftActions({ manual }: { manual: Manual }) {
+function DraftActions({ manual, onRelease }: { manual: Manual; onRelease: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { takeOver, discard } = useManualActions(manual);
-  // The draft as it was read: if its owner saves again meanwhile, the release is refused.
-  const [releasing, setReleasing] = useState<Manual>();
   const mine = manual.ownerId === useMe().id;
   const edit = () => navigation.navigate('ManualEditor', versionParams(manual));
   return (
@@ -29,7 +28,7 @@ function DraftActions({ manual }: { manual: Manual }) {
         label={t(mine ? 'common.edit' : 'manuals.actions.takeOver')}
         onPress={mine ? edit : takeOver}
       />
-      <Button grow label={t('manuals.actions.release')} onPress={() => setReleasing(manual)} />
+      <Button grow label={t('manuals.actions.release')} onPress={onRelease} />
       {mine && (
         <IconButton
           kind="secondary"
@@ -39,18 +38,15 @@ function DraftActions({ manual }: { manual: Manual }) {
           onPress={discard}
         />
       )}
-      {releasing && <ReleaseSheet draft={releasing} onClose={() => setReleasing(undefined)} />}
     </>
   );
 }
 
-/** An editor's buttons beneath a version. */
-export function ManualActions({ manual }: { manual: Manual }) {
+function VersionActions({ manual }: { manual: Manual }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { newVersion, withdraw } = useManualActions(manual);
   const latest = useLatestVersion(manual.manualId)?.data ?? manual;
-  if (manual.status === 'draft') return <DraftActions manual={manual} />;
   return (
     <>
       {latest.version > manual.version ? (
@@ -65,6 +61,32 @@ export function ManualActions({ manual }: { manual: Manual }) {
       {manual.status === 'released' && (
         <Button grow kind="danger" label={t('manuals.actions.withdraw')} onPress={withdraw} />
       )}
+    </>
+  );
+}
+
+/** An editor's buttons beneath a version. */
+export function ManualActions({ manual }: { manual: Manual }) {
+  const { t } = useTranslation();
+  // The draft as it was read: if its owner saves again meanwhile, the release is refused.
+  const [releasing, setReleasing] = useState<Manual>();
+  // A toast that is shown while the sheet is still open would vanish with it.
+  const [success, setSuccess] = useState<string>();
+  useEffect(() => void (success && showSuccess(success)), [success]);
+
+  const close = () => setReleasing(undefined);
+  function released() {
+    close();
+    setSuccess(t('manuals.release.done', { version: manual.version }));
+  }
+  return (
+    <>
+      {manual.status === 'draft' ? (
+        <DraftActions manual={manual} onRelease={() => setReleasing(manual)} />
+      ) : (
+        <VersionActions manual={manual} />
+      )}
+      {releasing && <ReleaseSheet draft={releasing} onReleased={released} onClose={close} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { Manual } from '@domain/manuals/manual';
 import { splitSections } from '@domain/markdown/sections';
+import { termsOf } from '@domain/search/terms';
 
 import { space } from '@/constants/tokens';
 import { useCan } from '@/hooks/auth/use-me';
@@ -48,11 +49,17 @@ export function ManualReader({ manual, section, find }: Props) {
   const editor = useCan('editor');
   const [choosing, setChoosing] = useState(false);
   const sections = useMemo(() => splitSections(manual.body), [manual.body]);
-  const renderText = useMemo(() => (find ? marking(new Set(find.split(' '))) : undefined), [find]);
-  const { anchor, goTo, content, target, pageProps } = useScrollTarget(section);
+  const terms = useMemo(() => (find ? new Set(find.split(' ')) : undefined), [find]);
+  const renderText = useMemo(() => terms && marking(terms), [terms]);
+  const { anchor, opening, goTo, content, target, pageProps } = useScrollTarget(section);
 
   const parts = sections.flatMap((one) => one.parts.map((body) => ({ anchor: one.anchor, body })));
-  const targetIndex = parts.findIndex((part) => part.anchor === anchor);
+  // A long section opens at the part that has the words searched for.
+  const matching = parts.findIndex(
+    (part) =>
+      opening && terms && part.anchor === anchor && termsOf(part.body).some((term) => terms.has(term)),
+  );
+  const targetIndex = matching < 0 ? parts.findIndex((part) => part.anchor === anchor) : matching;
   const drawn = Math.max(useGradually(parts.length, PARTS_AT_ONCE), targetIndex + PARTS_AT_ONCE);
 
   function choose(chosen: string) {

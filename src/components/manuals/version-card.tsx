@@ -13,7 +13,7 @@ export function VersionCard({ manual, detail }: { manual: Manual; detail: string
   const navigation = useAppNavigation();
   return (
     <Card onPress={() => navigation.navigate('ManualVersion', versionParams(manual))}>
-      <Stack gap="xs">
+      <Stack gap="sm">
         <Text kind="heading">{manual.title}</Text>
         {!!detail && (
           <Text kind="small" numberOfLines={3}>

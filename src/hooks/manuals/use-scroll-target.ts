@@ -9,7 +9,7 @@ import { space } from '@/constants/tokens';
  */
 export function useScrollTarget(initial: string | undefined) {
   // An object, so that choosing the same anchor again scrolls again.
-  const [wanted, setWanted] = useState({ anchor: initial });
+  const [wanted, setWanted] = useState({ anchor: initial, opening: true });
   const page = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const target = useRef<View>(null);
@@ -25,8 +25,8 @@ export function useScrollTarget(initial: string | undefined) {
   useEffect(align, [align, wanted]);
 
   return {
-    anchor: wanted.anchor,
-    goTo: (anchor: string) => setWanted({ anchor }),
+    ...wanted,
+    goTo: (anchor: string) => setWanted({ anchor, opening: false }),
     content,
     target,
     pageProps: {

@@ -72,7 +72,8 @@ export async function updatePostCopy(
 /** Hands a post to the mirror, where its screen finds it offline. */
 export async function offerPost(reader: Reader, postId: string): Promise<void> {
   const source = postSource(postId);
-  if (await mirror.readDoc(source)) return;
+  const mirrored = await mirror.readDoc(source);
+  if (mirrored && !mirrored.bodyCut) return;
   const found = (await shelf.read(postCopyName(reader), posts))?.find(({ id }) => id === postId);
-  if (found) await mirror.writeDoc(source, found);
+  if (found && found.updatedAt >= (mirrored?.updatedAt ?? 0)) await mirror.writeDoc(source, found);
 }
