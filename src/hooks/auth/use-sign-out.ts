@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { countUnsavedCourses } from '@/services/learning/course-editor';
 import { signOut } from '@/services/session';
 import { confirm } from '@/stores/confirm';
 import { useOutbox } from '@/stores/outbox';
@@ -8,7 +9,7 @@ import { useOutbox } from '@/stores/outbox';
 export function useSignOut() {
   const { t } = useTranslation();
   return async () => {
-    const count = useOutbox.getState().items.length;
+    const count = useOutbox.getState().items.length + countUnsavedCourses();
     const unsent = count > 0 ? `${t('outbox.lostBySigningOut', { count })} ` : '';
     const question = {
       title: t('auth.signOut.title'),

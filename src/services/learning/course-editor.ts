@@ -140,6 +140,9 @@ export type CourseEditor = ReturnType<typeof createEditor>;
 
 const draftName = (courseId: string) => `course/${courseId}`;
 
+/** How many courses have typing that is on this device only. */
+export const countUnsavedCourses = () => drafts.names(draftName('')).length;
+
 const editors = new Map<string, CourseEditor>();
 
 /** A course has one editor, which outlives the builder's screen so that the last changes are still saved. */
