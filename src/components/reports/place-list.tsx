@@ -93,7 +93,6 @@ export function PlaceList({
   });
   return (
     <>
-      {' '}
       <RecordList
         layout="rows"
         topWith={search}

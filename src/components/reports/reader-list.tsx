@@ -93,7 +93,6 @@ export function ReaderList({ report, group, placeId, search = '', header }: Prop
   const shown = readers.data?.length ?? 0;
   return (
     <>
-      {' '}
       <RecordList
         layout="rows"
         topWith={sought}
