@@ -25,6 +25,11 @@ export const directoryEntry = z.object({
 });
 export type DirectoryEntry = z.infer<typeof directoryEntry>;
 
+/** A person's status, roles and location up to a change of them. */
+const formerStanding = directoryEntry
+  .pick({ status: true, roles: true, locationId: true })
+  .extend({ until: instant });
+
 /** `users/{id}`: read by the person and by admins. */
 export const user = directoryEntry.extend({
   email: z.string(),
@@ -33,6 +38,8 @@ export const user = directoryEntry.extend({
   createdAt: instant,
   /** When the invite was accepted. */
   activatedAt: instant.nullable(),
+  /** Oldest first. Work that follows a change takes its date from here, however late it runs. */
+  formerStandings: z.array(formerStanding).default([]),
   /** How the latest invite mail fared; null once the person is in. */
   inviteState: z.enum(['queued', 'sent', 'failed']).nullable(),
   /** Raised once new claims are set, which tells the app to refresh its token. */

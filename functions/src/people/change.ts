@@ -34,6 +34,17 @@ export const followUp = defineJob(
 export const standingDiffers = (a: User, b: User) =>
   a.status !== b.status || a.locationId !== b.locationId || !sameSet(a.roles, b.roles);
 
+/** Far more changes than can be waiting for their follow-up. */
+const STANDINGS_KEPT = 50;
+
+/** The changed person, with the standing that they leave behind. */
+export function dated(ctx: Context, before: User, after: User): User {
+  if (!standingDiffers(before, after)) return after;
+  const { status, roles, locationId, formerStandings } = before;
+  const left = { status, roles, locationId, until: ctx.now() };
+  return { ...after, formerStandings: [...formerStandings, left].slice(-STANDINGS_KEPT) };
+}
+
 export const isActiveAdmin = ({ status, roles }: User) => status === 'active' && roles.includes('admin');
 
 export const activeAdmins = (ctx: Context) =>
@@ -61,7 +72,7 @@ export async function changePerson(
     ) {
       throw new Refusal('people.refusals.lastAdmin');
     }
-    writePerson(ctx, tx, after);
+    writePerson(ctx, tx, dated(ctx, before, after));
     alongside?.(tx, before, after);
     if (!standingDiffers(before, after)) return false;
     followUp.enqueue(ctx, tx, { userIds: [userId] });

@@ -14,7 +14,7 @@ import { defineJob } from '../../core/jobs';
 import { sendMailSoon } from '../../mail/delivery';
 import { requests } from '../../privacy/records';
 import { auditChanges, auditInvite } from '../audit';
-import { activeAdmins, followUp, isActiveAdmin, standingDiffers } from '../change';
+import { activeAdmins, dated, followUp, isActiveAdmin, standingDiffers } from '../change';
 import { allLocations } from '../locations';
 import { findByEmail, newPerson, writePerson } from '../records';
 import { importPage, importRef, pageRef } from './pages';
@@ -61,7 +61,7 @@ async function applyPage(ctx: Context, tx: Transaction, page: z.infer<typeof imp
     } else if (outcomeOf(before, fields) === 'changed' && !leaving.includes(before.id)) {
       const after = { ...before, ...fields };
       if (isActiveAdmin(before) && !isActiveAdmin(after) && --admins < 1) continue;
-      writePerson(ctx, tx, after);
+      writePerson(ctx, tx, dated(ctx, before, after));
       auditChanges(ctx, tx, actorId, { before, after, locationName: locationNames.get(after.locationId) });
       if (standingDiffers(before, after)) moved.push(after.id);
       counts.changed += 1;
