@@ -1,27 +1,23 @@
-import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
 import { Fault } from '@domain/people/import/problems';
 import { headerIndex, type Line } from '@domain/people/import/read-people';
 import { IMPORT_ROWS_MAX } from '@domain/people/import/records';
 
+import { unpackedSizes } from '../../core/unpacked-size';
+
 /** Room for the most rows with some forty columns each. */
 const UNPACKED_MAX = 64 * 2 ** 20;
 
-function unpackedSize(bytes: Buffer): number {
-  let size = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      size += originalSize;
-      return false;
-    },
-  });
-  return size;
+function fitsUnpacked(bytes: Buffer): boolean {
+  let room = UNPACKED_MAX;
+  for (const [, size] of unpackedSizes(bytes)) if ((room -= size) < 0) return false;
+  return true;
 }
 
 async function readSheets(bytes: Buffer) {
   try {
-    if (unpackedSize(bytes) <= UNPACKED_MAX) return await readWorkbook(bytes);
+    if (fitsUnpacked(bytes)) return await readWorkbook(bytes);
   } catch {
     throw new Fault('unreadable');
   }
