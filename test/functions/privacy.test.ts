@@ -4,10 +4,12 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { DAY, HOUR } from '@domain/common/fields';
+import { MB } from '@domain/files/scope';
 import { PAGE } from '@server/core/documents';
 import { LEASE } from '@server/core/jobs';
 import { openFile } from '@server/files/access';
 import { readFile, storeFile } from '@server/files/store';
+import { FILES_MAX_MB } from '@server/privacy/export';
 
 import { ticketDesk } from '../../dev/ticket-desk';
 import { refusal, testServer } from '../support/server';
@@ -184,4 +186,21 @@ test('the download holds all of the person’s records and files, and opens for 
 
   await expect(openFile(server.ctx, url, admin)).rejects.toMatchObject(refusal('common.refusals.notFound'));
   expect(await server.readAll('auditLog')).toMatchObject([{ action: 'exportedOwnData', actorId: leaver.id }]);
+});
+
+test('a file that no longer fits into the download is named, and a smaller one after it still goes in', async () => {
+  const { server, leaver } = await franchise();
+  for (const id of ['a', 'b', 'c']) {
+    const details = { id, scope: { kind: 'ticket', id: 'door' }, name: `${id}.txt`, uploaderId: leaver.id };
+    await storeFile(server.ctx, details, Buffer.from(id));
+  }
+  await server.db.doc('files/b').update({ 'info.size': FILES_MAX_MB * MB });
+
+  const { url } = await server.call(leaver, 'privacy.export', {});
+  const zip = unzipSync(await readFile(server.ctx, await openFile(server.ctx, url, leaver)));
+  expect(Object.keys(zip).filter((name) => name.startsWith('files/'))).toEqual([
+    'files/a/a.txt',
+    'files/c/c.txt',
+  ]);
+  expect(strFromU8(zip['README.txt'])).toMatch(/did not fit.*\nfiles\/b\/b\.txt\n$/);
 });

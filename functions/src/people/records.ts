@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -10,6 +8,7 @@ import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
 import { parseDoc, parseDocs, stamp, type Writer } from '../core/documents';
+import { hashOf } from '../core/secrets';
 
 export const userRef = (ctx: Context, id: string) => ctx.db.collection('users').doc(id);
 
@@ -24,8 +23,7 @@ export async function requireUser(ctx: Context, tx: Transaction, id: string): Pr
 }
 
 /** `addresses/{hash}` says whose an address is. A query takes 30 addresses at most; this takes a page of an import. */
-export const addressRef = (ctx: Context, email: string) =>
-  ctx.db.collection('addresses').doc(createHash('sha256').update(email).digest('hex'));
+export const addressRef = (ctx: Context, email: string) => ctx.db.collection('addresses').doc(hashOf(email));
 
 const addressHolder = z.object({ userId: z.string() });
 

@@ -1,4 +1,4 @@
-import { Timestamp, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp, type Query } from 'firebase-admin/firestore';
 
 import { DAY, type Locale } from '@domain/common/fields';
 import { MB } from '@domain/files/scope';
@@ -7,7 +7,7 @@ import type { User } from '@domain/people/user';
 import { spend } from '../core/allowance';
 import { audit } from '../core/audit';
 import type { Context } from '../core/context';
-import { PAGE, parseDocs } from '../core/documents';
+import { pagesOf, parseDocs } from '../core/documents';
 import { fileRecord, isStored, uploadsOf } from '../files/records';
 import { storeFile, streamFile } from '../files/store';
 import { zipped, type ZipEntry } from './zip';
@@ -15,7 +15,7 @@ import { zipped, type ZipEntry } from './zip';
 const EXPORTS = { name: 'exportOwnData', most: 5, per: DAY };
 
 /** The app holds the zip in memory to save it. */
-const FILES_MAX_MB = 250;
+export const FILES_MAX_MB = 250;
 
 const wordings: Record<Locale, { fileName: string; about: string; leftOut: string }> = {
   en: {
@@ -31,15 +31,6 @@ const wordings: Record<Locale, { fileName: string; about: string; leftOut: strin
     leftOut: `Ein Download fasst höchstens ${FILES_MAX_MB} MB an Dateien. Diese fehlen; speichern Sie sie dort, wo Sie sie angehängt haben:`,
   },
 };
-
-async function* pagesOf(query: Query): AsyncIterable<QueryDocumentSnapshot[]> {
-  let { docs } = await query.limit(PAGE).get();
-  yield docs;
-  while (docs.length === PAGE) {
-    ({ docs } = await query.startAfter(docs.at(-1)).limit(PAGE).get());
-    yield docs;
-  }
-}
 
 const withDates = (_: string, value: unknown) =>
   value instanceof Timestamp ? value.toDate().toISOString() : value;
