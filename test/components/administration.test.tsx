@@ -42,6 +42,7 @@ const answers = {
     problems: [],
     newLocations: [],
     ignoredColumns: [],
+    namesToCheck: ['Jörg Müller'],
   }),
 };
 const open = (path) => renderApp(path, { user, records, answers });
@@ -81,12 +82,10 @@ test('choosing Guest drops the other roles, and only what changed is sent', asyn
 
 test('a chosen file reaches the preview byte for byte', async () => {
   const bytes = Buffer.alloc(60_001, 'Jörg;');
-  jest
-    .spyOn(localFiles, 'open')
-    .mockResolvedValue({
-      size: bytes.length,
-      read: async (from, length) => bytes.subarray(from, from + length),
-    });
+  jest.spyOn(localFiles, 'open').mockResolvedValue({
+    size: bytes.length,
+    read: async (from, length) => bytes.subarray(from, from + length),
+  });
   await open('/people/import');
   await press('Choose a file');
   await screen.findByRole('button', { name: 'Import 1 person' });

@@ -9,6 +9,9 @@ import { languageNamed, roleNamed, type ColumnName } from './vocabulary';
 /** A replacement or control character, UTF-8 that was once read as Windows-1252, or Excel's "?" for a letter that it could not save. */
 const LOST_LETTERS = /[\uFFFD\p{Cc}]|[ÃÄÅ][\u0080-\u009F¡-¿‚„…†‡‰‹–›œŸ™]|\?\p{L}|\p{L}\?|\?\?/u;
 
+/** A sign where a name can only have a letter, as in "Pawe³". */
+const SIGN_IN_WORD = /\p{L}[‚„”†‡…™£¥§¾¿¯]\p{L}|[£¯]\p{Ll}|\p{Ll}[¹³§]/u;
+
 const CELL_ERROR = /^#(N\/A|NV|(REF|BEZUG|VALUE|WERT|DIV\/0|NULL|NUM|ZAHL)!|NAME\?)$/;
 
 function fail(cause: Cause, value?: string): never {
@@ -27,7 +30,7 @@ export const tidyCell = (text: string) =>
 
 function intact(text: string): string {
   if (CELL_ERROR.test(text)) fail('cellError', text);
-  return LOST_LETTERS.test(text) ? fail('garbled', text) : text;
+  return LOST_LETTERS.test(text) || SIGN_IN_WORD.test(text) ? fail('garbled', text) : text;
 }
 
 function readEmail(text: string): string {

@@ -19,6 +19,8 @@ export interface Reading {
   people: ImportRow[];
   problems: ImportProblem[];
   ignoredColumns: string[];
+  /** Where a file does not say how its letters are stored: names by which a person can tell if they were read right. */
+  namesToCheck: string[];
 }
 
 function isHeader({ cells }: Line): boolean {
@@ -63,5 +65,18 @@ export function readPeople(lines: Line[]): Reading {
     }
   }
   const ignoredColumns = columns.flatMap((column, index) => (!column && headings[index]?.slice(0, 60)) || []);
-  return { people: [...people.values()], problems, ignoredColumns };
+  return { people: [...people.values()], problems, ignoredColumns, namesToCheck: [] };
+}
+
+/** A few names that between them show every character beyond ASCII. If these read right, all do. */
+export function accentSamples(people: ImportRow[]): string[] {
+  const samples = new Map<string, string>();
+  for (const name of people.flatMap(({ displayName, location, region }) => [
+    displayName,
+    location ?? '',
+    region,
+  ]))
+    for (const [character] of name.matchAll(/[^ -~]/g))
+      if (!samples.has(character)) samples.set(character, name);
+  return [...new Set(samples.values())];
 }

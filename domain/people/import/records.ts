@@ -49,6 +49,7 @@ export interface ImportPreview extends Record<Outcome, { count: number; rows: Pr
   problems: ImportProblem[];
   newLocations: (LocationDetails & { id: string })[];
   ignoredColumns: string[];
+  namesToCheck: string[];
 }
 
 /** `imports/{id}`: how far a confirmed import has come. */

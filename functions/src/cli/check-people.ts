@@ -13,7 +13,7 @@ runCli(async () => {
   if (!file || others.length > 0) throw new Error('Usage: npm run -s people:check -- FILE');
   // npm runs a script in the project's root, wherever it was called. One byte past the limit is enough to refuse.
   const start = createReadStream(resolve(process.env.INIT_CWD ?? '', file), { end: IMPORT_BYTES_MAX });
-  const { people, problems, ignoredColumns } = await readPeopleFile(await buffer(start));
+  const { people, problems, ignoredColumns, namesToCheck } = await readPeopleFile(await buffer(start));
   const reading = {
     people: people.map(({ email, displayName, roles, location }) => ({
       email,
@@ -25,5 +25,10 @@ runCli(async () => {
   };
   console.log(JSON.stringify(reading, null, 2));
   if (ignoredColumns.length > 0) console.error(`Columns that are not read: ${ignoredColumns.join(', ')}`);
+  if (namesToCheck.length > 0) {
+    console.error(
+      `Read as Windows-1252. If one of these is misspelt, save the file as .xlsx or “CSV UTF-8”: ${namesToCheck.join(', ')}`,
+    );
+  }
   if (problems[0]?.row === WHOLE_FILE) process.exitCode = 1;
 });

@@ -24,7 +24,7 @@ import { roleNames } from './role-names';
 
 function Summary({ name, preview }: { name: string; preview: Preview }) {
   const { t } = useTranslation();
-  const { added, changed, problems, ignoredColumns } = preview;
+  const { added, changed, problems, ignoredColumns, namesToCheck } = preview;
   return (
     <Section title={name} icon={IconFileSpreadsheet}>
       <Figures
@@ -43,6 +43,12 @@ function Summary({ name, preview }: { name: string; preview: Preview }) {
       {added.count + changed.count === 0 && <Callout message={t('people.import.nothingToDo')} />}
       {added.count > 0 && <Callout message={t('people.import.willInvite', { count: added.count })} />}
       {problems.length > 0 && <Callout accent="warning" message={t('people.import.faultsSkipped')} />}
+      {namesToCheck.length > 0 && (
+        <Callout
+          accent="warning"
+          message={t('people.import.checkNames', { names: namesToCheck.join(', ') })}
+        />
+      )}
       {ignoredColumns.length > 0 && (
         <Callout message={t('people.import.ignored', { names: ignoredColumns.join(', ') })} />
       )}

@@ -145,6 +145,8 @@ export const people: typeof english = {
     willInvite_other: '{{count, number}} Personen werden per E-Mail eingeladen.',
     faultsSkipped:
       'Fehlerhafte Zeilen werden ausgelassen. Sie können sie korrigieren und dieselbe Datei erneut importieren.',
+    checkNames:
+      'Bitte prüfen Sie die Schreibweise von {{names}}. Stimmt ein Buchstabe nicht, speichern Sie die Datei als .xlsx oder „CSV UTF-8“ und wählen Sie sie erneut.',
     ignored: 'Diese Spalten werden nicht gelesen: {{names}}',
     running: 'Ein Import läuft',
     finished: 'Der Import ist abgeschlossen',

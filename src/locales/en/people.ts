@@ -142,6 +142,8 @@ export const people = {
     willInvite_one: '{{count, number}} person will be invited by mail.',
     willInvite_other: '{{count, number}} people will be invited by mail.',
     faultsSkipped: 'Faulty rows are left out. You can correct them and import the same file again.',
+    checkNames:
+      'Please check the spelling of {{names}}. If a letter is wrong, save the file as .xlsx or “CSV UTF-8” and choose it again.',
     ignored: 'These columns are not read: {{names}}',
     running: 'An import is running',
     finished: 'The import is complete',

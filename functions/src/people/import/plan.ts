@@ -44,7 +44,7 @@ export function placeRows(ctx: Context, rows: ImportRow[], known: Location[]) {
 
 /** What importing a file would do to the people as they are now. It writes nothing. */
 export async function planImport(ctx: Context, file: string, caller: User) {
-  const { people, problems, ignoredColumns } = await readPeopleFile(Buffer.from(file, 'base64'));
+  const { people, problems, ...remarks } = await readPeopleFile(Buffer.from(file, 'base64'));
   const lockOut = people.find(
     ({ email, roles }) => email === caller.email && roles.length > 0 && !roles.includes('admin'),
   );
@@ -65,7 +65,7 @@ export async function planImport(ctx: Context, file: string, caller: User) {
       rows.push({ ...row, userId: person?.id ?? null, before, after, outcome: outcomeOf(before, after) });
     }
   }
-  return { rows, problems: problems.sort((a, b) => a.row - b.row), newLocations, ignoredColumns };
+  return { rows, problems: problems.sort((a, b) => a.row - b.row), newLocations, ...remarks };
 }
 
 export async function previewImport(

@@ -4,12 +4,6 @@ import Papa from 'papaparse';
 
 import { headerIndex, TITLE_ROWS_MAX, type Line } from '@domain/people/import/read-people';
 
-/** chardet's confidence for well-formed Unicode. Its ranking of code pages goes by prose, and fails on lists of names. */
-const WELL_FORMED = 80;
-
-/** What the letters of a Mac, DOS, Central European or Cyrillic code page look like in Windows-1252. */
-const OTHER_CODE_PAGE = /\p{L}[ŸŠŽ]|\p{L}[‚„”†‡…™£¥§¹³¾¿¯]\p{L}|[£¯…™†]\p{Ll}|\p{Ll}[¹³§‚]|[À-ÿ]{4}/u;
-
 function parse(text: string, delimiter: string, most: number): Line[] {
   const lines: Line[] = [];
   let row = 0;
@@ -30,23 +24,19 @@ function parse(text: string, delimiter: string, most: number): Line[] {
   return lines;
 }
 
-/** One sign of another code page puts every accented letter of the file in doubt. */
-function doubtAccents(line: Line): Line {
-  const accented = line.cells.find((cell) => /[^\p{ASCII}\s]/u.test(cell));
-  return accented ? { ...line, fault: ['garbled', accented] } : line;
-}
+/** Turkish Windows has Ğ, İ, Ş, ğ, ı and ş at the places of these, so they cannot be taken on trust. */
+const AMBIGUOUS = /[ÐÝÞðýþ]/g;
 
-/** The first `most` rows of a CSV file that are not empty. */
-export function readCsv(bytes: Buffer, most: number): Line[] {
-  const unicode = analyse(bytes).find(
-    ({ name, confidence }) => name.startsWith('UTF') && confidence >= WELL_FORMED,
-  )?.name;
-  const text = iconv.decode(bytes, unicode ?? 'windows-1252').replace(/\r+\n|\r/g, '\n');
+/** The first `most` rows of a CSV file that are not empty, and whether its code page had to be assumed. */
+export function readCsv(bytes: Buffer, most: number): { lines: Line[]; assumed: boolean } {
+  // chardet knows Unicode for certain. Code pages it tells apart by prose, which a list of names lacks.
+  const unicode = analyse(bytes).find(({ name }) => name.startsWith('UTF'))?.name;
+  const decoded = iconv.decode(bytes, unicode ?? 'windows-1252').replace(/\r{1,2}\n|\r/g, '\n');
+  const text = unicode ? decoded : decoded.replace(AMBIGUOUS, '\uFFFD');
 
   // Papa's own guess is misled by a title row, and by commas between roles. The headings settle it.
   const delimiter = [';', '\t', ',', '|'].find(
     (one) => headerIndex(parse(text, one, TITLE_ROWS_MAX + 1)) >= 0,
   );
-  const lines = delimiter ? parse(text, delimiter, most) : [];
-  return !unicode && OTHER_CODE_PAGE.test(text) ? lines.map(doubtAccents) : lines;
+  return { lines: delimiter ? parse(text, delimiter, most) : [], assumed: !unicode };
 }
