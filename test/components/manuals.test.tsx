@@ -81,3 +81,11 @@ test.each([
   await renderApp(path, asEditor);
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
+
+test('a ticket’s subject brings up the manual that may answer it', async () => {
+  await renderApp('/tickets/new', { records });
+  fireEvent.changeText(await screen.findByLabelText('Subject'), 'The cream arrived warm again');
+  await screen.findByText('These manuals may help');
+  fireEvent.press(screen.getByText('Cream'));
+  expect(await screen.findByText(/ist montags/)).toBeOnTheScreen();
+});
