@@ -3,38 +3,33 @@ import type { ComponentType } from 'react';
 
 import { Pending } from '@/components/templates/loaded';
 import { Screen } from '@/components/templates/screen';
+import type * as afterHome from '@/screens/after-home';
 
-const fetchers: (() => Promise<unknown>)[] = [];
+type Screens = typeof afterHome;
 
-/**
- * A screen whose code the browser fetches after Home is up. Unlike `React.lazy`, it tries again after a failed
- * download, which is routine with bad reception.
- */
-export function lazyScreen<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  let code: { Component: ComponentType<Props> } | undefined;
-  const fetchCode = async () => (code ??= { Component: await load() });
-  const id = fetchers.push(fetchCode);
+let screens: Screens | undefined;
 
-  return function LazyScreen(props: Props) {
+/** Fetches the screens' code, so that each then opens at once and without a network. */
+export const preloadScreens = async () => (screens ??= await import('@/screens/after-home'));
+
+/** A screen by its name. Unlike `React.lazy`, it tries again after a failed download, which is routine with bad reception. */
+export function lazyScreen<Name extends keyof Screens>(name: Name): Screens[Name] {
+  function LazyScreen(props: object) {
     const query = useQuery({
-      queryKey: ['screen', id],
-      queryFn: fetchCode,
-      initialData: code,
+      queryKey: ['screens'],
+      queryFn: preloadScreens,
+      initialData: screens,
       staleTime: Infinity,
+      structuralSharing: false,
       networkMode: 'offlineFirst',
     });
-    if (query.data) return <query.data.Component {...props} />;
+    const Component = query.data?.[name] as ComponentType | undefined;
+    if (Component) return <Component {...props} />;
     return (
       <Screen title="">
         <Pending query={query} />
       </Screen>
     );
-  };
-}
-
-/** Fetches every screen's code, one after the other, so that each opens at once and without a network. */
-export async function preloadScreens(): Promise<void> {
-  for (const fetchCode of fetchers) await fetchCode();
+  }
+  return LazyScreen as Screens[Name];
 }

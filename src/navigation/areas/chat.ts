@@ -7,7 +7,6 @@ import { queuedMessage } from '@/services/chat/send';
 import type { AppArea } from '../area';
 import { lazyScreen } from '../lazy-screen';
 
-const code = () => import('@/screens/chat');
 const underChat = { tab: 'Chat', access: 'staff' } as const;
 
 export const chat: AppArea = {
@@ -18,7 +17,7 @@ export const chat: AppArea = {
     icon: IconMessageCircle,
     access: 'staff',
     useBadge: useUnreadTotal,
-    component: lazyScreen(async () => (await code()).ChatScreen),
+    component: lazyScreen('ChatScreen'),
   },
   screens: [
     {
@@ -26,28 +25,28 @@ export const chat: AppArea = {
       name: 'NewChat',
       path: 'chat/new',
       title: 'chat.new',
-      component: lazyScreen(async () => (await code()).NewChatScreen),
+      component: lazyScreen('NewChatScreen'),
     },
     {
       ...underChat,
       name: 'NewGroup',
       path: 'chat/new-group',
       title: 'chat.group.new',
-      component: lazyScreen(async () => (await code()).NewGroupScreen),
+      component: lazyScreen('NewGroupScreen'),
     },
     {
       ...underChat,
       name: 'Conversation',
       path: 'chat/:id',
       title: 'chat.title',
-      component: lazyScreen(async () => (await code()).ConversationScreen),
+      component: lazyScreen('ConversationScreen'),
     },
     {
       ...underChat,
       name: 'ChatDetails',
       path: 'chat/:id/details',
       title: 'chat.details',
-      component: lazyScreen(async () => (await code()).ChatDetailsScreen),
+      component: lazyScreen('ChatDetailsScreen'),
     },
   ],
   outbox: [queuedMessage],

@@ -29,77 +29,63 @@ export const learning: AppArea = {
       name: 'Course',
       path: 'courses/:courseId',
       title: 'learning.course.title',
-      component: lazyScreen(async () => (await import('@/screens/learning/course-screen')).CourseScreen),
+      component: lazyScreen('CourseScreen'),
     },
     {
       ...forStaff,
       name: 'Lesson',
       path: 'courses/:courseId/lessons/:lessonId',
       title: 'learning.lesson',
-      component: lazyScreen(async () => (await import('@/screens/learning/lesson-screen')).LessonScreen),
+      component: lazyScreen('LessonScreen'),
     },
     {
       ...forStaff,
       name: 'FinalTest',
       path: 'courses/:courseId/test',
       title: 'learning.test.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/final-test-screen')).FinalTestScreen,
-      ),
+      component: lazyScreen('FinalTestScreen'),
     },
     {
       ...forStaff,
       name: 'DailyReview',
       path: 'review',
       title: 'learning.review.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/daily-review-screen')).DailyReviewScreen,
-      ),
+      component: lazyScreen('DailyReviewScreen'),
     },
     {
       ...forStaff,
       name: 'MyProgress',
       path: 'my-progress',
       title: 'learning.progress.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/my-progress-screen')).MyProgressScreen,
-      ),
+      component: lazyScreen('MyProgressScreen'),
     },
     {
       ...forEditors,
       name: 'ManageCourses',
       path: 'courses',
       title: 'learning.manage.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/manage-courses-screen')).ManageCoursesScreen,
-      ),
+      component: lazyScreen('ManageCoursesScreen'),
     },
     {
       ...forEditors,
       name: 'CourseBuilder',
       path: 'courses/:courseId/edit',
       title: 'learning.builder.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/course-builder-screen')).CourseBuilderScreen,
-      ),
+      component: lazyScreen('CourseBuilderScreen'),
     },
     {
       ...forEditors,
       name: 'CoursePreview',
       path: 'courses/:courseId/preview',
       title: 'learning.preview.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/course-preview-screen')).CoursePreviewScreen,
-      ),
+      component: lazyScreen('CoursePreviewScreen'),
     },
     {
       ...forEditors,
       name: 'CourseReport',
       path: 'courses/:courseId/report',
       title: 'learning.report.title',
-      component: lazyScreen(
-        async () => (await import('@/screens/learning/course-report-screen')).CourseReportScreen,
-      ),
+      component: lazyScreen('CourseReportScreen'),
     },
   ],
 };

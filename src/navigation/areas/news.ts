@@ -15,7 +15,7 @@ export const news: AppArea = {
     icon: IconNews,
     access: 'signedIn',
     useBadge: useNewsBadge,
-    component: lazyScreen(async () => (await import('@/screens/news/news-screen')).NewsScreen),
+    component: lazyScreen('NewsScreen'),
   },
   screens: [
     {
@@ -24,7 +24,7 @@ export const news: AppArea = {
       title: 'news.post',
       tab: 'News',
       access: 'signedIn',
-      component: lazyScreen(async () => (await import('@/screens/news/post-screen')).PostScreen),
+      component: lazyScreen('PostScreen'),
     },
     {
       name: 'ManageNews',
@@ -32,7 +32,7 @@ export const news: AppArea = {
       title: 'news.manage.title',
       tab: 'News',
       access: 'editor',
-      component: lazyScreen(async () => (await import('@/screens/news/manage-news-screen')).ManageNewsScreen),
+      component: lazyScreen('ManageNewsScreen'),
     },
     {
       name: 'NewPost',
@@ -40,7 +40,7 @@ export const news: AppArea = {
       title: 'news.editor.new',
       tab: 'News',
       access: 'editor',
-      component: lazyScreen(async () => (await import('@/screens/news/editor-screens')).NewPostScreen),
+      component: lazyScreen('NewPostScreen'),
     },
     {
       name: 'EditPost',
@@ -48,7 +48,7 @@ export const news: AppArea = {
       title: 'news.editor.edit',
       tab: 'News',
       access: 'editor',
-      component: lazyScreen(async () => (await import('@/screens/news/editor-screens')).EditPostScreen),
+      component: lazyScreen('EditPostScreen'),
     },
   ],
   widgets: [{ access: 'signedIn', component: RequiredReadsWidget }],

@@ -11,18 +11,14 @@ export const privacy: AppArea = {
       title: 'privacy.request.title',
       access: 'signedIn',
       tab: 'Profile',
-      component: lazyScreen(
-        async () => (await import('@/screens/privacy/own-deletion-screen')).OwnDeletionScreen,
-      ),
+      component: lazyScreen('OwnDeletionScreen'),
     },
     {
       name: 'DeletionRequests',
       path: 'deletion-requests',
       title: 'privacy.admin.title',
       access: 'admin',
-      component: lazyScreen(
-        async () => (await import('@/screens/privacy/deletion-requests-screen')).DeletionRequestsScreen,
-      ),
+      component: lazyScreen('DeletionRequestsScreen'),
     },
   ],
   shortcuts: [

@@ -1,9 +1,7 @@
 import IconUser from '@tabler/icons-react-native/IconUser';
 
-import { InboxScreen } from '@/screens/notifications/inbox-screen';
-import { ProfileScreen } from '@/screens/profile/profile-screen';
-
 import type { AppArea } from '../area';
+import { lazyScreen } from '../lazy-screen';
 
 export const profile: AppArea = {
   tab: {
@@ -12,7 +10,7 @@ export const profile: AppArea = {
     title: 'profile.title',
     icon: IconUser,
     access: 'signedIn',
-    component: ProfileScreen,
+    component: lazyScreen('ProfileScreen'),
   },
   screens: [
     {
@@ -20,7 +18,7 @@ export const profile: AppArea = {
       path: 'inbox',
       title: 'notifications.title',
       access: 'signedIn',
-      component: InboxScreen,
+      component: lazyScreen('InboxScreen'),
     },
   ],
 };

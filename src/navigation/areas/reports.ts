@@ -11,9 +11,7 @@ export const reports: AppArea = {
       title: 'reports.title',
       access: 'editor',
       tab: 'News',
-      component: lazyScreen(
-        async () => (await import('@/screens/reports/read-report-screen')).ReadReportScreen,
-      ),
+      component: lazyScreen('ReadReportScreen'),
     },
     {
       name: 'PlaceReaders',
@@ -21,16 +19,14 @@ export const reports: AppArea = {
       title: 'reports.title',
       access: 'editor',
       tab: 'News',
-      component: lazyScreen(
-        async () => (await import('@/screens/reports/place-readers-screen')).PlaceReadersScreen,
-      ),
+      component: lazyScreen('PlaceReadersScreen'),
     },
     {
       name: 'Overview',
       path: 'overview',
       title: 'reports.overview.title',
       access: 'editor',
-      component: lazyScreen(async () => (await import('@/screens/reports/overview-screen')).OverviewScreen),
+      component: lazyScreen('OverviewScreen'),
     },
   ],
   shortcuts: [

@@ -12,13 +12,7 @@ export const search: AppArea = {
       title: 'search.title',
       access: 'signedIn',
       // A browser fetches the screens ahead, after Home. With the engine among them, it can search offline.
-      component: lazyScreen(async () => {
-        const [{ SearchScreen }] = await Promise.all([
-          import('@/screens/search/search-screen'),
-          loadEngine(),
-        ]);
-        return SearchScreen;
-      }),
+      component: lazyScreen('SearchScreen'),
     },
   ],
   background: [{ access: 'signedIn', useWork: usePostCopyGuard }],

@@ -15,7 +15,7 @@ export const tickets: AppArea = {
     icon: IconTicket,
     access: 'staff',
     useBadge: useTicketsBadge,
-    component: lazyScreen(async () => (await import('@/screens/tickets/tickets-screen')).TicketsScreen),
+    component: lazyScreen('TicketsScreen'),
   },
   screens: [
     {
@@ -24,9 +24,7 @@ export const tickets: AppArea = {
       title: 'tickets.new',
       access: 'staff',
       tab: 'Tickets',
-      component: lazyScreen(
-        async () => (await import('@/screens/tickets/new-ticket-screen')).NewTicketScreen,
-      ),
+      component: lazyScreen('NewTicketScreen'),
     },
     {
       name: 'Ticket',
@@ -34,7 +32,7 @@ export const tickets: AppArea = {
       title: 'tickets.one',
       access: 'staff',
       tab: 'Tickets',
-      component: lazyScreen(async () => (await import('@/screens/tickets/tickets-screen')).TicketScreen),
+      component: lazyScreen('TicketScreen'),
     },
   ],
   outbox: [queuedTicket, queuedComment],

@@ -9,7 +9,7 @@ export const wordImport: AppArea = {
       title: 'wordImport.title',
       tab: 'Knowledge',
       access: 'editor',
-      component: lazyScreen(async () => (await import('@/screens/word-import/import-screen')).ImportScreen),
+      component: lazyScreen('ImportScreen'),
     },
   ],
 };
