@@ -47,7 +47,6 @@ export const LOSS_KINDS = [
   'tableLayout',
   'footnotes',
   'links',
-  'headingNumbers',
   'headers',
   'contents',
   'frontMatter',

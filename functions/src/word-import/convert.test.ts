@@ -57,6 +57,58 @@ describe('a Word document', () => {
     expect(body).toBe('1. Mix\n   1. Gently\n2. Knead\n\nWait.\n\n3. Bake');
   });
 
+  test('shows the numbers that Word shows, in headings, tables and text boxes too', async () => {
+    const level = (depth, format, text, start = 1) =>
+      `<w:lvl w:ilvl="${depth}"><w:start w:val="${start}"/><w:numFmt w:val="${format}"/><w:lvlText w:val="${text}"/></w:lvl>`;
+    const definition = (id, levels) => `<w:abstractNum w:abstractNumId="${id}">${levels}</w:abstractNum>`;
+    const list = (id, of, more = '') =>
+      `<w:num w:numId="${id}"><w:abstractNumId w:val="${of}"/>${more}</w:num>`;
+    const inList = (id, depth) => `<w:numPr><w:ilvl w:val="${depth}"/><w:numId w:val="${id}"/></w:numPr>`;
+    const numbering = [
+      definition(0, level(0, 'decimal', '%1', 3) + level(1, 'decimal', '%1.%2')),
+      definition(1, level(0, 'decimal', '%1.')),
+      definition(2, level(0, 'upperRoman', 'Annex %1:', 49) + level(1, 'lowerLetter', '%2)')),
+      list(1, 0) + list(2, 1) + list(4, 2),
+      list(3, 1, '<w:lvlOverride w:ilvl="0"><w:startOverride w:val="1"/></w:lvlOverride>'),
+    ].join('');
+    const styles = [0, 1].map((depth) =>
+      style(
+        `K${depth}`,
+        `Kapitel ${depth}`,
+        `<w:pPr>${inList(1, depth)}<w:outlineLvl w:val="${depth}"/></w:pPr>`,
+      ),
+    );
+    const box = `<w:pict><w:txbxContent>${step('Dry')}</w:txbxContent></w:pict>`;
+    const blocks = [
+      styled('K0', 'Opening') + styled('K1', 'Door') + styled('K1', 'Till'),
+      table([
+        ['No.', 'Check'],
+        [step(''), 'Float'],
+        [step(''), 'Paper'],
+      ]),
+      styled('K0', 'Cleaning') + styled('K1', 'Floor'),
+      paragraph('Sweep', inList(3, 0)) + step('Mop'),
+      paragraph(
+        `${run('Then:')}<w:r><mc:AlternateContent xmlns:mc="http://schemas.openxmlformats.org/markup-compatibility/2006"><mc:Choice Requires="wps">${box}</mc:Choice><mc:Fallback>${box}</mc:Fallback></mc:AlternateContent></w:r>`,
+      ),
+      paragraph('Forms', `<w:pStyle w:val="K0"/>${inList(4, 0)}`),
+      paragraph('Rota', `<w:pStyle w:val="K1"/>${inList(4, 1)}`),
+    ];
+    const file = docx(blocks, { styles, parts: { numbering: ['numbering', numbering] } });
+    const { chapters, lost } = await read(file, { split: true });
+    expect(chapters.map(({ title, body }) => [title, ...body.replace(/ +/g, ' ').split('\n\n')])).toEqual([
+      [
+        '3 Opening',
+        '## 3.1 Door',
+        '## 3.2 Till',
+        '| No. | Check |\n| --- | --- |\n| 1. | Float |\n| 2. | Paper |',
+      ],
+      ['4 Cleaning', '## 4.1 Floor', '1. Sweep\n2. Mop', 'Then:', '3. Dry'],
+      ['Annex XLIX: Forms', '## a) Rota'],
+    ]);
+    expect(lost).toEqual({});
+  });
+
   test('keeps each value of a table under its own heading', async () => {
     const { body, lost } = await read(
       docx([

@@ -1,3 +1,4 @@
+import { markedNumber } from './docx-numbering';
 import type { Findings } from './findings';
 
 /** What mammoth hands to `transformDocument`, as far as it matters here. */
@@ -5,9 +6,10 @@ export interface Element {
   type: string;
   children?: Element[];
   value?: string;
+  name?: string;
   styleId?: string | null;
   styleName?: string | null;
-  numbering?: { isOrdered: boolean } | null;
+  numbering?: object | null;
   checked?: boolean;
   isHeader?: boolean;
   colSpan?: number;
@@ -32,18 +34,22 @@ const within = (element: Element, type: string): Element[] =>
 const hasContent = (element: Element) =>
   within(element, 'image').length > 0 || within(element, 'text').some(({ value }) => value?.trim());
 
-/** All the paragraphs in an element as one run of text, with `separator` for each line break. */
+const numberOf = (paragraph: Element) => markedNumber(paragraph.children?.[0]?.name)?.label;
+
+/** All the paragraphs in an element as one run of text, with their numbers or bullets, and `separator` for each line break. */
 function flattened(element: Element, separator: Element): Element[] {
   const unbroken = (inline: Element): Element =>
     inline.type === 'break' ? separator : { ...inline, children: inline.children?.map(unbroken) };
-  let step = 0;
   return within(element, 'paragraph')
-    .filter(hasContent)
-    .flatMap(({ numbering, children = [] }, index) => [
-      ...(index > 0 ? [separator] : []),
-      ...(numbering ? [text(numbering.isOrdered ? `${++step}. ` : '• ')] : []),
-      ...children.map(unbroken),
-    ]);
+    .filter((paragraph) => hasContent(paragraph) || numberOf(paragraph))
+    .flatMap((paragraph, index) => {
+      const sign = numberOf(paragraph) ?? (paragraph.numbering && '•');
+      return [
+        ...(index > 0 ? [separator] : []),
+        ...(sign ? [text(`${sign} `)] : []),
+        ...(paragraph.children ?? []).map(unbroken),
+      ];
+    });
 }
 
 /** Markdown's tables are plain grids under one heading row. A cell that spans rows is repeated in each. */
@@ -92,7 +98,6 @@ export function simplify(document: WordDocument, levels: Map<string, number>, fi
     const level = levels.get(element.styleId ?? '');
     if (!level) return [element];
     if (!hasContent(element)) return [];
-    if (element.numbering) findings.lose('headingNumbers');
     const heading = { ...element, styleId: `Heading${level}`, styleName: null, numbering: null };
     return [{ ...heading, children: flattened({ type: 'heading', children: [heading] }, text(' ')) }];
   }

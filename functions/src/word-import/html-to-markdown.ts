@@ -3,7 +3,7 @@ import Turndown from 'turndown';
 
 import { linkTarget } from '@domain/markdown/links';
 
-import { STEP_MARK } from './docx-xml';
+import { markedNumber, NUMBER_MARK } from './docx-numbering';
 import type { Findings } from './findings';
 
 const PLAIN = '0123456789+-()';
@@ -25,8 +25,8 @@ function emphasised(content: string, node: HTMLElement): string {
 
 function listItem(content: string, item: HTMLElement, numbers: WeakMap<Node, number>): string {
   if (!content.trim()) return '';
-  const marked = item.querySelector(`a[id^="${STEP_MARK}"]`)?.id.slice(STEP_MARK.length);
-  const number = Number(marked) || ((item.previousSibling && numbers.get(item.previousSibling)) ?? 0) + 1;
+  const marked = markedNumber(item.querySelector(`a[id^="${NUMBER_MARK}"]`)?.id);
+  const number = marked?.count ?? ((item.previousSibling && numbers.get(item.previousSibling)) ?? 0) + 1;
   numbers.set(item, number);
   const prefix = item.parentNode?.nodeName === 'OL' ? `${number}. ` : '- ';
   return `${prefix}${content.trim().replaceAll('\n', `\n${' '.repeat(prefix.length)}`)}\n`;

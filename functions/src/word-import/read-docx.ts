@@ -3,9 +3,11 @@ import mammoth from 'mammoth';
 
 import { Refusal } from '@domain/refusal';
 
+import { withNumbers } from './docx-numbering';
 import { isXml, unpack } from './docx-package';
+import { headingLevels, readStyles } from './docx-styles';
 import { simplify } from './docx-tree';
-import { asShown, headingLevels, noteLosses } from './docx-xml';
+import { asShown, noteLosses } from './docx-xml';
 import type { Findings } from './findings';
 import { htmlToMarkdown } from './html-to-markdown';
 
@@ -29,9 +31,10 @@ export async function readDocx(bytes: Uint8Array, findings: Findings): Promise<s
   if (!bodyPath)
     throw new Refusal(`wordImport.refusals.${pathsLike(/^word\//).length ? 'damaged' : 'wrongType'}`);
   const body = xmlAt(bodyPath);
-  const levels = headingLevels(xmlAt(pathsLike(/^word\/styles\d*\.xml$/)[0]));
+  const styles = readStyles(xmlAt(pathsLike(/^word\/styles\d*\.xml$/)[0]));
+  const numbering = xmlAt(pathsLike(/^word\/numbering\d*\.xml$/)[0]);
   noteLosses(body, pathsLike(/^word\/(header|footer)\d*\.xml$/).map(xmlAt), findings);
-  parts.set(bodyPath, strToU8(asShown(body, findings)));
+  parts.set(bodyPath, strToU8(withNumbers(asShown(body, findings), numbering, styles)));
 
   // Mammoth gets only what has been measured, with each image's path in place of its bytes.
   const lean = [...parts].map(([path, content]) => [path, isXml(path) ? content : strToU8(path)] as const);
@@ -40,7 +43,7 @@ export async function readDocx(bytes: Uint8Array, findings: Findings): Promise<s
     {
       styleMap,
       includeEmbeddedStyleMap: false,
-      transformDocument: (document) => simplify(document, levels, findings),
+      transformDocument: (document) => simplify(document, headingLevels(styles), findings),
       convertImage: mammoth.images.imgElement(async (image) => ({
         src: `part:${encodeURIComponent((await image.readAsBuffer()).toString())}`,
       })),

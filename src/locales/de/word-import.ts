@@ -72,10 +72,6 @@ export const wordImport: typeof english = {
     },
     footnotes: { what: 'Fußnoten', how: 'Ihr Text steht jetzt in Klammern an der Stelle des Verweises.' },
     links: { what: 'Links innerhalb des Dokuments oder zu anderen Dateien', how: 'Ihr Text blieb erhalten.' },
-    headingNumbers: {
-      what: 'Automatische Nummern der Überschriften',
-      how: 'Die Überschriften blieben ohne sie erhalten.',
-    },
     headers: { what: 'Kopf- und Fußzeilen', how: 'Weggelassen, da ein Handbuch keine Seiten hat.' },
     contents: {
       what: 'Inhaltsverzeichnis',

@@ -59,7 +59,6 @@ export const wordImport = {
     },
     footnotes: { what: 'Footnotes', how: 'Their text now stands in brackets where they were referred to.' },
     links: { what: 'Links within the document or to other files', how: 'Their text was kept.' },
-    headingNumbers: { what: 'Automatic heading numbers', how: 'The headings were kept without them.' },
     headers: { what: 'Headers and footers', how: 'Left out, since a manual has no pages.' },
     contents: { what: 'Table of contents', how: 'Each manual gets its own, made from its headings.' },
     frontMatter: { what: 'Front matter', how: 'The settings at the top of the file were left out.' },
