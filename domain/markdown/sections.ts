@@ -53,15 +53,26 @@ function withReferences(part: string, { references }: Env): string {
   return [...definitions, part].join('\n\n');
 }
 
-/** A body cut at its headings. A `#` inside code, a quote or a list cuts nothing. */
-export function splitSections(body: string): Section[] {
+/**
+ * A body cut at its headings. A `#` inside code, a quote or a list cuts nothing. Most of the parsing waits for each
+ * section's turn, so that a caller can pause between them.
+ */
+export function* sectionsOf(body: string): Generator<Section> {
   const source = body.replace(/\r\n?/g, '\n');
   const lineStarts = [0, ...Array.from(source.matchAll(/\n/g), ({ index }) => index + 1)];
   const offset = (token?: Token) => (token?.map ? lineStarts[token.map[0]] : undefined) ?? source.length;
   const env: Env = {};
   const anchorFor = anchorMaker();
+  const blocks: Token[] = [];
+  parser.block.parse(source, parser, env, blocks);
 
-  return runs(parser.parse(source, env), ({ type }) => type === 'heading_open').map((tokens, at, all) => {
+  const all = runs(
+    blocks.filter(({ type }) => type !== 'reference_definition'),
+    ({ type }) => type === 'heading_open',
+  );
+  for (const [at, tokens] of all.entries()) {
+    for (const token of tokens)
+      if (token.type === 'inline') token.children = parser.parseInline(token.content, env)[0]?.children ?? [];
     // A heading is three tokens: open, inline, close.
     const heading = tokens[0].type === 'heading_open' ? tokens.slice(0, 3) : [];
     const title = textOfTokens(heading).replaceAll('\n', ' ');
@@ -69,12 +80,14 @@ export function splitSections(body: string): Section[] {
       offset(first),
     );
     const end = offset(all[at + 1]?.[0]);
-    return {
+    yield {
       anchor: heading.length ? anchorFor(title) : 'top',
       title,
       level: heading.length ? Number(tokens[0].tag.slice(1)) : 0,
       text: textOfTokens(tokens.slice(heading.length)),
       parts: starts.map((from, part) => withReferences(source.slice(from, starts[part + 1] ?? end), env)),
     };
-  });
+  }
 }
+
+export const splitSections = (body: string) => [...sectionsOf(body)];

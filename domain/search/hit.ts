@@ -15,12 +15,14 @@ export interface SearchSection {
 
 export interface SearchText {
   title: string;
-  sections: SearchSection[];
+  /** Those of a long text are parsed as they are asked for. */
+  sections: Iterable<SearchSection>;
 }
 
 export interface Searchable extends SearchText {
   kind: SearchKind;
   recordId: string;
+  sections: SearchSection[];
 }
 
 export interface Hit {

@@ -1,6 +1,5 @@
 import MiniSearch from 'minisearch';
 
-import { chunked } from '../common/lists';
 import { FILLER_WORDS } from './filler-words';
 import { hitId, QUERY_MAX, type Hit, type Searchable, type SearchKind, type SearchOptions } from './hit';
 import { termsOf } from './terms';
@@ -10,14 +9,30 @@ import { Vocabulary, WEIGHT, type Weighted } from './vocabulary';
 const BLOCK_TERMS = 2000;
 const WORDS_MAX = 10;
 const WORD_MAX = 50;
+/** A fragment is in dozens of a record's words. Scoring is the slow part, so only the closest few get a score. */
+const TERMS_SCORED = 2;
 
 const BOOST = { title: 8, headings: 3, text: 1 };
 
 /** Each field holds its terms with a space between them. */
 type Block = { id: number } & Partial<Record<keyof typeof BOOST, string>>;
 
-/** Where one typed word was found. */
+/** Where one typed word was found, and as which terms, the closest first. */
 type Matches = Map<Searchable, { score: number; terms: string[] }>;
+
+/** A record's terms, a block at a time. Each section is read only when its turn has come. */
+function* blocksOf({ title, sections }: Searchable): Generator<Record<string, string[]>> {
+  let names: Record<string, string[]> = {
+    title: termsOf(title),
+    headings: termsOf(sections.map((section) => section.title).join(' ')),
+  };
+  let waiting: string[] = [];
+  for (const { text } of sections) {
+    waiting = waiting.concat(termsOf(text));
+    for (; waiting.length > BLOCK_TERMS; names = {}) yield { ...names, text: waiting.splice(0, BLOCK_TERMS) };
+  }
+  yield { ...names, text: waiting };
+}
 
 /** Ranked full-text search over records of any kind. */
 export class SearchIndex {
@@ -25,13 +40,15 @@ export class SearchIndex {
     fields: Object.keys(BOOST),
     tokenize: (terms) => terms.split(' '),
     processTerm: (term) => term,
+    // Vacuuming walks the index over many ticks, while records may be added. A search clears what it meets anyway.
+    autoVacuum: false,
   });
   private readonly vocabulary = new Vocabulary();
   private readonly recordOfBlock = new Map<number, Searchable>();
   private readonly blocksOfRecord = new Map<string, number[]>();
   private lastBlock = 0;
   /** The words of the last search: while someone types, all but one stay the same. */
-  private remembered = new Map<string, { matches: Matches; weights: Weighted }>();
+  private remembered = new Map<string, Matches>();
 
   /** Adds a record in place of its earlier version, a short step at a time. Removing it meanwhile ends the steps. */
   *add(record: Searchable): Generator<void> {
@@ -40,13 +57,7 @@ export class SearchIndex {
     const own: number[] = [];
     this.blocksOfRecord.set(id, own);
 
-    const title = termsOf(record.title);
-    const headings = termsOf(record.sections.map((section) => section.title).join(' '));
-    const [text = [], ...rest] = chunked(
-      termsOf(record.sections.map((section) => section.text).join(' ')),
-      BLOCK_TERMS,
-    );
-    for (const fields of [{ title, headings, text }, ...rest.map((more) => ({ text: more }))]) {
+    for (const fields of blocksOf(record)) {
       yield;
       if (this.blocksOfRecord.get(id) !== own) return;
       own.push(++this.lastBlock);
@@ -81,8 +92,7 @@ export class SearchIndex {
     );
 
     const ranked = new Map<Searchable, Hit & { score: number }>();
-    for (const { matches, weights } of this.remembered.values()) {
-      const byWeight = (a: string, b: string) => (weights.get(b) ?? 0) - (weights.get(a) ?? 0);
+    for (const matches of this.remembered.values()) {
       for (const [record, { score, terms }] of matches) {
         const hit = ranked.get(record) ?? {
           id: hitId(record.kind, record.recordId),
@@ -90,7 +100,7 @@ export class SearchIndex {
           found: [],
           score: 0,
         };
-        hit.found.push(terms.sort(byWeight));
+        hit.found.push(terms);
         hit.score += score;
         ranked.set(record, hit);
       }
@@ -101,30 +111,37 @@ export class SearchIndex {
   }
 
   /** A word that starts some term is taken as meant, so that "Kasse" does not bring up every "Tasse". */
-  private lookUp(word: string, kinds: readonly SearchKind[]) {
+  private lookUp(word: string, kinds: readonly SearchKind[]): Matches {
     const asTyped = this.vocabulary.containing(word);
     const matches = this.matches(asTyped, kinds);
-    const starts = (term: string) => (asTyped.get(term) ?? 0) >= WEIGHT.start;
-    if ([...matches.values()].some(({ terms }) => terms.some(starts))) return { matches, weights: asTyped };
-    const weights = new Map([...this.vocabulary.resembling(word), ...asTyped]);
-    return { matches: this.matches(weights, kinds), weights };
+    const starts = (term = '') => (asTyped.get(term) ?? 0) >= WEIGHT.start;
+    if ([...matches.values()].some(({ terms }) => starts(terms[0]))) return matches;
+    const mistyped = [...this.vocabulary.resembling(word)].filter(([term]) => !asTyped.has(term));
+    return mistyped.length > 0 ? this.matches(new Map([...asTyped, ...mistyped]), kinds) : matches;
   }
 
+  /** `weights` has the closest term first, and MiniSearch looks them up in that order. */
   private matches(weights: Weighted, kinds: readonly SearchKind[]): Matches {
     const matches: Matches = new Map();
+    const matchIn = (block: number) => {
+      const record = this.recordOfBlock.get(block);
+      if (record && !matches.has(record) && kinds.includes(record.kind))
+        matches.set(record, { score: 0, terms: [] });
+      return record && matches.get(record);
+    };
     const results = this.blocks.search([...weights.keys()].join(' '), {
       boost: BOOST,
       boostTerm: (term) => (weights.get(term) ?? 0) ** 2,
+      boostDocument(block, term) {
+        const terms = matchIn(block)?.terms;
+        if (terms && terms.at(-1) !== term) terms.push(term);
+        return terms && terms.length <= TERMS_SCORED ? 1 : 0;
+      },
     });
     for (const { id, score, terms } of results) {
-      const record = this.recordOfBlock.get(id);
-      if (!record || !kinds.includes(record.kind)) continue;
-      const before = matches.get(record);
-      matches.set(record, {
-        // MiniSearch multiplies by the number of terms found, but here they all stand for one word.
-        score: Math.max(score / terms.length, before?.score ?? 0),
-        terms: before ? [...new Set([...before.terms, ...terms])] : terms,
-      });
+      const match = matchIn(id);
+      // MiniSearch multiplies by the number of terms found, but here they all stand for one word.
+      if (match) match.score = Math.max(match.score, score / terms.length);
     }
     return matches;
   }

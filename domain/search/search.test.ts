@@ -77,6 +77,13 @@ test('a title ranks above a heading, a heading above the text, and a whole word 
   expect(titles(index, 'oven')).toEqual(['Oven', 'Heading', 'Text', 'Part']);
 });
 
+test('every word that has the typed part is found, the closest first', () => {
+  const index = indexOf({ Plan: 'Bodenreinigung, Reinigungsplan, Ofenreinigung, Reinigung' });
+  expect(index.search('reinigung', { kinds: SEARCH_KINDS })[0].found).toEqual([
+    ['reinigung', 'reinigungsplan', 'ofenreinigung', 'bodenreinigung'],
+  ]);
+});
+
 test('words far apart in a long record are found together', () => {
   const index = indexOf({ Long: `sourdough ${'filling '.repeat(9000)} pretzel`, Short: 'sourdough' });
   expect(titles(index, 'pretzel sourdough')).toEqual(['Long']);

@@ -33,7 +33,7 @@ export function useSearchableCourses(): void {
       outlines.map((outline) => ({
         recordId: outline.id,
         version: outline.version,
-        load: () => loadCourse(outline).then((course) => course && (() => courseText(course))),
+        load: () => loadCourse(outline).then((course) => course && courseText(course)),
       })),
     );
   }, [outlines, online]);

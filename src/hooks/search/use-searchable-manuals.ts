@@ -16,7 +16,7 @@ export function useSearchableManuals(): void {
       heads.map((head) => ({
         recordId: head.manualId,
         version: head.version,
-        load: () => readManual(head).then((manual) => manual && (() => markdownText(manual))),
+        load: () => readManual(head).then((manual) => manual && markdownText(manual)),
       })),
     );
   }, [heads, online]);

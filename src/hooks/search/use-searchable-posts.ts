@@ -23,7 +23,7 @@ export function useSearchablePosts() {
           posts.map((post) => ({
             recordId: post.id,
             version: `${post.revision} ${post.bodyCut}`,
-            load: async () => () => markdownText(post),
+            load: async () => markdownText(post),
           })),
         );
       }

@@ -16,8 +16,7 @@ const READ_AHEAD = 20;
 export interface Indexable {
   recordId: string;
   version: number | string;
-  /** Fetches the record, and resolves to the way to parse it, which the indexer fits in between frames. */
-  load: () => Promise<(() => SearchText) | null>;
+  load: () => Promise<SearchText | null>;
 }
 
 type Entry = Indexable & { kind: SearchKind };
@@ -63,18 +62,27 @@ async function work(own: typeof session): Promise<void> {
     rested = performance.now();
   }
 
+  async function add(entry: Entry, text?: SearchText | null) {
+    const { kind, recordId } = entry;
+    const id = hitId(kind, recordId);
+    const sections = [];
+    for (const section of text?.sections ?? []) {
+      sections.push(section);
+      await rest();
+    }
+    if (own.known.get(id) !== entry) return;
+    // One that could not be read is tried again at the next `setSearchable`.
+    if (!text) own.known.delete(id);
+    else
+      for (const steps = index.add({ ...text, sections, kind, recordId }); !steps.next().done;) await rest();
+  }
+
   while (own === session && own.queue.length > 0) {
     const entries = own.queue.slice(0, READ_AHEAD);
-    const parsers = await Promise.all(entries.map(({ load }) => load().catch(() => null)));
+    const texts = await Promise.all(entries.map(({ load }) => load().catch(() => null)));
     for (const [at, entry] of entries.entries()) {
-      const { kind, recordId } = entry;
-      const id = hitId(kind, recordId);
       await rest();
-      if (own.known.get(id) !== entry) continue;
-      const text = parsers[at]?.();
-      // One that could not be read is tried again at the next `setSearchable`.
-      if (!text) own.known.delete(id);
-      else for (const steps = index.add({ ...text, kind, recordId }); !steps.next().done;) await rest();
+      await add(entry, texts[at]);
     }
     own.queue.splice(0, entries.length);
     if (performance.now() - announced < ANNOUNCE_EVERY) continue;
