@@ -9,7 +9,7 @@ import { addNews } from './news';
 import { addPeople, type Franchise } from './people';
 import { addTickets } from './tickets';
 
-const parts: ((franchise: Franchise) => Promise<void>)[] = [
+const allParts: ((franchise: Franchise) => Promise<void>)[] = [
   addNews,
   addChat,
   addTickets,
@@ -18,7 +18,7 @@ const parts: ((franchise: Franchise) => Promise<void>)[] = [
 ];
 
 /** Fills an empty project with the sample franchise. */
-export async function addSampleFranchise(): Promise<Franchise> {
+export async function addSampleFranchise(parts = allParts): Promise<Franchise> {
   let back = 90 * DAY;
   const backend = connectBackend(PROJECT_ID, { now: () => Date.now() - back });
   const franchise = {
