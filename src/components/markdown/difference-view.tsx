@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Text as NativeText, View, type Role } from 'react-native';
 
@@ -13,6 +14,12 @@ const CHANGES = ['removed', 'added'] as const;
 
 /** Browsers have roles for changed text, which React Native's types do not list. */
 const webRoles: Partial<Record<Piece['kind'], string>> = { added: 'insertion', removed: 'deletion' };
+
+/** Parts old words from their replacement in the same line, or 41 and 42 would read as 4142. */
+function arrowBetween(before: Piece | undefined, kind: Piece['kind']): string | null {
+  if (before?.kind !== 'removed' || kind !== 'added' || before.text.endsWith('\n')) return null;
+  return before.text.endsWith(' ') ? '→ ' : ' → ';
+}
 
 /** What changed between two wordings: old words struck out, new ones underlined. */
 export function DifferenceView({ difference: { pieces, cut } }: { difference: Difference }) {
@@ -44,13 +51,15 @@ export function DifferenceView({ difference: { pieces, cut } }: { difference: Di
             const last = index === pieces.length - 1;
             if (kind === 'skipped') return index === 0 ? '… ' : last ? ' …' : ' …\n\n… ';
             return (
-              <NativeText
-                key={index}
-                role={Platform.OS === 'web' ? (webRoles[kind] as Role) : undefined}
-                style={kind !== 'same' && styles[kind]}
-              >
-                {last ? text.trimEnd() : text}
-              </NativeText>
+              <Fragment key={index}>
+                {arrowBetween(pieces[index - 1], kind)}
+                <NativeText
+                  role={Platform.OS === 'web' ? (webRoles[kind] as Role) : undefined}
+                  style={kind !== 'same' && styles[kind]}
+                >
+                  {last ? text.trimEnd() : text}
+                </NativeText>
+              </Fragment>
             );
           })}
         </Text>
