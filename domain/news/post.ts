@@ -9,6 +9,14 @@ export type PostStatus = (typeof POST_STATUSES)[number];
 /** How much of its body a published post carries, so that a list of long posts stays small. */
 export const OPENING_MAX = 4000;
 
+/** What a post asked of whom, up to a correction of that. */
+const formerRequest = z.object({
+  requiresReceipt: z.boolean(),
+  audienceKeys: z.array(z.string()),
+  askedRevision: z.number(),
+  until: instant,
+});
+
 /** `news/{id}` */
 export const post = z.object({
   id,
@@ -31,6 +39,10 @@ export const post = z.object({
   revision: z.number().default(0),
   /** The wording that everyone was last asked to confirm. Confirming it or a later one counts. */
   askedRevision: z.number().default(0),
+  /** The last few, oldest first. Required reads take their dates from here, however late they are written. */
+  formerRequests: z.array(formerRequest).default([]),
+  /** The dates that corrections replaced, oldest first, so that a past report knows who was overdue. */
+  formerDeadlines: z.array(z.object({ confirmBy: instant.nullable(), until: instant })).default([]),
   /** The manual whose release the post announces. */
   manualId: id.nullable().default(null),
   publishedAt: instant.nullable().default(null),
@@ -38,5 +50,15 @@ export const post = z.object({
   archivedAt: instant.nullable().default(null),
 });
 export type Post = z.infer<typeof post>;
+
+/** The former values that held at a moment; undefined if today's did. */
+export const heldAt = <Former extends { until: number }>(formers: Former[], at: number) =>
+  formers.find(({ until }) => at < until);
+
+/** When the post went out, and each time since that it asked other people, or asked again. */
+export const requestTimes = (asking: Pick<Post, 'publishedAt' | 'formerRequests'>) => [
+  asking.publishedAt ?? 0,
+  ...asking.formerRequests.map(({ until }) => until),
+];
 
 export const postPath = (postId: string) => `/news/${postId}`;

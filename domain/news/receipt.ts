@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { id, instant } from '../common/fields';
+import { DAY, id, instant } from '../common/fields';
+
+/** How long after a post was archived a confirmation that waited on a device without a connection is still taken. */
+export const LATE_CONFIRMATION = 14 * DAY;
 
 /** When the server received each confirmation, by the revision that was on screen. Entries are only ever added. */
 export const confirmations = z.record(z.string(), instant);

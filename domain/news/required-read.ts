@@ -32,7 +32,7 @@ export const requiredRead = z.object({
   /** The confirmation that counts for that revision. */
   confirmedAt: instant.nullable(),
   confirmedRevision: z.number().nullable(),
-  /** Archiving the post freezes the record as it stood, with its last period open. */
+  /** Archiving the post freezes the periods, with the last one open. A confirmation that was on its way still counts. */
   archived: z.boolean(),
   /** When the automatic reminder is due; null once it is sent or needless. */
   remindAt: instant.nullable(),

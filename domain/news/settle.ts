@@ -1,11 +1,11 @@
 import type { User } from '../people/user';
 import { reaches } from './audience';
-import type { Post } from './post';
+import { heldAt, requestTimes, type Post } from './post';
 import { countingConfirmation, readId, type Confirmations } from './receipt';
 import { REMIND_AFTER, type RequiredRead } from './required-read';
 
 type Asking = Pick<Post, 'status' | 'requiresReceipt' | 'audienceKeys' | 'askedRevision'>;
-type Asked = Pick<User, 'status' | 'roles' | 'locationId' | 'activatedAt'>;
+type Asked = Pick<User, 'status' | 'roles' | 'locationId'>;
 
 /** Whether a post asks this person to confirm it, whether or not they have. */
 export const asks = (post: Asking, person: Asked) =>
@@ -49,36 +49,55 @@ export function withConfirmations(read: RequiredRead, confirmations: Confirmatio
 }
 
 /** The record of someone who owes nothing from `at` on. */
-export function released(read: RequiredRead, at: number): RequiredRead {
-  if (read.archived || !openPeriod(read)) return read;
-  const periods = read.periods.map((period) => ({ ...period, to: period.to ?? Math.max(at, period.from) }));
+function released(read: RequiredRead, at: number): RequiredRead {
+  if (!openPeriod(read)) return read;
+  const periods = read.periods.map((period) => ({ ...period, to: period.to ?? at }));
   return withConfirmations({ ...read, periods }, read.confirmations);
 }
 
-/** The record in line with the post and the person, changed as of `at`. It is the same object if nothing changes. */
-export function settled(read: RequiredRead, post: Asking, person: Asked, at: number): RequiredRead {
-  if (post.status === 'archived') return read;
-  if (!asks(post, person)) return released(read, at);
+/** The record once post and person have stood like this since `from`. */
+function changed(read: RequiredRead, post: Asking, person: Asked, from: number): RequiredRead {
+  if (!asks(post, person)) return released(read, from);
 
   const open = openPeriod(read);
   const asked = { locationId: person.locationId, revision: post.askedRevision };
   const sameRequest = open?.revision === asked.revision;
   if (sameRequest && open.locationId === asked.locationId) return read;
-
-  // Work arrives out of order, and periods must not overlap.
-  const { periods } = released(read, at);
-  const from = Math.max(at, person.activatedAt ?? 0, periods.at(-1)?.to ?? 0);
   return withConfirmations(
     {
       ...read,
       ...asked,
       ...(!sameRequest && { since: from, remindAt: from + REMIND_AFTER }),
-      periods: [...periods, { ...asked, from, to: null }],
+      periods: [...released(read, from).periods, { ...asked, from, to: null }],
     },
     read.confirmations,
   );
 }
 
+/**
+ * The record with every change to the post or the person that it lacks, each at its own date, so the result does not
+ * depend on when or in which order work runs. It is the same object if it lacks nothing.
+ */
+export function settled(read: RequiredRead, post: Post, person: User): RequiredRead {
+  // Someone who is being deleted has no past left to go by.
+  if (person.status !== 'active' && person.formerStandings.length === 0) return read;
+  const last = read.periods.at(-1);
+  const start = Math.max(last?.to ?? last?.from ?? 0, post.publishedAt ?? 0, person.activatedAt ?? 0);
+  const changes = [...requestTimes(post), ...person.formerStandings.map(({ until }) => until)];
+
+  let result = read;
+  for (const at of [start, ...changes.filter((time) => time > start).sort((a, b) => a - b)]) {
+    if (post.archivedAt !== null && at >= post.archivedAt) break;
+    const postThen = { ...post, ...heldAt(post.formerRequests, at), status: 'published' as const };
+    result = changed(result, postThen, { ...person, ...heldAt(person.formerStandings, at) }, at);
+  }
+  return result !== read && post.status === 'archived'
+    ? { ...result, archived: true, remindAt: null }
+    : result;
+}
+
 /** Whether the change leaves the person with something to confirm that they did not have before. */
 export const cameToOwe = (before: RequiredRead, after: RequiredRead) =>
-  after.state === 'outstanding' && (before.state !== 'outstanding' || before.revision !== after.revision);
+  after.state === 'outstanding' &&
+  !after.archived &&
+  (before.state !== 'outstanding' || before.revision !== after.revision);

@@ -13,7 +13,7 @@ export interface Progress {
 
 export type ProgressByPlace = Record<string, Progress>;
 
-/** Its name is empty for `NO_PLACE`, and for a location that has since been deleted. */
+/** Its name is empty for `NO_PLACE`. */
 export type PlaceProgress = Location & Progress;
 
 export interface RegionProgress extends Progress {

@@ -192,7 +192,7 @@ describe('required reads', () => {
     expect(await remindersAt(3 * REMIND_AFTER)).toEqual([1, 1]);
   });
 
-  test('archiving keeps the numbers and ends reminders', async () => {
+  test('archiving keeps the numbers and ends reminders; a confirmation that was on its way counts', async () => {
     const { server, editor, admin, post, people, run, tally, titles } = await newsroom([{}, {}]);
     const postId = await post(required);
     await confirmRead(server, people[0], postId);
@@ -203,6 +203,9 @@ describe('required reads', () => {
     expect(await tally()).toBe('1/2');
     expect(titles(people[1])).toEqual([ASKED]);
     expect(await server.readAll('inbox')).toEqual([]);
+
+    await confirmRead(server, people[1], postId);
+    expect(await tally()).toBe('2/2');
   });
 
   test('mail goes to those whom push cannot reach, unless they turned news off', async () => {

@@ -7,7 +7,7 @@ import type { UserStatus } from '@domain/people/user';
 import type { Context } from '../core/context';
 
 /** The most alternatives that one query may hold. */
-const DISJUNCTIONS_MAX = 30;
+export const DISJUNCTIONS_MAX = 30;
 
 const withStatus = (ctx: Context, status: UserStatus) =>
   ctx.db.collection('users').where('status', '==', status);

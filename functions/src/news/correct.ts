@@ -14,6 +14,14 @@ import { fanOut } from './fan-out';
 import { writeRevision } from './publish';
 import { requirePost, revisionRef, writePost } from './records';
 
+/** More than can be waiting for their fan-out, and few enough to keep the post small. */
+const REQUESTS_KEPT = 5;
+
+const requestsUntil = (
+  { formerRequests, requiresReceipt, audienceKeys, askedRevision }: Post,
+  until: number,
+) => [...formerRequests, { requiresReceipt, audienceKeys, askedRevision, until }].slice(-REQUESTS_KEPT);
+
 /** Changes a published post. A new wording or a new request to confirm makes a revision; audience and date do not. */
 export function correctPost(ctx: Context, correction: Correction, caller: User): Promise<void> {
   const { postId, askAgain } = correction;
@@ -38,6 +46,7 @@ export function correctPost(ctx: Context, correction: Correction, caller: User):
     const readdressed = !sameSet(keys, before.audienceKeys);
     if (!revised && !readdressed && !redated) return;
 
+    const asksAnew = askAgain || readdressed;
     const revision = before.revision + (revised ? 1 : 0);
     const after: Post = {
       ...before,
@@ -49,13 +58,16 @@ export function correctPost(ctx: Context, correction: Correction, caller: User):
       confirmBy,
       revision,
       askedRevision: askAgain ? revision : before.askedRevision,
+      formerRequests: asksAnew ? requestsUntil(before, now) : before.formerRequests,
+      formerDeadlines: before.formerDeadlines.concat(
+        redated ? { confirmBy: before.confirmBy, until: now } : [],
+      ),
       correctedAt: revised ? now : before.correctedAt,
       updatedAt: now,
     };
     writePost(ctx, tx, after);
     if (revised) writeRevision(ctx, tx, after, wording, caller.id);
-    if (askAgain || readdressed)
-      fanOut.enqueue(ctx, tx, { postId, keys, keysBefore: before.audienceKeys, askAgain });
+    if (asksAnew) fanOut.enqueue(ctx, tx, { postId, keys, keysBefore: before.audienceKeys, askAgain });
     audit(ctx, tx, { action: 'correctedPost', actorId: caller.id, detail: title });
   });
 }

@@ -2,6 +2,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { id } from '@domain/common/fields';
+import { chunked } from '@domain/common/lists';
 import { reaches } from '@domain/news/audience';
 import { user, type User } from '@domain/people/user';
 
@@ -9,13 +10,14 @@ import type { Context } from '../core/context';
 import { PAGE, parseDocs } from '../core/documents';
 import { defineJob } from '../core/jobs';
 import { withDevices } from '../notifications/push';
+import { userRef } from '../people/records';
 import { candidatesFor } from './audience';
 import { settleReads } from './reads';
 import { requirePost } from './records';
 import { mailUnreachable, startMail, tell, type ReadRequest } from './tell';
 
 /** Few enough to finish well within a job's lease. */
-const PAGES_PER_STEP = 8;
+const PEOPLE_PER_STEP = 8 * PAGE;
 
 const progress = z.object({
   postId: id,
@@ -28,11 +30,9 @@ const progress = z.object({
   mailed: z.boolean().default(false),
 });
 
-/** Writes one page of required reads and mails. Its result knows where to go on, and can announce the page. */
-function settlePage(ctx: Context, state: z.output<typeof progress>) {
-  const { postId, keys, keysBefore, askAgain, after } = state;
-  const everyone = candidatesFor(ctx, [...new Set([...keys, ...keysBefore])]).orderBy(FieldPath.documentId());
-  const page = (after ? everyone.startAfter(after) : everyone).limit(PAGE);
+/** Writes one page of required reads and mails, then announces the post to it. Says whether it queued any mail. */
+async function reachPage(ctx: Context, state: z.output<typeof progress>, userIds: string[]) {
+  const { postId, keysBefore, askAgain } = state;
   const knewIt = (person: User) => reaches(keysBefore, person);
   const requestTo = ({ person }: { person: User }): ReadRequest => ({
     postId,
@@ -40,36 +40,43 @@ function settlePage(ctx: Context, state: z.output<typeof progress>) {
     kind: knewIt(person) ? 'news.corrected' : 'news.required',
   });
 
-  return ctx.db.runTransaction(async (tx) => {
+  const page = await ctx.db.runTransaction(async (tx) => {
     const post = await requirePost(ctx, postId, tx);
-    const docs = post.status === 'published' ? (await tx.get(page)).docs : [];
-    const people = parseDocs(user, docs);
-    const readers = people.filter((person) => reaches(post.audienceKeys, person));
+    const refs = userIds.map((userId) => userRef(ctx, userId));
+    const people = parseDocs(user, await tx.getAll(...refs, { fieldMask: Object.keys(user.shape) }));
+    const readers = people.filter(
+      (person) =>
+        post.status === 'published' && person.status === 'active' && reaches(post.audienceKeys, person),
+    );
     const [owing, recipients] = await Promise.all([
-      settleReads(ctx, tx, post.requiresReceipt ? [post] : [], people, post.updatedAt),
+      settleReads(ctx, tx, post.requiresReceipt ? [post] : [], people),
       withDevices(ctx, readers),
     ]);
-    const mailed = mailUnreachable(ctx, tx, owing.map(requestTo), recipients) || state.mailed;
-
-    async function announce() {
-      const added = { ...recipients, people: readers.filter((person) => !knewIt(person)) };
-      await tell(ctx, post, post.requiresReceipt ? 'news.required' : 'news.published', added);
-      if (askAgain)
-        await tell(ctx, post, 'news.corrected', { ...recipients, people: readers.filter(knewIt) });
-    }
-    return { announce, next: { ...state, mailed, after: docs[PAGE - 1]?.id ?? null } };
+    return { post, recipients, mailed: mailUnreachable(ctx, tx, owing.map(requestTo), recipients) };
   });
+
+  const { post, recipients } = page;
+  const added = { ...recipients, people: recipients.people.filter((person) => !knewIt(person)) };
+  await tell(ctx, post, post.requiresReceipt ? 'news.required' : 'news.published', added);
+  if (askAgain)
+    await tell(ctx, post, 'news.corrected', { ...recipients, people: recipients.people.filter(knewIt) });
+  return page.mailed;
 }
 
 /** Carries a publication or a correction to everyone it concerns: required reads, inbox, push and mail. */
 export const fanOut = defineJob('news.fanOut', progress, async (ctx, state) => {
-  let page = await settlePage(ctx, state);
-  // The two overlap because they write to different collections, each of which takes only so many writes a second.
-  for (let pages = 1; page.next.after && pages < PAGES_PER_STEP; pages++)
-    [page] = await Promise.all([settlePage(ctx, page.next), page.announce()]);
-  await page.announce();
+  const { keys, keysBefore, after } = state;
+  // One query for the ids of many pages lets those pages run side by side.
+  const everyone = candidatesFor(ctx, [...new Set([...keys, ...keysBefore])])
+    .orderBy(FieldPath.documentId())
+    .select();
+  const { docs } = await (after ? everyone.startAfter(after) : everyone).limit(PEOPLE_PER_STEP).get();
+  const userIds = docs.map((person) => person.id);
+  const queued = await Promise.all(chunked(userIds, PAGE).map((page) => reachPage(ctx, state, page)));
 
-  if (page.next.after) return page.next;
-  if (page.next.mailed) await startMail(ctx);
+  const mailed = state.mailed || queued.includes(true);
+  const last = userIds[PEOPLE_PER_STEP - 1];
+  if (last) return { ...state, mailed, after: last };
+  if (mailed) await startMail(ctx);
   return null;
 });

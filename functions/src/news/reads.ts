@@ -14,7 +14,7 @@ import { readRef, writeRead } from './records';
  * Brings the required reads of these people for these posts up to date, and returns who came to owe which post.
  * Posts and people must have been read in the same transaction, so that a change to either cannot slip past.
  */
-export async function settleReads(ctx: Context, tx: Transaction, posts: Post[], people: User[], at: number) {
+export async function settleReads(ctx: Context, tx: Transaction, posts: Post[], people: User[]) {
   const pairs = posts.flatMap((post) => people.map((person) => ({ post, person })));
   if (pairs.length === 0) return [];
   const snapshots = await tx.getAll(
@@ -25,7 +25,7 @@ export async function settleReads(ctx: Context, tx: Transaction, posts: Post[], 
   const owing = [];
   for (const { post, person } of pairs) {
     const before = stored.get(readId(post.id, person.id)) ?? blankRead(post.id, person.id);
-    const after = settled(before, post, person, at);
+    const after = settled(before, post, person);
     if (after !== before) writeRead(ctx, tx, after);
     if (cameToOwe(before, after)) owing.push({ post, person });
   }

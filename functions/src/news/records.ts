@@ -35,6 +35,8 @@ export function writePost(ctx: Context, writer: Writer, { id, ...fields }: Post)
   writer.set(postRef(ctx, id), {
     ...fields,
     ...stamped({ confirmBy, publishAt, updatedAt, publishedAt, correctedAt, archivedAt }),
+    formerRequests: fields.formerRequests.map((former) => ({ ...former, until: stamp(former.until) })),
+    formerDeadlines: fields.formerDeadlines.map(stamped),
   });
 }
 

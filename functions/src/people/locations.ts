@@ -61,10 +61,13 @@ export function saveLocation(
 
 export function deleteLocation(ctx: Context, { id }: { id: string }): Promise<void> {
   return ctx.db.runTransaction(async (tx) => {
-    const others = (await allLocations(ctx, tx)).filter((other) => other.id !== id);
+    const all = await allLocations(ctx, tx);
+    const [closed, others] = [all.find((one) => one.id === id), all.filter((one) => one.id !== id)];
     const people = await tx.get(ctx.db.collection('users').where('locationId', '==', id).limit(1));
     if (!people.empty) throw new Refusal('people.refusals.locationInUse');
     tx.delete(locationRef(ctx, id));
+    // Past reports still name it.
+    if (closed) tx.set(ctx.db.collection('closedLocations').doc(id), closed);
     writeLocations(ctx, tx, [], others);
   });
 }

@@ -7,13 +7,15 @@ import {
 
 import type { Post } from '@domain/news/post';
 import { requiredRead } from '@domain/news/required-read';
-import { locationIdOf, type Progress } from '@domain/reports/progress';
+import { location, type Location } from '@domain/people/location';
+import { locationIdOf, NO_PLACE, type Progress } from '@domain/reports/progress';
 import { readerAt, type UnnamedReader } from '@domain/reports/reader';
 import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
-import { parseDocs } from '../core/documents';
+import { parseDocs, readMany } from '../core/documents';
 import { requirePost } from '../news/records';
+import { allLocations } from '../people/locations';
 
 const SCAN_PAGE = 1000;
 
@@ -21,6 +23,14 @@ export async function reportedPost(ctx: Context, postId: string, tx?: Transactio
   const post = await requirePost(ctx, postId, tx);
   if (!post.requiresReceipt || post.publishedAt === null) throw new Refusal('reports.refusals.noReport');
   return post;
+}
+
+/** Today's locations, and those among these places that have been deleted. */
+export async function locationsWith(ctx: Context, placeIds: string[]): Promise<Location[]> {
+  const open = await allLocations(ctx);
+  const missing = new Set(placeIds);
+  for (const id of [NO_PLACE, ...open.map((one) => one.id)]) missing.delete(id);
+  return [...open, ...(await readMany(ctx.db, 'closedLocations', location, [...missing]))];
 }
 
 export const pastOrNull = (ctx: Context, asOf: number | null) =>

@@ -1,4 +1,4 @@
-import type { Post } from '@domain/news/post';
+import { heldAt, type Post } from '@domain/news/post';
 import type { Moment } from '@domain/reports/commands';
 import { figuresOf, type Figures } from '@domain/reports/figures';
 import { byRegion, outstandingOf, sumOf } from '@domain/reports/progress';
@@ -7,8 +7,7 @@ import { isLive, wordingFacts, type ReadReport } from '@domain/reports/report';
 import type { Context } from '../core/context';
 import { parseDocs } from '../core/documents';
 import { countAudience } from '../news/audience';
-import { allLocations } from '../people/locations';
-import { allReaders, pastOrNull, reportedPost, scan } from './records';
+import { allReaders, locationsWith, pastOrNull, reportedPost, scan } from './records';
 import { liveFigures } from './tally';
 
 async function wordingsOf(ctx: Context, postId: string, asOf: number | null) {
@@ -30,15 +29,15 @@ export async function describePost(
 ): Promise<ReadReport> {
   const at = asOf ?? ctx.now();
   const archived = post.archivedAt !== null && post.archivedAt <= (asOf ?? Infinity);
-  const [wordings, locations, invited] = await Promise.all([
+  const [wordings, invited] = await Promise.all([
     wordingsOf(ctx, post.id, asOf),
-    allLocations(ctx),
     isLive({ asOf, archived }) ? countAudience(ctx, post.audience, 'invited') : 0,
   ]);
   const askedAt = wordings.filter(({ asksToConfirm }) => asksToConfirm).at(-1)?.createdAt ?? at;
   const { places, curve } = await figuresSince(askedAt);
   const total = sumOf(Object.values(places));
-  const late = post.confirmBy !== null && post.confirmBy < Math.min(at, post.archivedAt ?? at);
+  const { confirmBy } = heldAt(post.formerDeadlines, asOf ?? Infinity) ?? post;
+  const late = confirmBy !== null && confirmBy < Math.min(at, post.archivedAt ?? at);
   return {
     ...total,
     postId: post.id,
@@ -46,10 +45,10 @@ export async function describePost(
     asOf,
     at,
     archived,
-    confirmBy: post.confirmBy,
+    confirmBy,
     overdue: late && outstandingOf(total) > 0,
     invited,
-    regions: byRegion(places, locations),
+    regions: byRegion(places, await locationsWith(ctx, Object.keys(places))),
     curve,
     wordings,
   };

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { DAY } from '@domain/common/fields';
-import type { Post } from '@domain/news/post';
+import { requestTimes, type Post } from '@domain/news/post';
 import { addUpTo, figures, figuresOf, withConfirmed, type Figures } from '@domain/reports/figures';
 import { NO_PLACE, sumOf, type Progress } from '@domain/reports/progress';
 import { wordingFacts } from '@domain/reports/report';
@@ -70,10 +70,10 @@ async function readTally(ctx: Context, tx: Transaction, postId: string) {
   const [snapshot, total, newlyAsked, arrived] = await Promise.all([
     tx.get(tallyRef(ctx, postId)),
     countProgress(reads, tx),
-    count(reads.where('since', '==', stamp(post.updatedAt)), tx),
-    post.status === 'archived' ? arrivals.parse({}) : readArrivals(ctx, tx),
+    Promise.all(requestTimes(post).map((time) => count(reads.where('since', '==', stamp(time)), tx))),
+    readArrivals(ctx, tx),
   ]);
-  const marks = { basis: `${post.updatedAt} ${post.revision} ${newlyAsked}`, arrivals: arrived };
+  const marks = { basis: `${post.updatedAt} ${post.revision} ${newlyAsked.join()}`, arrivals: arrived };
 
   const stored = tally.safeParse(snapshot.data()).data;
   if (stored?.basis === marks.basis) {

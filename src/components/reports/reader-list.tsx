@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Reader, ReaderGroup } from '@domain/reports/reader';
-import { groupSize, type ReadReport } from '@domain/reports/report';
+import { groupSize, placesOf, type ReadReport } from '@domain/reports/report';
 
 import { space } from '@/constants/tokens';
 import { useReaders } from '@/hooks/reports/use-readers';
@@ -90,6 +90,7 @@ export function ReaderList({ report, group, placeId, search = '', header }: Prop
   const placeName = usePlaceName();
   const sought = useSettled(search.trim(), TYPING_PAUSE);
   const readers = useReaders(report, { group, placeId, search: sought });
+  const places = new Map(placesOf(report).map((place) => [place.id, place]));
   const shown = readers.data?.length ?? 0;
   return (
     <>
@@ -103,7 +104,7 @@ export function ReaderList({ report, group, placeId, search = '', header }: Prop
           <ReaderRow
             reader={reader}
             overdue={report.overdue}
-            place={placeId ? undefined : placeName({ id: reader.placeId })}
+            place={placeId ? undefined : placeName(places.get(reader.placeId) ?? { id: reader.placeId })}
           />
         )}
       />

@@ -1,5 +1,5 @@
 import { outstandingOf } from '@domain/reports/progress';
-import { isLive, progressAt } from '@domain/reports/report';
+import { isLive, placesOf, progressAt } from '@domain/reports/report';
 
 import { PlaceBody } from '@/components/reports/place-body';
 import { RemindButton } from '@/components/reports/remind-button';
@@ -16,7 +16,7 @@ export function PlaceReadersScreen({ route: { params } }: RouteProps<'PlaceReade
   const remindable = report && isLive(report) ? outstandingOf(progressAt(report, placeId)) : 0;
   return (
     <ReportScreen
-      title={placeName({ id: placeId })}
+      title={placeName((report && placesOf(report).find(({ id }) => id === placeId)) ?? { id: placeId })}
       subtitle={report?.title}
       main={remindable > 0 && <RemindButton postId={postId} placeId={placeId} count={remindable} />}
     >

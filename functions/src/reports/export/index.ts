@@ -11,9 +11,8 @@ import { Refusal } from '@domain/refusal';
 import { audit } from '../../core/audit';
 import type { Context } from '../../core/context';
 import { readMany } from '../../core/documents';
-import { allLocations } from '../../people/locations';
 import { invitedReaders, withNames } from '../readers';
-import { allReaders, pastOrNull, reportedPost } from '../records';
+import { allReaders, locationsWith, pastOrNull, reportedPost } from '../records';
 import { describePost } from '../report';
 import { embedImages } from './images';
 import { printablePage } from './page';
@@ -54,7 +53,8 @@ export async function exportReport(ctx: Context, order: ExportOrder, caller: Use
   const report = await describePost(ctx, post, asOf, (askedAt) => figuresOf(asked, askedAt));
   const readers = [...asked, ...(isLive(report) ? await invitedReaders(ctx, post) : [])];
 
-  const style = exportStyle(order, await allLocations(ctx));
+  const placeIds = readers.map(({ placeId }) => placeId);
+  const style = exportStyle(order, await locationsWith(ctx, placeIds));
   const { ending, type, content } =
     order.format === 'csv'
       ? spreadsheet(style, report, readers)
