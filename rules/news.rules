@@ -51,24 +51,39 @@
     }
 
     match /newsRevisions/{revisionId} {
+      function myRecord(kind, wording) {
+        return get(/databases/$(database)/documents/$(kind)/$(wording.postId + '_' + request.auth.uid)).data;
+      }
+
       function iConfirmed(wording) {
-        return string(wording.revision)
-          in get(/databases/$(database)/documents/receipts/$(wording.postId + '_' + request.auth.uid)).data.confirmations;
+        return string(wording.revision) in myRecord('receipts', wording).confirmations;
+      }
+
+      function wasReplacedWhileAskingMe(wording) {
+        let asked = storedPost(wording.postId).askedRevision;
+        return wording.revision == asked - 1 && myRecord('requiredReads', wording).periods[0].revision < asked;
       }
 
       allow read: if isEditor();
-      // A correction may have taken something out, so an earlier wording opens only for those who confirmed it.
+      // A correction may have taken something out, so an earlier wording opens only for those who could act on it.
       allow get: if reachesMe(storedPost(resource.data.postId))
-        && (resource.data.revision == storedPost(resource.data.postId).revision || iConfirmed(resource.data));
+        && (resource.data.revision == storedPost(resource.data.postId).revision
+          || iConfirmed(resource.data) || wasReplacedWhileAskingMe(resource.data));
     }
 
     match /receipts/{readId} {
+      // A confirmation that was made offline may arrive after its post has been archived.
+      function askedMeUntilLately(post) {
+        return isActive() && post.status == 'archived' && request.time < post.archivedAt + duration.value(14, 'd')
+          && exists(/databases/$(database)/documents/requiredReads/$(readId));
+      }
+
       function addsOneConfirmation(receipt, earlier) {
         let post = storedPost(receipt.postId);
         let change = receipt.confirmations.diff(earlier);
         return hasExactly(receipt, ['postId', 'userId', 'revision', 'readAt', 'confirmations'])
           && isUser(receipt.userId) && isId(receipt.postId) && readId == receipt.postId + '_' + receipt.userId
-          && reachesMe(post) && post.requiresReceipt
+          && (reachesMe(post) || askedMeUntilLately(post)) && post.requiresReceipt
           && receipt.revision is int && receipt.revision >= 1 && receipt.revision <= post.revision
           && receipt.readAt == request.time
           && change.affectedKeys() == [string(receipt.revision)].toSet()

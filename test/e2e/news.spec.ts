@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { DAY } from '@domain/common/fields';
 
 import { audienceOf, fannedOut, publish } from '../../dev/news';
+import { addSampleFranchise } from '../../dev/sample';
 import { addNews } from '../../dev/sample/news';
-import { addPeople } from '../../dev/sample/people';
 import { inspect } from './support/inspect';
 import { expectOffline, goOffline, goOnline } from './support/network';
 import { button, expect, field, tab, test, text } from './support/test';
@@ -145,9 +145,10 @@ test('news is read and confirmed offline, across restarts, and leaves the device
   await expect.poll(() => stored(page)).not.toContain('cold room');
 });
 
-test('the sample member is asked again for the corrected recall', async ({ backend, device }) => {
-  const people = await addPeople(backend);
-  await addNews({ ...people, backend, daysAgo: () => undefined });
+test('the sample members see what changed in the recall, whether or not they had confirmed it', async ({
+  device,
+}) => {
+  const people = await addSampleFranchise([addNews]);
   const page = await device(people.member);
   await expect(text(page, 'Recall: sesame from Nordsaat')).toBeVisible();
   await inspect(page, 'news-home');
@@ -167,4 +168,9 @@ test('the sample member is asked again for the corrected recall', async ({ backe
   await button(page, 'Confirm read').click();
   await button(page, 'Back').click();
   await expect(tab(page, 'News')).toHaveAccessibleName('News');
+
+  const other = await device(people.secondMember);
+  await text(other, 'Recall: sesame from Nordsaat').click();
+  await expect(text(other, 'This post has been corrected since you received it.')).toBeVisible();
+  await expect(text(other, /batch → batches/)).toBeVisible();
 });

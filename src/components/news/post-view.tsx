@@ -21,22 +21,26 @@ import { EditorPanel } from './editor-panel';
 import { PostBadges } from './post-badges';
 import { WordingChanges } from './wording-changes';
 
-/** For a reader who is asked again: how the post differs from the wording that they confirmed. */
-function ChangesSinceConfirming({ post }: { post: Post }) {
+/** For a reader who is asked again: how the post differs from the wording that they knew. */
+function WhatChanged({ post }: { post: Post }) {
   const { t } = useTranslation();
   const reading = useReading(post);
   const earlier = reading.is === 'required' ? reading.earlier : null;
-  const { data: confirmed } = useRevision(post.id, earlier);
+  const { data: known } = useRevision(post.id, earlier?.revision ?? null);
   if (earlier === null) return null;
   return (
     <Stack gap="sm">
-      <Callout accent="warning" icon={IconHistory} message={t('news.changes.askedAgain')} />
-      {confirmed && (
+      <Callout
+        accent="warning"
+        icon={IconHistory}
+        message={t(earlier.confirmed ? 'news.changes.askedAgain' : 'news.changes.corrected')}
+      />
+      {known && (
         <>
           <Text kind="heading" level={3}>
             {t('news.changes.title')}
           </Text>
-          <WordingChanges before={confirmed} after={post} />
+          <WordingChanges before={known} after={post} />
         </>
       )}
     </Stack>
@@ -56,7 +60,7 @@ export function PostView({ post }: { post: Post }) {
         wording={post}
         badges={<PostBadges post={post} />}
         byline={<Byline post={post} />}
-        notice={<ChangesSinceConfirming post={post} />}
+        notice={<WhatChanged post={post} />}
       >
         {!!manualId && isStaff && (
           <Button

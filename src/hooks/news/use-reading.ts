@@ -15,8 +15,8 @@ export type Reading =
   | { is: 'notAsked' }
   /** The device has not heard yet whether there is a receipt. */
   | { is: 'unknown' }
-  /** `earlier` is the last wording that the person confirmed, if they are being asked again. */
-  | { is: 'required'; earlier: number | null }
+  /** `earlier` is the wording that the person confirmed last, or else may have read, if they are being asked again. */
+  | { is: 'required'; earlier: { revision: number; confirmed: boolean } | null }
   | { is: 'waiting'; item: Waiting }
   | { is: 'confirmed'; at: number };
 
@@ -26,15 +26,21 @@ export function useReading(post: Post): Reading {
   const asked = asks(post, me);
   const { data: receipt } = useLiveDoc(asked ? receiptSource(post.id, me.id) : null, { mirrored: true });
   const queued = useWaiting(receiptKind, receiptThread(post.id));
-  const owed = useOwedReads().data?.some(({ postId }) => postId === post.id);
+  const owed = useOwedReads().data?.find(({ postId }) => postId === post.id);
 
   if (!asked) return { is: 'notAsked' };
   const item = queued.find(({ payload }) => payload.revision >= post.askedRevision);
   if (item) return { is: 'waiting', item };
   if (receipt === undefined && !owed) return { is: 'unknown' };
-  if (!receipt) return { is: 'required', earlier: null };
+  if (!receipt) {
+    const askedBefore = owed?.periods.some(({ revision }) => revision < post.askedRevision);
+    return {
+      is: 'required',
+      earlier: askedBefore ? { revision: post.askedRevision - 1, confirmed: false } : null,
+    };
+  }
   const confirmation = countingConfirmation(receipt.confirmations, post.askedRevision);
-  return confirmation
-    ? { is: 'confirmed', at: confirmation.at }
-    : { is: 'required', earlier: Math.max(...Object.keys(receipt.confirmations).map(Number)) };
+  if (confirmation) return { is: 'confirmed', at: confirmation.at };
+  const revision = Math.max(...Object.keys(receipt.confirmations).map(Number));
+  return { is: 'required', earlier: { revision, confirmed: true } };
 }

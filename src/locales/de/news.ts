@@ -32,6 +32,7 @@ export const news: typeof english = {
   changes: {
     title: 'Das hat sich geändert',
     askedAgain: 'Sie haben eine frühere Fassung bestätigt. Bitte lesen und bestätigen Sie auch diese.',
+    corrected: 'Dieser Beitrag wurde korrigiert, seit Sie ihn erhalten haben. Bitte lesen Sie diese Fassung.',
     images: 'Die Bilder wurden geändert.',
   },
   status: { draft: 'Entwurf', scheduled: 'Geplant', archived: 'Archiviert' },
@@ -151,7 +152,7 @@ export const news: typeof english = {
     notYours: 'Jemand anderes arbeitet an diesem Beitrag. Übernehmen Sie ihn, um ihn zu ändern.',
     noLongerDraft: 'Dieser Beitrag wurde inzwischen eingeplant oder veröffentlicht.',
     noLongerAsked:
-      'Der Beitrag, den Sie bestätigt haben, wurde archiviert oder ist nicht mehr für Sie bestimmt.',
+      'Ihre Bestätigung wurde nicht gespeichert: Der Beitrag ist archiviert oder nicht mehr für Sie bestimmt.',
     alreadyPublished:
       'Dieser Beitrag wurde inzwischen veröffentlicht. Öffnen Sie ihn, um ihn zu korrigieren.',
     notPublished: 'Dieser Beitrag ist archiviert oder noch nicht veröffentlicht.',

@@ -30,6 +30,7 @@ export const news = {
   changes: {
     title: 'What changed',
     askedAgain: 'You confirmed an earlier version. Please read this one and confirm again.',
+    corrected: 'This post has been corrected since you received it. Please read this version.',
     images: 'The images have changed.',
   },
   status: { draft: 'Draft', scheduled: 'Scheduled', archived: 'Archived' },
@@ -141,7 +142,7 @@ export const news = {
   refusals: {
     notYours: 'A colleague is working on this post. Take it over to change it.',
     noLongerDraft: 'This post has been scheduled or published in the meantime.',
-    noLongerAsked: 'The post that you confirmed has been archived, or is no longer meant for you.',
+    noLongerAsked: 'Your confirmation was not recorded: the post is archived, or no longer meant for you.',
     alreadyPublished: 'This post has been published in the meantime. Open it to make a correction.',
     notPublished: 'This post is archived or not yet published.',
     publishTimePassed: 'The time for publishing has passed. Choose a later one, or clear it to publish now.',
