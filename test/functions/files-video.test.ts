@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { WriteBatch } from 'firebase-admin/firestore';
 import { BufferSource, HLS_FORMATS, Input, CustomPathedSource } from 'mediabunny';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { MB } from '@domain/files/scope';
 
@@ -10,6 +11,7 @@ import { inflatedVideo } from '../../dev/sample/inflated-video';
 import { SAMPLE_VIDEO } from '../../dev/sample/video';
 import { fileEndpoint } from '../support/files';
 
+import { bytesOf } from '@server/files/byte-store';
 import { storeFile } from '@server/files/store';
 import { filesArea } from '@server/files/area';
 import { GRANT_MARGIN } from '@server/video/grants';
@@ -72,6 +74,20 @@ test.each([
   const { add, stored } = await setUp();
   await expect(add(bytes)).rejects.toMatchObject(refusal(`video.refusals.${reason}`));
   expect(await stored()).toEqual([]);
+});
+
+test('no commit deletes more than ten chunks, which production would refuse as over 10 MiB', async () => {
+  const { server, stored } = await setUp();
+  const store = bytesOf(server.ctx, 'long');
+  await Promise.all(Array.from({ length: 60 }, (_, n) => store.write(`segment-${n}`, Buffer.alloc(1))));
+  const deletes = vi.spyOn(WriteBatch.prototype, 'delete');
+  onTestFinished(() => deletes.mockRestore());
+
+  await store.remove();
+  const commits = deletes.mock.contexts;
+  expect([commits.length, await stored()]).toEqual([60, []]);
+  for (const commit of commits)
+    expect(commits.filter((one) => one === commit).length).toBeLessThanOrEqual(10);
 });
 
 /** Repackages without a database. */

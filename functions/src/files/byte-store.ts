@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { CHUNK } from '@domain/files/file';
 
 import type { Context } from '../core/context';
-import { deletePage, type Writer } from '../core/documents';
+import type { Writer } from '../core/documents';
 
 export type Bytes = Uint8Array | AsyncIterable<Uint8Array>;
 
@@ -28,6 +28,8 @@ export interface ByteStore {
 /** A short stream fits into one response. */
 const SHORT_CHUNKS = 10;
 export const SHORT_MAX = SHORT_CHUNKS * CHUNK;
+
+const REMOVED_AT_ONCE = 50;
 
 const chunk = z.object({ bytes: z.instanceof(Buffer) });
 
@@ -78,7 +80,13 @@ export function bytesOf({ db }: Context, fileId: string): ByteStore {
       return Buffer.concat(docs.map((doc) => chunk.parse(doc.data()).bytes));
     },
     async remove(stream) {
-      while ((await deletePage(stream ? chunksOf(stream) : chunks)) > 0);
+      const page = (stream ? chunksOf(stream) : chunks).select().limit(REMOVED_AT_ONCE);
+      for (let full = true; full;) {
+        const { docs } = await page.get();
+        // Not in a batch: what one deletes counts towards its 10 MiB, though not on the emulator.
+        await Promise.all(docs.map(({ ref }) => ref.delete()));
+        full = docs.length === REMOVED_AT_ONCE;
+      }
     },
   };
 }
