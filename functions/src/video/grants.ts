@@ -10,10 +10,11 @@ import { requireCaller } from '../core/caller';
 import type { Context } from '../core/context';
 import { deletePage, parseDoc, stamp } from '../core/documents';
 import { hashOf, newSecret } from '../core/secrets';
-import { openFile } from '../files/access';
+import { mayOpen, openFile } from '../files/access';
 import { bytesOf } from '../files/byte-store';
+import { findFile } from '../files/records';
 import { bytesReply, type Reply } from '../files/reply';
-import { MASTER_PLAYLIST } from './repackage';
+import { PLAYLIST } from './repackage';
 
 /** How much longer than its video a grant lasts, to allow for pauses. */
 export const GRANT_MARGIN = 2 * HOUR;
@@ -33,20 +34,20 @@ export async function grantVideo(ctx: Context, { url }: { url: string }, caller:
   const secret = newSecret();
   const expiresAt = stamp(ctx.now() + info.durationSec * 1000 + GRANT_MARGIN);
   await grantRef(ctx, secret).set({ fileId, userId: caller.id, roles: caller.roles, expiresAt });
-  return { path: `/stream/${secret}/${MASTER_PLAYLIST}` };
+  return { path: `/stream/${secret}/${PLAYLIST}` };
 }
 
 /** A playlist or a segment. The grant says only who asks: whether they may watch is decided anew each time. */
 export async function streamPiece(ctx: Context, fileId: string, secret = '', piece = ''): Promise<Reply> {
   const grant = PIECE.test(piece) ? parseDoc(grantRecord, await grantRef(ctx, secret).get()) : null;
   if (grant?.fileId !== fileId || grant.expiresAt <= ctx.now()) throw new Refusal('common.refusals.notFound');
-  const [bytes] = await Promise.all([
+  const [bytes, file, caller] = await Promise.all([
     bytesOf(ctx, fileId).readShort(piece),
-    requireCaller(ctx, { uid: grant.userId, roles: grant.roles }, 'staff').then((caller) =>
-      openFile(ctx, fileUrlOf(fileId), caller),
-    ),
+    findFile(ctx, fileUrlOf(fileId)),
+    requireCaller(ctx, { uid: grant.userId, roles: grant.roles }, 'staff'),
   ]);
-  if (bytes.length === 0) throw new Refusal('common.refusals.notFound');
+  if (bytes.length === 0 || !file || !(await mayOpen(ctx, file, caller)))
+    throw new Refusal('common.refusals.notFound');
   return bytesReply(piece.endsWith('.m3u8') ? 'application/vnd.apple.mpegurl' : 'video/mp4', bytes);
 }
 

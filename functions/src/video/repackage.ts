@@ -4,7 +4,8 @@ import { SHORT_MAX, type ByteStore } from '../files/byte-store';
 import { inspectVideo, refuseVideo, SEGMENT_SECONDS } from './inspect';
 import { originalReader, READ_MAX } from './source';
 
-export const MASTER_PLAYLIST = 'master.m3u8';
+/** There is one rendition, so a player starts at its playlist and saves the request for the master. */
+export const PLAYLIST = 'playlist-1.m3u8';
 
 /** Cuts an uploaded MP4 or MOV into an HLS stream, without transcoding and holding one segment at a time. */
 export async function repackage(store: ByteStore, size: number) {
@@ -35,7 +36,7 @@ export async function repackage(store: ByteStore, size: number) {
       targetDuration: SEGMENT_SECONDS,
     }),
     target: new media.PathedTarget(
-      MASTER_PLAYLIST,
+      'master.m3u8',
       ({ path }) => new media.BufferTarget({ onFinalize: save(path) }),
     ),
   });
