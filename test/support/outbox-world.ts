@@ -29,6 +29,8 @@ export function outboxWorld() {
     released: [],
     errors: [],
     tabs: new Set(),
+    /** The tab that has the focus, which is at first the newest. */
+    inUse: undefined,
     open,
     async pass(millis) {
       const end = time + millis;
@@ -41,6 +43,10 @@ export function outboxWorld() {
         next.run();
       }
       time = end;
+    },
+    turnTo(tab) {
+      world.inUse = tab;
+      tab?.outbox.wake();
     },
     setOnline(online) {
       world.online = online;
@@ -144,6 +150,7 @@ export function outboxWorld() {
       after,
       backoff: (failures) => Math.min(500 * 2 ** failures, 30_000),
       isOnline: () => world.online,
+      isInUse: () => world.inUse === tab,
       refreshToken: () => request(() => void (staleToken = false)),
       upload: (_, { url, onProgress }) =>
         Promise.race([
@@ -156,6 +163,7 @@ export function outboxWorld() {
       onRefused: () => world.errors.push('refused'),
     });
     world.tabs.add(tab);
+    world.inUse = tab;
     return tab;
   }
 

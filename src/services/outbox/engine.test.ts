@@ -30,6 +30,7 @@ const steps = fc.array(
     },
     { weight: 2, arbitrary: step('restart', { tab: fc.nat(1), staleToken: rarely }) },
     step('connection', { online: fc.boolean() }),
+    step('turn', { tab: fc.nat(1) }),
     step('storage', { full: rarely }),
     step('clock', { error: fc.constantFrom(-DAY, 0, DAY) }),
   ),
@@ -52,6 +53,7 @@ test('whatever happens, each accepted item arrives once and in order, and no tex
       if (next.is === 'wait') await world.pass(next.millis);
       if (next.is === 'fault') world.faults.push(next.fault);
       if (next.is === 'connection') world.setOnline(next.online);
+      if (next.is === 'turn') world.turnTo(tabs[tab]);
       if (next.is === 'storage') world.full = next.full;
       if (next.is === 'clock') world.clockError = next.error;
       if (next.is === 'restart') {
@@ -134,6 +136,22 @@ test('a true refusal is reported once, and becomes a draft with its attachment',
   await world.pass(MINUTE);
   expect(world.drafts).toMatchObject([{ id: 'late', attachments: [{ name: 'plan.png' }] }]);
   expect(world.errors).toEqual(['refused']);
+});
+
+test('an item refused in two tabs holds up nothing, and becomes one draft where the person turns next', async () => {
+  const world = outboxWorld();
+  const [first, second] = [world.open(), world.open()];
+  void first.send('refused', { forbidden: true });
+  void first.send('behind');
+  world.turnTo(undefined);
+  await world.pass(MINUTE);
+  expect([idsOf(world.records), world.drafts, idsOf(first.items)]).toEqual([['behind'], [], ['refused']]);
+
+  world.turnTo(second);
+  await world.pass(1000);
+  world.turnTo(first);
+  await world.pass(1000);
+  expect([idsOf(world.drafts), world.errors, first.items]).toEqual([['refused'], ['refused'], []]);
 });
 
 test('a full device rejects the item, which is then neither shown nor sent', async () => {

@@ -16,6 +16,8 @@ export interface OutboxSetup extends EntriesSetup, DeliverySetup {
   newId(): string;
   backoff(failures: number): number;
   isOnline(): boolean;
+  /** Whether this is the browser tab that the person works in. Only that one turns a refused item into a draft. */
+  isInUse(): boolean;
   /** The item's attachments are no longer needed on the device. */
   release(item: OutboxItem): Promise<unknown>;
   onRefused(error: unknown, rescued: boolean): void;
@@ -27,6 +29,8 @@ export function createOutbox(setup: OutboxSetup) {
   /** For each thread that is sending or pausing: which entry, and how to break off. */
   const busy = new Map<string, { key: string; pausing: boolean; cancel(): void }>();
   const failures = new Map<string, number>();
+  /** Refused items that wait for the person to come back. They hold up nothing. */
+  const refusals = new Map<string, Outcome>();
   let stopped = false;
 
   async function remove(entry: Entry, keepFiles = false): Promise<void> {
@@ -55,7 +59,8 @@ export function createOutbox(setup: OutboxSetup) {
   async function settle(kind: OutboxKind, entry: Entry, outcome: Outcome): Promise<Outcome> {
     try {
       if (outcome.is === 'sent') await remove(entry);
-      if (outcome.is === 'refused') await giveUp(kind, entry, outcome.error);
+      else if (outcome.is === 'refused' && setup.isInUse()) await giveUp(kind, entry, outcome.error);
+      else if (outcome.is === 'refused') refusals.set(entry.key, outcome);
       return outcome;
     } catch (error) {
       // Its text found no other place, so the item stays.
@@ -67,9 +72,10 @@ export function createOutbox(setup: OutboxSetup) {
     const { key, thread } = entry;
     const attempt = new AbortController();
     busy.set(thread, { key, pausing: false, cancel: () => attempt.abort() });
-    const delivered = await deliver(setup, kind, entry, attempt.signal, (fileId, share) =>
-      entries.patch(key, ({ progress }) => ({ progress: { ...progress, [fileId]: share } })),
-    );
+    const showProgress = (fileId: string, share: number) =>
+      entries.patch(key, ({ progress }) => ({ progress: { ...progress, [fileId]: share } }));
+    const delivered = refusals.get(key) ?? (await deliver(setup, kind, entry, attempt.signal, showProgress));
+    refusals.delete(key);
     if (attempt.signal.aborted) return;
     const outcome = await settle(kind, entry, delivered);
     if (attempt.signal.aborted) return;
@@ -82,6 +88,7 @@ export function createOutbox(setup: OutboxSetup) {
     if (stopped || !setup.isOnline()) return;
     const seen = new Set<string>();
     for (const entry of entries.all()) {
+      if (refusals.has(entry.key) && !setup.isInUse()) continue;
       const kind = setup.kinds.find(({ name }) => name === entry.kind);
       if (kind && entry.saved && !seen.has(entry.thread) && !busy.has(entry.thread)) void send(kind, entry);
       seen.add(entry.thread);
@@ -134,7 +141,7 @@ export function createOutbox(setup: OutboxSetup) {
       await removal;
     },
 
-    /** Ends every pause, for when the connection is back. */
+    /** Ends every pause, for when the connection or the person is back. */
     wake(): void {
       for (const [thread, { pausing }] of [...busy]) if (pausing) free(thread);
       advance();

@@ -13,7 +13,7 @@ import { discardAttachments, uploadAttachment } from '../files/attachments';
 import { onTeardown } from '../teardown';
 import { createOutbox, type Outbox } from './engine';
 import type { NewItem, OutboxKind, Waiting } from './kind';
-import { watchSurroundings } from './surroundings';
+import { isInUse, watchSurroundings } from './surroundings';
 
 let open: { outbox: Outbox; stops: (() => void)[] } | undefined;
 
@@ -38,6 +38,7 @@ export function openOutbox(userId: string, kinds: readonly OutboxKind[]): void {
     },
     backoff,
     isOnline,
+    isInUse,
     refreshToken,
     upload: uploadAttachment,
     release: ({ attachments }) => discardAttachments(attachments),
