@@ -33,7 +33,18 @@ const filesOnDevice = (page) =>
     return resultOf(database.transaction('account').objectStore('account').count());
   });
 
-test('a profile photo reaches another device, shows there offline, and leaves it on signing out', async ({
+async function spreadFingers(page, { x, y }, gaps) {
+  const devTools = await page.context().newCDPSession(page);
+  for (const [index, gap] of gaps.entries()) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: x + (side * gap) / 2, y })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a profile photo shows on a full device, offline on another, and leaves that on signing out', async ({
   backend,
   device,
 }) => {
@@ -42,10 +53,16 @@ test('a profile photo reaches another device, shows there offline, and leaves it
     await device(member, { path: '/profile' }),
     await device(member, { path: '/profile' }),
   ];
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The device is full', 'QuotaExceededError');
+    };
+  });
   await choose(page, 'Add a photo', { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: randomBytes(100) });
   await expect(text(page, '“broken.jpg” cannot be read.')).toBeVisible();
   await choose(page, 'Add a photo', await photo('me.jpg'));
   await expectDrawn(page.locator('img'));
+  expect(await filesOnDevice(page)).toBe(0);
   await expectDrawn(tablet.locator('img'));
   await inspect(tablet, 'files-profile');
 
@@ -118,4 +135,10 @@ test('a failed upload shows Retry in both tabs, and after a restart goes on wher
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Enlarge display.jpg').click();
   await inspect(page, 'files-preview');
+
+  // What lay between the fingers, 100 points from the edge, stays between them.
+  await spreadFingers(page, { x: 100, y: 400 }, [50, 100, 150]);
+  await expect
+    .poll(() => enlarged.boundingBox())
+    .toMatchObject({ x: expect.closeTo(-200, 0), width: expect.closeTo(3 * page.viewportSize().width, 0) });
 });

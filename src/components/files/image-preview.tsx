@@ -16,6 +16,7 @@ import { themedStyles } from '@/lib/theme';
 import { downloadFile } from '@/services/files/download';
 
 import { IconButton } from '../ui/button';
+import { ConfirmHost } from '../ui/confirm-host';
 import { Overlay } from '../ui/overlay';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -96,6 +97,7 @@ export function ImagePreview({ urls, first = '', onClose }: Props) {
           />
         </Row>
       </View>
+      <ConfirmHost />
       <ToastHost />
     </Overlay>
   );
@@ -104,5 +106,6 @@ export function ImagePreview({ urls, first = '', onClose }: Props) {
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.card },
   bar: { padding: space.sm },
-  stage: { flex: 1, overflow: 'hidden' },
+  // Without `touchAction`, a browser takes the pinch for itself and zooms the page.
+  stage: { flex: 1, overflow: 'hidden', touchAction: 'none' },
 }));

@@ -18,12 +18,15 @@ export function useZoom() {
   const [{ scale, x, y }, setView] = useState({ scale: 1, x: 0, y: 0 });
   const grip = useRef({ x: 0, y: 0, spread: 0 });
 
-  const zoomBy = (factor: number, dx = 0, dy = 0) =>
+  /** What was under `from` ends up under `to`. */
+  const zoomBy = (factor: number, from = { x: width / 2, y: height / 2 }, to = from) =>
     setView((view) => {
       const next = within(view.scale * factor, 1, ZOOM_MAX);
-      const shift = (from: number, by: number, extent: number) =>
-        within((from * next) / view.scale + by, (extent * (1 - next)) / 2, (extent * (next - 1)) / 2);
-      return { scale: next, x: shift(view.x, dx, width), y: shift(view.y, dy, height) };
+      const shift = (axis: 'x' | 'y', middle: number) => {
+        const held = (from[axis] - middle - view[axis]) / view.scale;
+        return within(to[axis] - middle - held * next, middle * (1 - next), middle * (next - 1));
+      };
+      return { scale: next, x: shift('x', width / 2), y: shift('y', height / 2) };
     });
 
   const regrip = (event: GestureResponderEvent) => void (grip.current = gripOf(event));
@@ -34,11 +37,7 @@ export function useZoom() {
     onResponderMove(event) {
       const [before, now] = [grip.current, gripOf(event)];
       grip.current = now;
-      zoomBy(
-        before.spread && now.spread ? now.spread / before.spread : 1,
-        now.x - before.x,
-        now.y - before.y,
-      );
+      zoomBy(before.spread && now.spread ? now.spread / before.spread : 1, before, now);
     },
   };
 
