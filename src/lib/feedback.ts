@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { describeError } from './errors';
 
@@ -13,16 +13,31 @@ function buzz(type: Haptics.NotificationFeedbackType): void {
   if (Platform.OS !== 'web') void Haptics.notificationAsync(type);
 }
 
+/** A toast that has shown for less than this has not been read. */
+const GLANCE = 1000;
+
+let latest: { toast: ToastShowParams; at: number } | undefined;
+
+function show(toast: ToastShowParams): void {
+  latest = { toast, at: performance.now() };
+  Toast.show(toast);
+}
+
+/** A sheet that closes takes its toast along. This shows it again beneath. */
+export function keepUnreadToast(): void {
+  if (latest && performance.now() - latest.at < GLANCE) Toast.show(latest.toast);
+}
+
 export function showSuccess(message: string): void {
   buzz(Haptics.NotificationFeedbackType.Success);
-  Toast.show({ type: 'success', text1: message, visibilityTime: 3000 });
+  show({ type: 'success', text1: message, visibilityTime: 3000 });
 }
 
 export function showError(error: unknown): void {
   buzz(Haptics.NotificationFeedbackType.Error);
-  Toast.show({ type: 'error', text1: describeError(error), visibilityTime: 7000 });
+  show({ type: 'error', text1: describeError(error), visibilityTime: 7000 });
 }
 
 export function showNotice(title: string, body: string, open: () => void): void {
-  Toast.show({ type: 'info', text1: title, text2: body, onPress: open, visibilityTime: 5000 });
+  show({ type: 'info', text1: title, text2: body, onPress: open, visibilityTime: 5000 });
 }

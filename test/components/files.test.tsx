@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { ActionSheetIOS, Modal, Platform } from 'react-native';
 
 import { CHUNK } from '@domain/files/file';
 
@@ -20,6 +21,16 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function addPhotoFrom(source) {
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, answer) => answer(options.indexOf(source)));
+  await press('Add a photo');
+  if (Platform.OS === 'android') await press(source);
+  // iOS cannot close a modal beneath a picker.
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+}
 
 beforeEach(() => {
   jest
@@ -49,10 +60,9 @@ test('a large HEIC photo becomes the profile photo as a smaller JPEG, and Retry 
     .mockImplementationOnce(async (url) => ({ info: { url, size: 1, form: 'image' } }));
 
   await renderApp('/profile');
-  await press('Add a photo');
-  await press('Take a photo');
+  await addPhotoFrom('Take a photo');
   expect(await screen.findByText(/may not use the camera/)).toBeOnTheScreen();
-  await press('Choose from the gallery');
+  await addPhotoFrom('Choose from the gallery');
   await press('Retry');
 
   const [[photoUrl, request]] = beginUpload.mock.calls;

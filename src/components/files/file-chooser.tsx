@@ -3,7 +3,7 @@ import IconFile from '@tabler/icons-react-native/IconFile';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 import { Problem } from '@/lib/errors';
 import { pickDocuments, pickPhotos, takePhoto, type PickedFile } from '@/services/files/pick';
@@ -44,16 +44,30 @@ export function FileChooser({ title, takes, room = 1, onPicked, children }: Prop
   const { phone, browser } = sources[takes];
 
   async function choose(pick: (count: number) => Promise<PickedFile[]>) {
+    setAsking(false);
     const files = await pick(room);
     if (files.length > room) throw new Problem(t('files.tooMany', { count: room }));
     if (files.length > 0) await onPicked(files);
-    // Not sooner: iOS closes a picker together with the sheet that it was opened from.
-    setAsking(false);
   }
+
+  // A picker answers before it has slid away, and a sheet of ours that closed beneath it then would freeze the app.
+  async function askOnIos() {
+    const options = [...phone.map(({ label }) => t(label)), t('common.cancel')];
+    const index = await new Promise<number>((resolve) =>
+      ActionSheetIOS.showActionSheetWithOptions({ title, options, cancelButtonIndex: phone.length }, resolve),
+    );
+    if (phone[index]) await choose(phone[index].pick);
+  }
+
+  const open = Platform.select<() => unknown>({
+    ios: askOnIos,
+    android: () => setAsking(true),
+    default: () => choose(browser.pick),
+  });
 
   return (
     <>
-      {children(() => (Platform.OS === 'web' ? choose(browser.pick) : setAsking(true)))}
+      {children(open)}
       {asking && (
         <Sheet title={title} flush onClose={() => setAsking(false)}>
           {phone.map(({ label, icon, pick }) => (

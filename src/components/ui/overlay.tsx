@@ -1,5 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '@/lib/theme';
 
@@ -11,28 +20,80 @@ interface Props {
   children: ReactNode;
 }
 
-/** A modal layer over a scrim, clear of the keyboard. */
-export function Overlay({ label, onClose, style, children }: Props) {
+/** Puts a further layer into the open modal, or takes it out. */
+type Place = (id: string, layer?: Props) => void;
+
+const OpenModal = createContext<Place | null>(null);
+
+function Layer({ onClose, style, children }: Props) {
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <>
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.layer}>
         <View style={[styles.layer, style]}>{children}</View>
       </KeyboardAvoidingView>
+    </>
+  );
+}
+
+function OwnModal(props: Props) {
+  const [above, setAbove] = useState<Record<string, Props>>({});
+  const place = useCallback<Place>(
+    (id, layer) =>
+      setAbove((layers) => {
+        const { [id]: before, ...others } = layers;
+        return layer ? { ...layers, [id]: layer } : others;
+      }),
+    [],
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={props.onClose}
+    >
+      <OpenModal value={place}>
+        <Layer {...props} />
+        {Object.entries(above).map(([id, layer]) => (
+          <View key={id} aria-modal style={StyleSheet.absoluteFill}>
+            <Layer {...layer} />
+          </View>
+        ))}
+      </OpenModal>
     </Modal>
+  );
+}
+
+function InOpenModal({ place, layer }: { place: Place; layer: Props }) {
+  const id = useId();
+  useLayoutEffect(() => place(id, layer), [place, id, layer]);
+  useLayoutEffect(() => {
+    // A layer makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    return () => place(id);
+  }, [place, id]);
+  return null;
+}
+
+/**
+ * A modal layer over a scrim, clear of the keyboard. On iOS, a modal that closes together with one above it stays
+ * behind, empty, and blocks every touch. So there, overlays within one another share the outermost's modal.
+ */
+export function Overlay(props: Props) {
+  const place = use(OpenModal);
+  return place && Platform.OS === 'ios' ? (
+    <InOpenModal place={place} layer={props} />
+  ) : (
+    <OwnModal {...props} />
   );
 }
 

@@ -1,4 +1,5 @@
 import IconBell from '@tabler/icons-react-native/IconBell';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import type { Accent } from '@/constants/palette';
 import { elevation, measure, space } from '@/constants/tokens';
+import { keepUnreadToast } from '@/lib/feedback';
 
 import { Button } from './button';
 import { accentIcons } from './callout';
@@ -58,6 +60,7 @@ const config: ToastConfig = {
 const BELOW_HEADER = 64;
 
 export function ToastHost() {
+  useEffect(() => keepUnreadToast, []);
   return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />;
 }
 
