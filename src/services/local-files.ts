@@ -2,16 +2,29 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const folder = () => new Directory(Paths.document, 'account');
 
-/** Names are free text, and a file system's are not. */
-const file = (name: string) =>
-  new File(
-    folder(),
-    name.replace(/[^a-z0-9.-]/g, (char) => `_${char.charCodeAt(0).toString(36)}`),
-  );
+/** Where a file waits for the share sheet. */
+export const SHARED_FOLDER = 'shared';
+
+/** The cache's folders that hold copies of what the person picked or shared. */
+const COPIES = [SHARED_FOLDER, 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+/** Names are free text of any length, and a file system's are not: a long one goes on in a folder. */
+function file(name: string): File {
+  const plain = name.replace(/[^a-z0-9.-]/g, (char) => `_${char.charCodeAt(0).toString(36)}`);
+  return new File(folder(), plain.replace(/.{200}/g, '$&_/_'));
+}
+
+/** A file is made under another name and then moved, so that a full device or a killed app leaves no half of it. */
+function unfinished(name: string): File {
+  const part = new File(`${file(name).uri}~`);
+  part.parentDirectory.create({ idempotent: true, intermediates: true });
+  return part;
+}
 
 async function write(name: string, content: string | Uint8Array): Promise<void> {
-  folder().create({ idempotent: true });
-  file(name).write(content);
+  const part = unfinished(name);
+  part.write(content);
+  part.moveSync(file(name), { overwrite: true });
 }
 
 export interface FileReader {
@@ -25,8 +38,9 @@ export const localFiles = {
   writeBytes: (name: string, bytes: Uint8Array<ArrayBuffer>) => write(name, bytes),
   /** Copies in a file from elsewhere, such as a picker's cache, which the system may purge. */
   async copy(name: string, uri: string): Promise<void> {
-    folder().create({ idempotent: true });
-    await new File(uri).copy(file(name), { overwrite: true });
+    const part = unfinished(name);
+    await new File(uri).copy(part, { overwrite: true });
+    part.moveSync(file(name), { overwrite: true });
   },
   async readText(name: string): Promise<string | undefined> {
     return file(name).exists ? file(name).text() : undefined;
@@ -57,6 +71,7 @@ export const localFiles = {
     if (file(name).exists) file(name).delete();
   },
   async clear(): Promise<void> {
-    if (folder().exists) folder().delete();
+    const all = [folder(), ...COPIES.map((name) => new Directory(Paths.cache, name))];
+    for (const each of all) if (each.exists) each.delete();
   },
 };

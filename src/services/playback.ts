@@ -1,4 +1,5 @@
 import type { VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import { wasPlayed, type PlayerSample } from '@domain/files/video';
 
@@ -41,10 +42,13 @@ export function followPlayback(player: VideoPlayer, { startAt, ...tell }: Follow
     player.addListener('statusChange', followStatus),
     player.addListener('playingChange', ({ isPlaying }) => sample(isPlaying)),
     player.addListener('playToEnd', () => sample(false)),
+    player.addListener('timeUpdate', () => sample()),
   ];
   followStatus(player);
   // The player's own time updates pause with it on iOS, and never end in a browser.
   const timer = setInterval(() => sample(), SAMPLE_SECONDS * 1000);
+  // On Android, full screen is an activity of its own, and the app's timers stand still behind it.
+  if (Platform.OS === 'android') player.timeUpdateEventInterval = SAMPLE_SECONDS;
 
   return () => {
     clearInterval(timer);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 /** The players that screens have made, newest last. A test sets a player's fields and calls its `emit`. */
 export const players = [];
 
-function createPlayer(source) {
+export function createPlayer(source) {
   const listeners = new Set();
   const player = {
     source,

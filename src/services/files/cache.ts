@@ -1,3 +1,4 @@
+import type { Query } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { fileInfo, type FileInfo } from '@domain/files/file';
@@ -20,6 +21,7 @@ const images = createShelf('image', 400_000);
 const heldImage = z.object({ size: z.number(), at: z.number(), pinned: z.boolean() });
 
 const nameOf = (url: string, rendition: Rendition) => `${url}.${rendition}`;
+const urlOf = (name: string) => name.slice(0, name.lastIndexOf('.'));
 
 /** Returns a check that fails once the person has signed out, so that a late answer leaves nothing on the device. */
 function sessionGuard(): () => void {
@@ -32,11 +34,16 @@ function sessionGuard(): () => void {
 async function forget(names: string[]): Promise<void> {
   if (names.length === 0) return;
   await Promise.all([images.remove(names), ...names.map(localFiles.remove)]);
-  await queryClient.invalidateQueries({ queryKey: ['file'], refetchType: 'none' });
+  const urls = new Set<unknown>(names.map(urlOf));
+  const predicate = ({ queryKey: [group, url] }: Query) => group === 'file' && urls.has(url);
+  // A view that opened on the old address would stay empty, since on a phone the new copy gets the same one.
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
 }
 
 async function note(name: string, size: number, pinned = false): Promise<void> {
   await images.write(name, { size, at: Date.now(), pinned });
+  if (pinned) return;
   const newestFirst = images
     .names()
     .map((held) => ({ size: 0, at: 0, ...images.peek(held, heldImage), name: held }))

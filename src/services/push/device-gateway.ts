@@ -4,8 +4,10 @@ import { Platform } from 'react-native';
 import { onTeardown } from '../teardown';
 import type { PushGateway, ReceivedPush } from './gateway';
 
-function received({ request: { content } }: Notifications.Notification, opened: boolean): ReceivedPush {
-  const path = content.data?.path;
+function received({ request }: Notifications.Notification, opened: boolean): ReceivedPush {
+  const { content, trigger } = request;
+  // On iOS, `data` is filled only in the format of Expo's push service. Any other sender's keys are in the payload.
+  const path = content.data?.path ?? (trigger && 'payload' in trigger && trigger.payload?.path);
   return {
     title: content.title ?? '',
     body: content.body ?? '',
