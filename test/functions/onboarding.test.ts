@@ -178,6 +178,22 @@ test('with SMTP down during an import, few attempts are spent, and each invite a
   expect(await call('unsentMail')).toEqual({ failed: [], waiting: 0 });
 });
 
+test('a reset and a single invite go out ahead of an import’s mail', async () => {
+  const sent = [];
+  const { server, admin, call, start } = await office({
+    mailer: { send: async ({ to }) => void sent.push(to.address) },
+  });
+  await start(Array.from({ length: 20 }, (_, n) => `bulk${n}@example.com;Sample`));
+  const { state } = (await server.readAll('jobs')).find(({ kind }) => kind === importJob.kind);
+  await importJob.advance(server.ctx, state);
+  const email = 'single@example.com';
+  await call('invite', { email, displayName: 'Sample', roles: ['member'], locationId: null, locale: 'en' });
+  await server.call(null, 'auth.requestReset', { email: admin.email });
+  await server.runJobs();
+  expect(sent).toHaveLength(22);
+  expect(sent.slice(0, 5)).toEqual(expect.arrayContaining([email, admin.email]));
+});
+
 test('mail that was given up on can be retried or discarded', async () => {
   const { line, mailer } = await smtpLine();
   const { server, call, start } = await office({ mailer });

@@ -45,7 +45,7 @@ export const authHandlers: Handlers<typeof authCommands> = {
       throw error;
     }
     const batch = ctx.db.batch();
-    resetMail.queue(ctx, batch, person, {});
+    resetMail.queueFirst(ctx, batch, person, {});
     sendMailSoon(ctx, batch);
     await batch.commit();
   },

@@ -62,7 +62,7 @@ export const voidInvite = (ctx: Context, writer: Writer, userId: string) =>
 /** Voids the person's earlier links and queues a mail with a new one. */
 export function queueInvite(ctx: Context, writer: Writer, person: User): void {
   voidInvite(ctx, writer, person.id);
-  inviteMail.queue(ctx, writer, person, {});
+  inviteMail.queueFirst(ctx, writer, person, {});
 }
 
 /** The person whom a link invites, or a refusal that says why it no longer works. */

@@ -7,7 +7,7 @@ import { peopleCsv } from '@domain/people/export';
 import { conditionsOf, matchesFilter, peopleFilter, type PeopleFilter } from '@domain/people/filter';
 import { user, type User } from '@domain/people/user';
 
-import { invite, inviteRef, queueInvite } from '../auth/invites';
+import { invite, inviteMail, inviteRef, voidInvite } from '../auth/invites';
 import { spend } from '../core/allowance';
 import { audit } from '../core/audit';
 import type { Context } from '../core/context';
@@ -53,7 +53,8 @@ export const resendJob = defineJob(
         if (!waiting || !matchesFilter(state.filter, person) || served.some((link) => link.id === person.id))
           continue;
         tx.update(userRef(ctx, person.id), { inviteState: 'queued' });
-        queueInvite(ctx, tx, person);
+        voidInvite(ctx, tx, person.id);
+        inviteMail.queue(ctx, tx, person, {});
       }
       return { ...state, after: last.id };
     });
