@@ -76,6 +76,14 @@ test('a request notifies admins once, and can be withdrawn, rejected and made ag
   expect(await traces()).toEqual([]);
 });
 
+test('a person cannot withdraw the request that an admin filed', async () => {
+  const { server, admin, leaver, about } = await franchise();
+  await server.call(admin, 'privacy.file', about);
+  await expect(server.call(leaver, 'privacy.withdraw', {})).rejects.toMatchObject(
+    refusal('common.refusals.forbidden'),
+  );
+});
+
 test('the last active admin cannot be deleted', async () => {
   const { server, admin } = await franchise();
   await server.call(admin, 'privacy.file', { userId: admin.id });

@@ -1,6 +1,7 @@
 import { DAY } from '@domain/common/fields';
 import type { User } from '@domain/people/user';
 import { deletionRequest } from '@domain/privacy/deletion';
+import { Refusal } from '@domain/refusal';
 
 import { spend } from '../core/allowance';
 import { audit } from '../core/audit';
@@ -49,7 +50,8 @@ export const fileRequest = (ctx: Context, { userId }: { userId: string }) =>
 export async function withdrawRequest(ctx: Context, userId: string): Promise<void> {
   await spend(ctx, WITHDRAWALS, userId);
   await ctx.db.runTransaction(async (tx) => {
-    await requireRequest(ctx, tx, userId);
+    const { filedByAdmin } = await requireRequest(ctx, tx, userId);
+    if (filedByAdmin) throw new Refusal('common.refusals.forbidden');
     tx.delete(requests(ctx).doc(userId));
   });
 }

@@ -40,7 +40,7 @@ function RejectSheet({ request, onClose }: { request: DeletionRequest; onClose: 
           control={form.control}
           name="reason"
           label={t('privacy.reason')}
-          hint={request.filedByAdmin ? undefined : t('privacy.admin.reasonHint')}
+          hint={t(request.filedByAdmin ? 'privacy.admin.reasonShown' : 'privacy.admin.reasonHint')}
           required
           multiline
           autoFocus

@@ -27,7 +27,9 @@ export const privacy: typeof english = {
     send: 'Antrag senden',
     pending:
       'Ihr Antrag vom {{date}} wartet auf einen Admin. Die Antwort erhalten Sie per E-Mail. Bis dahin können Sie Branchline weiter nutzen.',
-    rejected: 'Ihr Antrag vom {{date}} wurde aus diesem Grund abgelehnt:',
+    filed:
+      'Ihre Zentrale hat am {{date}} die Löschung Ihres Kontos beantragt. Wenn Sie eine Kopie Ihrer Daten möchten, laden Sie sie jetzt herunter.',
+    rejected: 'Der Antrag vom {{date}} wurde aus diesem Grund abgelehnt:',
     withdraw: 'Antrag zurückziehen',
   },
   effects: {
@@ -56,6 +58,7 @@ export const privacy: typeof english = {
     reject: 'Ablehnen',
     rejectTitle: 'Antrag ablehnen',
     reasonHint: 'Die Person erhält den Grund per E-Mail und sieht ihn in ihrem Profil.',
+    reasonShown: 'Die Person sieht den Grund in ihrem Profil.',
     file: 'Löschantrag stellen',
     fileQuestion: 'Löschantrag für {{name}} stellen?',
     fileConsequence: 'Gelöscht wird erst, wenn ein Admin den Antrag bearbeitet.',

@@ -24,7 +24,9 @@ export const privacy = {
     send: 'Send the request',
     pending:
       'Your request of {{date}} is waiting for an admin. You will get the answer by mail, and can use Branchline until then.',
-    rejected: 'Your request of {{date}} was rejected, for this reason:',
+    filed:
+      'On {{date}} your head office filed a request to delete your account. To keep a copy of your data, download it now.',
+    rejected: 'The request of {{date}} was rejected, for this reason:',
     withdraw: 'Withdraw the request',
   },
   effects: {
@@ -53,6 +55,7 @@ export const privacy = {
     reject: 'Reject',
     rejectTitle: 'Reject the request',
     reasonHint: 'The person gets this by mail and sees it in their profile.',
+    reasonShown: 'The person sees this in their profile.',
     file: 'File a deletion request',
     fileQuestion: 'File a deletion request for {{name}}?',
     fileConsequence: 'Nothing is deleted until an admin processes the request.',

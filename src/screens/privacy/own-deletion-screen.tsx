@@ -15,32 +15,38 @@ export function OwnDeletionScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const query = useLatestRequest(me.id);
-  const footer =
-    query.data?.[0]?.status === 'pending' ? (
-      <Button
-        grow
-        kind="secondary"
-        label={t('privacy.request.withdraw')}
-        onPress={() => runCommand('privacy.withdraw', {})}
-      />
-    ) : (
-      <Button
-        grow
-        kind="danger"
-        icon={IconTrash}
-        label={t('privacy.request.action')}
-        onPress={() => requestOwnDeletion(me.id)}
-      />
-    );
+  const pending = query.data?.find(({ status }) => status === 'pending');
+  const footer = pending ? (
+    <Button
+      grow
+      kind="secondary"
+      label={t('privacy.request.withdraw')}
+      onPress={() => runCommand('privacy.withdraw', {})}
+    />
+  ) : (
+    <Button
+      grow
+      kind="danger"
+      icon={IconTrash}
+      label={t('privacy.request.action')}
+      onPress={() => requestOwnDeletion(me.id)}
+    />
+  );
   return (
-    <DetailScreen title={t('privacy.request.title')} query={query} footer={query.data && footer}>
+    <DetailScreen
+      title={t('privacy.request.title')}
+      query={query}
+      footer={query.data && !pending?.filedByAdmin && footer}
+    >
       {([request]) => (
         <>
           {!request && <Callout message={t('privacy.request.intro')} />}
           {request?.status === 'pending' && (
             <Callout
               accent="warning"
-              message={t('privacy.request.pending', { date: formatDate(request.createdAt) })}
+              message={t(request.filedByAdmin ? 'privacy.request.filed' : 'privacy.request.pending', {
+                date: formatDate(request.createdAt),
+              })}
             />
           )}
           {request?.status === 'rejected' && (
