@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { newPassword, PASSWORD_MIN } from '@domain/auth/credentials';
+import { Refusal } from '@domain/refusal';
 
 import { MeContext } from '@/hooks/auth/use-me';
 import type { PasswordLink } from '@/hooks/auth/use-password-link';
@@ -9,7 +10,7 @@ import { useSignOut } from '@/hooks/auth/use-sign-out';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { useSubmit } from '@/hooks/ui/use-submit';
-import { describeError } from '@/lib/errors';
+import { codeOf, describeError } from '@/lib/errors';
 
 import { Pending } from '../templates/loaded';
 import { Button } from '../ui/button';
@@ -55,10 +56,12 @@ export function PasswordLinkCard({
   const me = use(MeContext);
   const signOut = useSignOut();
   const { data: email, error } = link.email;
+  // Any other failure says nothing about the link, so it gets a retry.
+  const spent = error instanceof Refusal || /action-code|user-disabled/.test(codeOf(error));
   return (
     <AuthCard title={title}>
-      {!!error && <Callout accent="danger" message={describeError(error)} />}
-      {!error && !email && <Pending query={link.email} />}
+      {spent && <Callout accent="danger" message={describeError(error)} />}
+      {!spent && !email && <Pending query={link.email} />}
       {!!email && me && (
         <>
           <Callout accent="warning" message={t('auth.signedInAs', { name: me.displayName })} />

@@ -32,7 +32,7 @@ export const auth: typeof english = {
     title: 'Passwort vergessen',
     lead: 'Wir senden Ihnen einen Link, mit dem Sie ein neues wählen.',
     action: 'Link senden',
-    sent: 'Falls es für {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt eine Stunde.',
+    sent: 'Falls es für {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt eine Stunde. Wenn Sie noch nie angemeldet waren, nutzen Sie stattdessen den Link aus Ihrer Einladung.',
   },
   invite: {
     title: 'Einladung annehmen',

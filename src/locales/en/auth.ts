@@ -29,7 +29,7 @@ export const auth = {
     title: 'Forgotten password',
     lead: 'We will mail you a link to choose a new one.',
     action: 'Send the link',
-    sent: 'If {{email}} has an account, a link is on its way. It works for an hour.',
+    sent: 'If {{email}} has an account, a link is on its way. It works for an hour. If you have never signed in, use the link in your invitation instead.',
   },
   invite: {
     title: 'Accept your invitation',
