@@ -4,7 +4,7 @@ import { canChat, conversation, type Conversation } from '@domain/chat/conversat
 import type { User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
-import { deletePage, PAGE, parseDoc, updatePage } from '../core/documents';
+import { deletePage, PAGE, parseDoc, updatePage, updatePages } from '../core/documents';
 import { chatPairs } from './direct';
 import { dropMember, successorIn } from './groups';
 import { conversations } from './records';
@@ -39,7 +39,7 @@ export async function handOverGroups(ctx: Context, people: User[]): Promise<void
 export async function eraseFromChat(ctx: Context, userId: string, aliasId: string): Promise<number> {
   const { messages, chatReads } = recordsOf(ctx, userId);
   // Messages go first: a late trigger copies its sender into the conversation's preview.
-  const anonymised = await updatePage(messages, { senderId: aliasId });
+  const anonymised = await updatePages(messages, { senderId: aliasId });
   if (anonymised > 0) return anonymised;
 
   const left = await changeEach(

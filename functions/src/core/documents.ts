@@ -11,8 +11,11 @@ import {
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
 
+import { chunked } from '@domain/common/lists';
+
 /** How many documents one step of long work handles. */
 export const PAGE = 400;
+const PAGES_AT_ONCE = 25;
 
 /** A batch or a transaction. */
 export interface Writer {
@@ -72,6 +75,18 @@ export const deletePage = (query: Query) => changePage(query.select(), (batch, {
 
 export const updatePage = (query: Query, fields: DocumentData) =>
   changePage(query.select(), (batch, { ref }) => batch.update(ref, fields));
+
+/** The same for a query with tens of thousands of matches. Asking costs more than writing, so it asks once for many pages. */
+export async function updatePages(query: Query, fields: DocumentData): Promise<number> {
+  const { docs } = await query
+    .select()
+    .limit(PAGES_AT_ONCE * PAGE)
+    .get();
+  for (const page of chunked(docs, PAGE)) {
+    await page.reduce((batch, { ref }) => batch.update(ref, fields), query.firestore.batch()).commit();
+  }
+  return docs.length;
+}
 
 /** Whether an error from a Firebase SDK has one of these codes. */
 export function hasCode(error: unknown, ...codes: (string | number)[]): boolean {
