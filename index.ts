@@ -1,3 +1,4 @@
+import { prepareOfflineStart } from '@/services/offline-start';
 import { devicePushGateway } from '@/services/push/device-gateway';
 import { startApp } from '@/start-app';
 
@@ -12,3 +13,5 @@ startApp({
   },
   pushGateway: devicePushGateway,
 });
+
+prepareOfflineStart();

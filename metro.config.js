@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -8,4 +9,15 @@ const settings = Object.entries(process.env)
   .map((setting) => setting.join('='))
   .sort();
 
-module.exports = { ...config, cacheVersion: [config.cacheVersion, ...settings].join('\n') };
+const literally = (text) => text.replace(/\W/g, '\\$&');
+
+// A release that imports anything from these fails to build.
+const unshipped = ['dev', 'test', 'bench'].map(
+  (folder) => new RegExp(`^${literally(path.join(__dirname, folder, path.sep))}`),
+);
+
+module.exports = {
+  ...config,
+  cacheVersion: [config.cacheVersion, ...settings].join('\n'),
+  resolver: { ...config.resolver, blockList: [...config.resolver.blockList, ...unshipped] },
+};

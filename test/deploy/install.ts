@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, request } from 'node:http';
+import { Agent, createServer, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -10,13 +10,15 @@ import { startEmulators } from '../../dev/runner/emulators';
 import { atExit } from '../../dev/runner/processes';
 import { startMailServer } from '../../dev/runner/stack';
 import { npm } from '../../scripts/lock-functions';
-import { exportApp, packFunctions } from '../../scripts/release';
+import { exportApp, packFunctions, packWebBuild } from '../../scripts/release';
 
 export const WORK = '.work/deploy';
 const REGION = 'europe-west3';
 
 export const APP_URL = `http://localhost:${ports.app}`;
 export const FUNCTIONS_URL = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}`;
+
+const appSettings = { ...settingsFor(LOOPBACK, ports.app), EXPO_PUBLIC_FUNCTIONS_URL: FUNCTIONS_URL };
 
 export const stayLocal = {
   NODE_OPTIONS: `--require "${resolve('test/deploy/stay-local.cjs')}"`,
@@ -55,30 +57,30 @@ export async function installRelease() {
     SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}?ignoreTLS=true`,
   });
 
-  await exportApp('web', `${WORK}/web`, {
-    ...settingsFor(LOOPBACK, ports.app),
-    EXPO_PUBLIC_FUNCTIONS_URL: FUNCTIONS_URL,
-  });
-  await packFunctions(`${WORK}/web`, functions);
-  await npm(functions, 'ci', '--omit=dev', '--engine-strict');
+  await Promise.all([
+    exportApp('web', `${WORK}/web`, appSettings).then(() => packWebBuild(`${WORK}/web`, functions)),
+    packFunctions(functions).then(() => npm(functions, 'ci', '--omit=dev', '--engine-strict')),
+  ]);
   return project;
 }
 
+/** The emulator starts a further process for each request that overlaps another. */
+const agent = new Agent({ maxSockets: 1 });
+
 /** The emulator serves a function under a path. This gives `web` a host of its own, as Cloud Run does. */
-function startFrontDoor() {
-  const server = createServer((incoming, outgoing) => {
-    const { method, headers, url } = incoming;
-    const onward = request(`${FUNCTIONS_URL}/web${url}`, { method, headers }, (answer) =>
-      answer.pipe(outgoing.writeHead(answer.statusCode, answer.headers)),
-    );
-    incoming.pipe(onward.on('error', () => outgoing.destroy()));
-  });
-  return once(server.listen(ports.app, LOOPBACK), 'listening');
-}
+const frontDoor = createServer((incoming, outgoing) => {
+  const { method, headers, url } = incoming;
+  const onward = request(`${FUNCTIONS_URL}/web${url}`, { method, headers, agent }, (answer) =>
+    answer.pipe(outgoing.writeHead(answer.statusCode, answer.headers)),
+  );
+  incoming.pipe(onward.on('error', () => outgoing.destroy()));
+});
+
+export const closeFrontDoor = () => frontDoor.close().closeAllConnections();
 
 export const startRelease = (project) =>
   Promise.all([
     startMailServer(WORK),
-    startFrontDoor(),
+    once(frontDoor.listen(ports.app, LOOPBACK), 'listening'),
     startEmulators({ ports, root: project, functions: 'functions', log: `${WORK}/emulators.log` }),
   ]);

@@ -14,7 +14,7 @@ const securityHeaders = {
 };
 
 /** Expo puts a hash of the content into these files' names. */
-const FINGERPRINTED = /^\/(_expo\/static|assets)\/.*\.\w+$/;
+export const FINGERPRINTED = /^\/(_expo\/static|assets)\/.*\.\w+$/;
 
 /**
  * Serves the web build as a single-page app. Its scripts and routes start at the root of a host, which the
