@@ -16,6 +16,6 @@ export const requiredReadLetter: Record<Locale, Wording> = {
     paragraphs: [`Ihre Zentrale bittet Sie, „${title}“ zu lesen und das Lesen zu bestätigen.`],
     action: { label: 'Lesen und bestätigen', url },
     footnote:
-      'Sie erhalten diese E-Mail, weil Push-Mitteilungen Sie nicht erreichen. Wenn Sie das nicht möchten, schalten Sie Neuigkeiten in Ihrem Profil aus.',
+      'Sie erhalten diese E-Mail, weil Push-Mitteilungen Sie nicht erreichen. Wenn Sie das nicht möchten, schalten Sie News in Ihrem Profil aus.',
   }),
 };

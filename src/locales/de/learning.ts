@@ -49,7 +49,8 @@ export const learning: typeof english = {
     tapHint: 'Tippen Sie auf die Karte, um sie umzudrehen',
     swipeHint: 'Nach links wischen: noch einmal, nach rechts: gewusst',
     keysHint: 'Leertaste: umdrehen  ·  ←: noch einmal  ·  →: gewusst',
-    finished: 'Sie kennen alle Karten. Die tägliche Wiederholung bringt sie zurück, bevor Sie sie vergessen.',
+    finished:
+      'Sie haben alle Karten gewusst. Die tägliche Wiederholung bringt sie zurück, bevor Sie sie vergessen.',
     onceMore: 'Karten noch einmal durchgehen',
   },
   video: {
@@ -190,7 +191,7 @@ export const learning: typeof english = {
     changes: 'Änderungen veröffentlichen',
     question: 'Diesen Kurs jetzt veröffentlichen?',
     loudly: 'Alle Mitarbeitenden erhalten ihn sofort und werden benachrichtigt.',
-    quietly: 'Alle Mitarbeitenden erhalten ihn sofort, ohne Benachrichtigung.',
+    quietly: 'Alle Mitarbeitenden erhalten ihn sofort, ohne Mitteilung.',
     uploading: 'Ein Video wird noch hochgeladen. Veröffentlichen Sie, sobald es fertig ist.',
     done: 'Der Kurs ist veröffentlicht',
     cards: 'Karten',
@@ -235,7 +236,7 @@ export const learning: typeof english = {
     action: 'Übernehmen',
   },
   report: {
-    title: 'Lernbericht',
+    title: 'Kursbericht',
     export: 'Als CSV exportieren',
     views: {
       overview: 'Überblick',

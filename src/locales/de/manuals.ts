@@ -108,9 +108,9 @@ export const manuals: typeof english = {
     next: 'Sie ersetzt die vorige Version für alle Mitarbeitenden. Eine freigegebene Version lässt sich nicht mehr ändern.',
     note: 'Änderungshinweis',
     noteHint: 'Sagen Sie in ein, zwei Sätzen, was neu ist.',
-    confirm: 'Lesebestätigung anfordern',
+    confirm: 'Lesebestätigung verlangen',
     confirmHint:
-      'Veröffentlicht einen Pflichtbeitrag für alle Mitarbeitenden, mit dem Änderungshinweis und einem Link zum Handbuch.',
+      'Veröffentlicht eine Pflichtlektüre für alle Mitarbeitenden, mit dem Änderungshinweis und einem Link zum Handbuch.',
     confirmBy: 'Bestätigen bis',
     done: 'Version {{version}} freigegeben',
   },

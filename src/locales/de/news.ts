@@ -7,7 +7,7 @@ export const news: typeof english = {
   post: 'Beitrag',
   all: 'Alle',
   empty: {
-    title: 'Noch keine Neuigkeiten',
+    title: 'Noch keine News',
     forReaders: 'Beiträge Ihrer Zentrale erscheinen hier.',
     forEditors: 'Schreiben Sie den ersten Beitrag. Er kommt an, sobald Sie ihn veröffentlichen.',
   },
@@ -17,7 +17,7 @@ export const news: typeof english = {
     done: 'Alles erledigt',
     none: 'Sie haben nichts zu bestätigen.',
   },
-  readRequired: 'Lesepflicht',
+  readRequired: 'Pflichtlektüre',
   due: 'Bestätigen bis {{date}}',
   overdue: 'Überfällig: Frist war {{date}}',
   confirm: 'Lesen bestätigen',

@@ -12,8 +12,8 @@ export const privacy: typeof english = {
   download: {
     title: 'Meine Daten herunterladen',
     hint: 'Ihre eigenen Einträge und Dateien als ZIP-Datei',
-    gathering: 'Ihre Daten werden zusammengestellt…',
-    receiving: 'Wird heruntergeladen…',
+    gathering: 'Ihre Daten werden zusammengestellt …',
+    receiving: 'Wird heruntergeladen …',
   },
   request: {
     title: 'Datenlöschung beantragen',

@@ -18,7 +18,7 @@ export const profile: typeof english = {
     unavailable: 'Dieses Gerät kann kein Push empfangen. Glocke und Zähler zeigen, was neu ist.',
     openSettings: 'Einstellungen öffnen',
     news: {
-      label: 'Neuigkeiten',
+      label: 'News',
       hint: 'Neue Beiträge und Erinnerungen an Pflichtlektüre',
     },
     chat: {

@@ -10,7 +10,7 @@ export const reports: typeof english = {
   percentConfirmed: '{{percent}} % bestätigt',
   live: 'Live',
   archived: 'Archiviert',
-  confirmBy: 'Zu bestätigen bis {{date}}',
+  confirmBy: 'Bestätigen bis {{date}}',
   wasDue: 'War fällig am {{date}}',
   version: 'Fassung {{revision}}',
   locations: 'Standorte',
@@ -57,7 +57,7 @@ export const reports: typeof english = {
     spoken: '{{confirmed, number}} von {{asked, number}} bestätigt zwischen {{from}} und {{to}}',
   },
   asOf: {
-    open: 'Stichtag…',
+    open: 'Stichtag …',
     title: 'Bericht zu einem Stichtag',
     date: 'Datum',
     hint: 'Zeigt, wer damals an welchem Standort bestätigen musste und welche Fassung bestätigt hatte.',
@@ -102,7 +102,7 @@ export const reports: typeof english = {
     shortMeasures: { reads: 'Gelesen', courses: 'Kurse' },
     order: { name: 'A–Z', reads: 'Leserückstand', courses: 'Kursrückstand' },
     empty: 'Noch keine Standorte',
-    emptyHint: 'Sie erscheinen hier, sobald die Administration sie angelegt hat.',
+    emptyHint: 'Sie erscheinen hier, sobald ein Admin sie angelegt hat.',
     noBacklog: 'Keine Pflichtlektüre offen',
   },
   refusals: {

@@ -8,7 +8,7 @@ export const search: typeof english = {
   filters: { all: 'Alle', manual: 'Handbücher', post: 'News', course: 'Kurse' },
   count_one: '{{count, number}} Treffer',
   count_other: '{{count, number}} Treffer',
-  indexing: 'Suche läuft noch…',
+  indexing: 'Suche läuft noch …',
   newsIncomplete: 'Die News ließen sich nicht aktualisieren. Daher können hier Beiträge fehlen.',
   start: {
     title: 'Wonach suchen Sie?',

@@ -85,7 +85,7 @@ export const tickets: typeof english = {
     nobody: 'Noch niemand',
     take: 'Übernehmen',
     start: 'Bearbeiten',
-    assign: 'Zuweisen…',
+    assign: 'Zuweisen …',
     assignTitle: 'Ticket zuweisen',
     waiting: 'Der Support wartet auf Ihre Antwort.',
     resolved: 'Doch nicht gelöst? Sie können dieses Ticket bis {{date}} wieder öffnen.',

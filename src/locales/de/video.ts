@@ -12,9 +12,9 @@ export const video: typeof english = {
   refusals: {
     container: `Das ist keine MP4- oder MOV-Datei. ${howTo}`,
     noPicture: `Diese Datei enthält kein Bild. ${howTo}`,
-    picture: `Dieses Video ist als {{codec}} kodiert, was nicht jedes Telefon abspielen kann. ${howTo}`,
-    profile: `Farbtiefe oder Auflösung dieses Videos können Telefone nicht abspielen. ${howTo}`,
-    sound: `Der Ton ist als {{codec}} kodiert, was nicht jedes Telefon abspielen kann. ${howTo}`,
+    picture: `Dieses Video ist als {{codec}} kodiert, was nicht jedes Handy abspielen kann. ${howTo}`,
+    profile: `Farbtiefe oder Auflösung dieses Videos können Handys nicht abspielen. ${howTo}`,
+    sound: `Der Ton ist als {{codec}} kodiert, was nicht jedes Handy abspielen kann. ${howTo}`,
     tooDense:
       'Dieses Video hat zum Streamen zu viele Daten zwischen seinen Keyframes. Exportieren Sie es mit einem Keyframe alle 2 Sekunden und höchstens 20 Mbit/s.',
     damaged: `Dieses Video ist beschädigt oder unvollständig. ${howTo}`,
