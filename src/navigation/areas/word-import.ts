@@ -9,7 +9,7 @@ export const wordImport: AppArea = {
       title: 'wordImport.title',
       tab: 'Knowledge',
       access: 'editor',
-      component: lazyScreen('ImportScreen'),
+      component: lazyScreen('ManualImportScreen'),
     },
   ],
 };

@@ -10,7 +10,7 @@ import { ImportProgress } from '@/components/word-import/import-progress';
 import { useImport } from '@/hooks/word-import/use-import';
 
 /** Shows the step that the editor's import is at on the server, so that leaving and coming back loses nothing. */
-export function ImportScreen() {
+export function ManualImportScreen() {
   const { t } = useTranslation();
   const { data: record, ...query } = useImport();
   if (record === undefined) {
