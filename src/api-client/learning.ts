@@ -1,6 +1,8 @@
 import {
+  arrayUnion,
   deleteDoc,
   doc,
+  maximum,
   orderBy,
   runTransaction,
   serverTimestamp,
@@ -58,6 +60,7 @@ export function saveCourseDraft(
     const stored = await tx.get(ref);
     if (!stored.exists())
       tx.set(ref, { ...fields, ownerId, published: false, version: 0, publishedRevision: null });
+    else if (stored.get('ownerId') !== ownerId) throw new Refusal('learning.refusals.notOwner');
     else if (buildsOn.includes(stored.get('revision'))) tx.update(ref, fields);
     else throw new Refusal('learning.refusals.changedElsewhere');
   });
@@ -99,8 +102,16 @@ export function saveProgress(lesson: LearnerLesson, gained: Achievement, deck: s
   return runTransaction(db(), async (tx) => {
     const stored = achievement.safeParse((await tx.get(ref)).data()).data;
     const merged = mergeProgress(stored ?? NOTHING_YET, gained, deck);
-    if (!stored || hasRisen(stored, merged))
-      tx.set(ref, { ...lesson, ...merged, updatedAt: serverTimestamp() });
+    if (stored && !hasRisen(stored, merged)) return;
+    // The rules judge a write before the transaction notices that another device came first. Plain values would then
+    // be refused for lowering progress, and not be tried again.
+    const rise = {
+      ...((merged.completed || !stored) && { completed: merged.completed }),
+      watchedPct: maximum(merged.watchedPct),
+      knownCardIds: arrayUnion(...merged.knownCardIds),
+      played: arrayUnion(...merged.played),
+    };
+    tx.set(ref, { ...lesson, ...rise, updatedAt: serverTimestamp() }, { merge: true });
   });
 }
 

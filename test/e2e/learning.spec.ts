@@ -24,6 +24,27 @@ async function answer(page, card, verdict) {
   await button(page, verdict).click();
 }
 
+/** From now on the server stores this device's progress, but its answer never arrives. Returns the lost answers. */
+async function loseAcknowledgements(page) {
+  const lost = [];
+  await page.context().route(/documents:commit/, async (route) => {
+    if (!route.request().postData()?.includes('knownCardIds')) return route.fallback();
+    lost.push((await route.fetch()).status());
+    await route.abort('connectionreset');
+  });
+  return lost;
+}
+
+/** Collects every angle that a card's faces are drawn at. */
+const watchAngles = (page) =>
+  page.evaluateHandle(() => {
+    const angles = new Set();
+    new MutationObserver((changes) => {
+      for (const { target } of changes) angles.add(/rotateY\(-?(.*?)deg/.exec(target.style.transform)?.[1]);
+    }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    return angles;
+  });
+
 test('three of five is 60% and failed, offers the lessons to repeat, and reaches the report @check-10', async ({
   backend,
   device,
@@ -85,7 +106,7 @@ test('three of five is 60% and failed, offers the lessons to repeat, and reaches
   );
 });
 
-test('flashcards work offline after a restart, and merge with another device’s', async ({
+test('flashcards work offline after a restart, and merge with another device’s despite lost answers', async ({
   backend,
   device,
 }) => {
@@ -98,6 +119,7 @@ test('flashcards work offline after a restart, and merge with another device’s
   await phone.waitForFunction(() =>
     Object.keys(localStorage).some((key) => key.endsWith('courseVersions/hygiene_1')),
   );
+  const lost = await loseAcknowledgements(phone);
   await goOffline(phone);
   await phone.reload();
   await expectOffline(phone);
@@ -122,12 +144,15 @@ test('flashcards work offline after a restart, and merge with another device’s
   await expect(text(phone, '1 of 2 lessons done')).toBeVisible();
 
   const laptop = await device(member, { path: '/courses/hygiene/lessons/cold', viewport: LAPTOP });
+  await laptop.emulateMedia({ reducedMotion: 'reduce' });
+  const angles = await watchAngles(laptop);
   for (const [index, card] of cold.entries()) {
     await expect(button(laptop, `Question: ${card.front}`)).toBeVisible();
     await laptop.keyboard.press('Space');
     await expect(button(laptop, `Answer: ${card.back}`)).toBeVisible();
     await laptop.keyboard.press(index === 0 ? 'ArrowLeft' : 'ArrowRight');
   }
+  expect(await angles.evaluate((seen) => [...seen].filter(Boolean).sort())).toEqual(['0', '180']);
   const stored = async (path) => (await backend.db.doc(`${path}_${member.id}`).get()).data();
   await expect.poll(async () => (await stored('progress/hygiene_cold'))?.knownCardIds.length).toBe(3);
   await expect.poll(async () => (await stored('reviews/hygiene_cold'))?.lastCardId).toBe(cold[3].id);
@@ -137,4 +162,5 @@ test('flashcards work offline after a restart, and merge with another device’s
   await expect(text(phone, '2 of 2 lessons done')).toBeVisible();
   await expect.poll(async () => (await stored('courseStandings/hygiene'))?.state).toBe('complete');
   await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('outbox:')));
+  expect(lost).toEqual([200, 200]);
 });
