@@ -104,7 +104,7 @@ test('a video uploaded in the builder completes at 90% really played, not by see
   await expect(row(page, 'Hand hygiene')).toContainText('1 of 2 lessons done');
 });
 
-test('the builder keeps typing through a restart, and asks before replacing another window’s', async ({
+test('the builder saves typing after a restart, and asks before replacing another window’s', async ({
   backend,
   device,
 }) => {
@@ -141,4 +141,22 @@ test('the builder keeps typing through a restart, and asks before replacing anot
   await button(page, 'Delete the draft').click();
   await agree(page, 'Delete the draft');
   await expect(text(page, 'No courses yet')).toBeVisible();
+
+  // A new course that never reached the server is in no list, so it must be saved without its builder.
+  await button(page, 'New course').click();
+  await expect(field(page, 'Course title')).toBeVisible();
+  await goOffline(page);
+  await expectOffline(page);
+  await field(page, 'Course title').fill('Begun in the basement');
+  await expect(text(page, 'Saved on this device only')).toBeVisible();
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 item has not been sent yet');
+  await agree(page, 'Cancel');
+  await goOnline(page);
+  await expect
+    .poll(async () =>
+      (await backend.db.collection('courses').get()).docs.map((course) => course.get('title')),
+    )
+    .toEqual(['Begun in the basement']);
 });

@@ -2,6 +2,7 @@ import IconSchool from '@tabler/icons-react-native/IconSchool';
 
 import { LearningWidget } from '@/components/learning/learning-widget';
 import { useLearningSync } from '@/hooks/learning/use-learning-sync';
+import { useUnsavedCourses } from '@/hooks/learning/use-unsaved-courses';
 import { progressKind, reviewKind } from '@/services/learning/outbox-kinds';
 
 import type { AppArea } from '../area';
@@ -12,7 +13,10 @@ const forEditors = { access: 'editor', tab: 'Knowledge' } as const;
 
 export const learning: AppArea = {
   widgets: [{ access: 'staff', component: LearningWidget }],
-  background: [{ access: 'staff', useWork: useLearningSync }],
+  background: [
+    { access: 'staff', useWork: useLearningSync },
+    { access: 'editor', useWork: useUnsavedCourses },
+  ],
   outbox: [progressKind, reviewKind],
   shortcuts: [
     {

@@ -140,8 +140,10 @@ export type CourseEditor = ReturnType<typeof createEditor>;
 
 const draftName = (courseId: string) => `course/${courseId}`;
 
+const unsavedCourseIds = () => drafts.names(draftName('')).map((name) => name.slice(draftName('').length));
+
 /** How many courses have typing that is on this device only. */
-export const countUnsavedCourses = () => drafts.names(draftName('')).length;
+export const countUnsavedCourses = () => unsavedCourseIds().length;
 
 const editors = new Map<string, CourseEditor>();
 
@@ -151,6 +153,11 @@ export async function openCourseEditor(courseId: string, ownerId: string): Promi
   const editor = editors.get(courseId) ?? createEditor(courseId, ownerId, kept);
   editors.set(courseId, editor);
   return editor;
+}
+
+/** Saves what is on this device only. Until then a new course is in no list, so nobody could open it to save it. */
+export async function saveUnsavedCourses(ownerId: string): Promise<void> {
+  for (const courseId of unsavedCourseIds()) (await openCourseEditor(courseId, ownerId)).saveSoon();
 }
 
 onTeardown(() => {
