@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { command } from '../common/command';
-import { id } from '../common/fields';
+import { id, millis } from '../common/fields';
 import { answers, type TestResult } from './grading';
 import type { CourseSummary, LearnerRow, LocationRow, MissedQuestion, ReportPage } from './report';
 import { COURSE_STATES } from './standing';
@@ -9,7 +9,8 @@ import { COURSE_STATES } from './standing';
 const course = z.object({ courseId: id });
 const search = z.string().max(200).default('');
 
-const learnerCursor = z.object({ sortName: z.string().max(1000), id });
+/** `key` is what the list is ordered by: a name or a time. */
+const learnerCursor = z.object({ key: z.union([z.string().max(1000), millis]), id });
 export type LearnerCursor = z.infer<typeof learnerCursor>;
 
 export const learnerFilter = course.extend({

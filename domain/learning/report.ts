@@ -16,13 +16,11 @@ export interface CourseSummary {
 }
 
 export interface LocationRow {
-  /** `NO_LOCATION` for the people who have none. */
+  /** `NO_PLACE` for the people who have none. */
   id: string;
   name: string;
   counts: StateCounts;
 }
-
-export const NO_LOCATION = 'none';
 
 export interface LearnerRow {
   id: string;

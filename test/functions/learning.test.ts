@@ -5,6 +5,7 @@ import { cardLesson, cleanHands, coldChain, complaints, hygiene } from '../../de
 import { refusal, testServer } from '../support/server';
 
 import { learningArea } from '@server/learning/area';
+import { writeStanding } from '@server/learning/standings';
 
 const courseId = 'hygiene';
 const RIGHT = Object.fromEntries(hygiene.questions.map(({ id, correctIdx }) => [id, correctIdx]));
@@ -174,13 +175,26 @@ test('the report counts active staff where they are now, and names the most miss
   expect((await server.readAll('auditLog')).map(({ action }) => action)).toContain('exportedCourseReport');
 });
 
-test('paging through people of the same name misses and doubles nobody', async () => {
-  const { server, editor } = await school();
-  await server.addCrowd(Array.from({ length: 30 }, () => ({ displayName: 'Kim' })));
-  const first = await server.call(editor, 'learning.byPerson', { courseId });
-  const second = await server.call(editor, 'learning.byPerson', { courseId, after: first.next });
-  const ids = [...first.rows, ...second.rows].map(({ id }) => id);
-  expect([ids.length, new Set(ids).size, second.next]).toEqual([32, 32, null]);
+test('paging by name or by state misses and doubles nobody, and a rare state is on the first page', async () => {
+  const { server, editor, member, submit } = await school();
+  const kims = await server.addCrowd(Array.from({ length: 200 }, () => ({ displayName: 'Kim' })));
+  const batch = server.db.batch();
+  for (const person of kims.slice(0, 30)) {
+    writeStanding(server.ctx, batch, { person, courseId, lessonIds: ['hands'] }, {});
+  }
+  await batch.commit();
+  await submit(RIGHT);
+
+  async function pages(state, after) {
+    const { rows, next } = await server.call(editor, 'learning.byPerson', { courseId, state, after });
+    return [rows.map(({ id }) => id), ...(next ? await pages(state, next) : [])];
+  }
+  for (const [state, people] of Object.entries({ notStarted: 171, underWay: 30 })) {
+    const ids = (await pages(state)).flat();
+    expect([ids.length, new Set(ids).size]).toEqual([people, people]);
+  }
+  expect(await pages('passed')).toEqual([[member.id]]);
+  expect(await pages('complete')).toEqual([[]]);
 });
 
 test('a video opens for staff only while a published version lists it, and only the owner uploads', async () => {

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { partId, versionId } from '@domain/learning/course';
+import type { CourseState } from '@domain/learning/standing';
 
 import type { Context } from '../core/context';
 import { parseDoc } from '../core/documents';
@@ -16,6 +17,14 @@ export const keyRef = (ctx: Context, courseId: string, version: number) =>
 
 export const activeStaff = (ctx: Context) =>
   ctx.db.collection('directory').where('staff', '==', true).where('status', '==', 'active');
+
+/** The standings of active staff who are in one state of a course. */
+export const standingsIn = (ctx: Context, courseId: string, state: CourseState) =>
+  ctx.db
+    .collection('courseStandings')
+    .where('courseId', '==', courseId)
+    .where('active', '==', true)
+    .where('state', '==', state);
 
 const publication = z.object({
   title: z.string(),

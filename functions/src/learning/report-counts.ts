@@ -1,32 +1,25 @@
-import type { Query } from 'firebase-admin/firestore';
-
 import { matchesSearch } from '@domain/common/text';
 import { courseContent } from '@domain/learning/course';
 import {
   headCount,
-  NO_LOCATION,
   type CourseSummary,
   type LocationRow,
   type MissedQuestion,
   type ReportPage,
   type StateCounts,
 } from '@domain/learning/report';
+import type { CourseState } from '@domain/learning/standing';
 import { Refusal } from '@domain/refusal';
+import { NO_PLACE } from '@domain/reports/progress';
 
 import type { Context } from '../core/context';
 import { parseDoc } from '../core/documents';
 import { allLocations } from '../people/locations';
-import { activeStaff, keyRef, readPublication } from './records';
+import { atPlace, count } from '../reports/records';
+import { activeStaff, keyRef, readPublication, standingsIn } from './records';
 
 const LOCATIONS_A_PAGE = 15;
 const MOST_MISSED = 10;
-
-const count = async (query: Query) => (await query.count().get()).data().count;
-
-export const atLocation = (query: Query, locationId: string | undefined) =>
-  locationId === undefined
-    ? query
-    : query.where('locationId', '==', locationId === NO_LOCATION ? null : locationId);
 
 export async function requirePublication(ctx: Context, courseId: string) {
   const course = await readPublication(ctx, courseId);
@@ -40,13 +33,9 @@ async function questionsOf(ctx: Context, courseId: string, version: number) {
 }
 
 async function countStates(ctx: Context, courseId: string, locationId?: string): Promise<StateCounts> {
-  const started = ctx.db
-    .collection('courseStandings')
-    .where('courseId', '==', courseId)
-    .where('active', '==', true);
-  const inState = (state: string) => count(atLocation(started, locationId).where('state', '==', state));
+  const inState = (state: CourseState) => count(atPlace(standingsIn(ctx, courseId, state), locationId));
   const [staff, underWay, complete, passed] = await Promise.all([
-    count(atLocation(activeStaff(ctx), locationId)),
+    count(atPlace(activeStaff(ctx), locationId)),
     inState('underWay'),
     inState('complete'),
     inState('passed'),
@@ -69,7 +58,7 @@ export async function byLocation(
   ctx: Context,
   { courseId, search, after = 0 }: { courseId: string; search: string; after?: number },
 ): Promise<ReportPage<LocationRow, number>> {
-  const places = [...(await allLocations(ctx)), { id: NO_LOCATION, name: '', region: '' }].filter(
+  const places = [...(await allLocations(ctx)), { id: NO_PLACE, name: '', region: '' }].filter(
     ({ name, region }) => matchesSearch(search, name, region),
   );
   const end = after + LOCATIONS_A_PAGE;

@@ -2,8 +2,9 @@ import IconDownload from '@tabler/icons-react-native/IconDownload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NO_LOCATION, REPORT_REFRESH } from '@domain/learning/report';
+import { REPORT_REFRESH } from '@domain/learning/report';
 import { COURSE_STATES, type CourseState } from '@domain/learning/standing';
+import { NO_PLACE } from '@domain/reports/progress';
 
 import { ReportOverview } from '@/components/learning/report/report-overview';
 import { LocationsTable, PeopleTable } from '@/components/learning/report/report-tables';
@@ -26,10 +27,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
   const { t } = useTranslation();
   const { courseId } = route.params;
   const summary = useAsked('learning.summary', { courseId }, REPORT_REFRESH);
-  const locations = [
-    ...(useLocations().data ?? []),
-    { id: NO_LOCATION, name: t('learning.report.noLocation') },
-  ];
+  const locations = [...(useLocations().data ?? []), { id: NO_PLACE, name: t('learning.report.noLocation') }];
   const locationName = useLocationName();
   const [view, setView] = useState<(typeof VIEWS)[number]>('overview');
   const [filters, setFilters] = useState<{ state?: CourseState; locationId?: string }>({});
@@ -72,6 +70,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
 
   function showPeopleAt(locationId: string) {
     setFilters({ locationId });
+    setTyped({ ...typed, people: '' });
     setView('people');
   }
 
@@ -97,12 +96,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
           <>
             {view === 'overview' && <ReportOverview courseId={courseId} summary={data} />}
             {view === 'locations' && (
-              <LocationsTable
-                courseId={courseId}
-
-                search={search.locations}
-                onOpen={showPeopleAt}
-              />
+              <LocationsTable courseId={courseId} search={search.locations} onOpen={showPeopleAt} />
             )}
             {view === 'people' && <PeopleTable courseId={courseId} search={search.people} {...filters} />}
           </>
