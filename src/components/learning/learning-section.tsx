@@ -71,6 +71,7 @@ export function LearningSection() {
         data: courses.data?.filter(({ title }) => !search || matchesSearch(search, title)),
       }}
       header={header}
+      reorders
       renderRow={(course) => <CourseCard course={course} />}
       empty={{ icon: IconSchool, ...(search ? { title: t('common.noMatches') } : none) }}
     />

@@ -5,7 +5,7 @@ export const learning: typeof english = {
   lessons: 'Lektionen',
   untitled: 'Ohne Titel',
   search: 'Kurse durchsuchen',
-  percent: '{{value}} %',
+  percent: '{{value}}\u00a0%',
   cards_one: '{{count}} Karte',
   cards_other: '{{count}} Karten',
   cardsKnown_one: '{{known}} von {{count}} Karte gewusst',
@@ -55,14 +55,14 @@ export const learning: typeof english = {
   },
   video: {
     minutes: 'Video, {{minutes}} Min.',
-    watched: '{{value}} % angesehen',
-    rule: 'Die Lektion ist abgeschlossen, sobald Sie {{value}} % angesehen haben. Übersprungenes zählt nicht.',
+    watched: '{{value}}\u00a0% angesehen',
+    rule: 'Die Lektion ist abgeschlossen, sobald Sie {{value}}\u00a0% angesehen haben. Übersprungenes zählt nicht.',
     missing: 'Diese Lektion hat noch kein Video.',
   },
   review: {
     title: 'Tägliche Wiederholung',
-    due_one: '{{count}} Karte ist zur Wiederholung fällig',
-    due_other: '{{count, number}} Karten sind zur Wiederholung fällig',
+    due_one: '{{count}} Karte zum Wiederholen',
+    due_other: '{{count, number}} Karten zum Wiederholen',
     roundDone: 'Runde geschafft',
     nextRound: 'Noch eine Runde',
     allDone: 'Für heute ist alles erledigt',
@@ -79,9 +79,9 @@ export const learning: typeof english = {
   test: {
     title: 'Abschlusstest',
     terms_one:
-      '{{count}} Frage, bestanden ab {{passMark}} %. Der Test ist freiwillig und beliebig oft wiederholbar.',
+      '{{count}} Frage, bestanden ab {{passMark}}\u00a0%. Der Test ist freiwillig und beliebig oft wiederholbar.',
     terms_other:
-      '{{count}} Fragen, bestanden ab {{passMark}} %. Der Test ist freiwillig und beliebig oft wiederholbar.',
+      '{{count}} Fragen, bestanden ab {{passMark}}\u00a0%. Der Test ist freiwillig und beliebig oft wiederholbar.',
     start: 'Abschlusstest beginnen',
     again: 'Erneut versuchen',
     question: 'Frage {{number}}',
@@ -96,7 +96,7 @@ export const learning: typeof english = {
     offline: 'Zum Abgeben brauchen Sie eine Verbindung. Ihre Antworten bleiben bis dahin auf diesem Gerät.',
     result: 'Ihr Ergebnis',
     failed: 'Nicht bestanden',
-    score: '{{right}} von {{total}} richtig. Bestanden ist der Test ab {{passMark}} %.',
+    score: '{{right}} von {{total}} richtig. Bestanden ist der Test ab {{passMark}}\u00a0%.',
     toRepeat: 'Lektionen zum Wiederholen',
     repeat: 'Wiederholen',
     wrong: 'Falsch beantwortet',
@@ -199,7 +199,7 @@ export const learning: typeof english = {
     passMark: 'Bestehensgrenze',
     firstHint: 'Bis zur Veröffentlichung sieht nur die Redaktion diesen Kurs.',
     againHint:
-      'Lernende sehen Ihre Änderungen erst nach der Veröffentlichung. Ihr Fortschritt bleibt erhalten.',
+      'Lernende sehen Ihre Änderungen erst nach der Veröffentlichung. Der Lernfortschritt bleibt erhalten.',
     announce: 'Alle Mitarbeitenden benachrichtigen',
     announceHint: 'Wer Lern-Mitteilungen eingeschaltet hat, erhält auch eine Push-Mitteilung.',
     incomplete: 'Vor der Veröffentlichung noch zu tun',

@@ -53,6 +53,7 @@ export function MyProgressScreen() {
             </Card>
           )
         }
+        reorders
         renderRow={renderRow}
         empty={{
           icon: IconChartBar,

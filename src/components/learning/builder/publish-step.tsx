@@ -55,6 +55,19 @@ export function PublishStep({ courseId, editor, stored, content, announce, onAnn
 
   return (
     <>
+      {gaps.length > 0 && (
+        <Section title={t('learning.publish.incomplete')} flush>
+          {gaps.map((gap, index) => (
+            <ListRow
+              key={index}
+              title={t(`learning.gaps.${gap.kind}`, { replace: gap })}
+              leading={<Icon icon={IconAlertTriangle} ink="warning" />}
+              onPress={() => onGap(gap)}
+            />
+          ))}
+        </Section>
+      )}
+
       <LeadCard
         leading={<IconTile icon={IconSchool} size={48} />}
         title={title || t('learning.untitled')}
@@ -84,19 +97,6 @@ export function PublishStep({ courseId, editor, stored, content, announce, onAnn
           onChange={onAnnounce}
         />
       </LeadCard>
-
-      {gaps.length > 0 && (
-        <Section title={t('learning.publish.incomplete')} flush>
-          {gaps.map((gap, index) => (
-            <ListRow
-              key={index}
-              title={t(`learning.gaps.${gap.kind}`, { replace: gap })}
-              leading={<Icon icon={IconAlertTriangle} ink="warning" />}
-              onPress={() => onGap(gap)}
-            />
-          ))}
-        </Section>
-      )}
 
       {stored?.published && (
         <Button kind="danger" label={t('learning.publish.unpublish.action')} onPress={unpublish} />
