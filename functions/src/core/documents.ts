@@ -15,6 +15,9 @@ import { chunked } from '@domain/common/lists';
 
 /** How many documents one step of long work handles. */
 export const PAGE = 400;
+
+/** The most values that one `in` filter takes. */
+export const IN_MAX = 30;
 const PAGES_AT_ONCE = 25;
 
 /** A batch or a transaction. */

@@ -8,13 +8,10 @@ import { courseStanding, placeOf, standingId, stateOf, type CourseStanding } fro
 import { user, type User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
-import { PAGE, parseDoc, parseDocs, stamp, type Writer } from '../core/documents';
+import { IN_MAX, PAGE, parseDoc, parseDocs, stamp, type Writer } from '../core/documents';
 import { defineJob } from '../core/jobs';
 import { userRef } from '../people/records';
 import { readPublication } from './records';
-
-/** The most values that Firestore takes in one `in` filter. */
-const IN_MAX = 30;
 
 const standings = (ctx: Context) => ctx.db.collection('courseStandings');
 

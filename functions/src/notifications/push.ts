@@ -6,10 +6,7 @@ import { notices } from '@domain/notifications/notices';
 import { directoryEntry, user, type User } from '@domain/people/user';
 
 import type { Context } from '../core/context';
-import { parseDocs, readMany } from '../core/documents';
-
-/** The most values that one `in` filter takes. */
-const IN_MAX = 30;
+import { IN_MAX, parseDocs, readMany } from '../core/documents';
 
 /** One event, as the inbox stores it for each recipient. */
 export interface Announcement extends Pick<InboxEntry, 'kind' | 'subject' | 'actorId' | 'path'> {

@@ -7,14 +7,12 @@ import type { OverviewRow } from '@domain/reports/overview';
 import { NO_PLACE } from '@domain/reports/progress';
 
 import type { Context } from '../core/context';
-import { PAGE, parseDoc, parseDocs, readMany } from '../core/documents';
+import { IN_MAX, PAGE, parseDoc, parseDocs, readMany } from '../core/documents';
 import { allLocations } from '../people/locations';
 import { atPlace, count, countProgress, outstanding, readsOf } from './records';
 
 export const PLACES_PAGE = 20;
 const BACKLOG_MAX = 50;
-/** The most values that one `in` filter may hold. */
-const IN_MAX = 30;
 
 const staffAt = (ctx: Context, placeId: string) =>
   atPlace(ctx.db.collection('directory'), placeId).where('staff', '==', true).where('status', '==', 'active');
