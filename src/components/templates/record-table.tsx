@@ -23,7 +23,7 @@ export interface Column<Row> {
   roomy?: boolean;
 }
 
-interface Props<Row> extends Pick<RecordListProps<Row>, 'query' | 'empty'> {
+interface Props<Row> extends Pick<RecordListProps<Row>, 'query' | 'empty' | 'reorders'> {
   columns: Column<Row>[];
   onOpen?: (row: Row) => unknown;
   /** The row that is open in the other pane. */
@@ -39,7 +39,7 @@ export function RecordTable<Row extends { id: string }>({
   openId,
   total,
   query,
-  empty,
+  ...list
 }: Props<Row>) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -95,7 +95,7 @@ export function RecordTable<Row extends { id: string }>({
           ))}
         </View>
         <Divider />
-        <RecordList query={query} empty={empty} layout="rows" renderRow={renderRow} />
+        <RecordList {...list} query={query} layout="rows" renderRow={renderRow} />
         <Divider />
         <Text kind="overline" ink="muted" center style={styles.count}>
           {all === undefined
