@@ -38,7 +38,11 @@ export function createFunctions(connect: () => Services) {
   return {
     ...Object.fromEntries(triggers.map(([name, trigger]) => [name, deploy(trigger)])),
     sweep: onSchedule({ schedule: 'every 1 minutes', ...longRunning, memory: JOB_MEMORY }, () =>
-      sweep(context()),
+      sweep(context(), ['sweeps']),
+    ),
+    // The scheduler starts no run while the last one is going, so a long sweep would make these late.
+    punctualSweep: onSchedule({ schedule: 'every 1 minutes', memory: longRunning.memory }, () =>
+      sweep(context(), ['punctual']),
     ),
     // Each request may hold a decoded photo, so an instance takes few at once. Tokens, not cookies, say who asks.
     files: onRequest({ ...longRunning, memory: '1GiB', concurrency: 16, cors: true }, (request, response) =>

@@ -70,7 +70,11 @@ export interface Area {
   /** By the name under which each is deployed. */
   triggers?: Record<string, Trigger>;
   sweeps?: Sweep[];
+  /** Quick sweeps whose minute matters to people. They have a schedule of their own, which nothing slow shares. */
+  punctual?: Sweep[];
   jobs?: JobKind[];
+  /** Hears of a job, of any area, that keeps failing. */
+  onStuckJob?: (ctx: Context, kind: string) => Promise<void>;
   mails?: MailKind<Context>[];
   fileScopes?: Partial<Record<ScopeKind, FileScopeRules>>;
   /** Brings the area's records in line with these people as they are now: their status, roles or location changed. */

@@ -1,10 +1,12 @@
 import type { Context } from './context';
-import { runEach } from './jobs';
+import { runStaggered } from './stagger';
 
-/** Does all the timed work that is due at `ctx.now()`. */
-export function sweep(ctx: Context): Promise<void> {
-  return runEach(
-    ctx.areas.flatMap((area) => area.sweeps ?? []),
+const LANES = ['punctual', 'sweeps'] as const;
+
+/** Does the timed work that is due at `ctx.now()`. */
+export function sweep(ctx: Context, lanes: readonly (typeof LANES)[number][] = LANES): Promise<void> {
+  return runStaggered(
+    lanes.flatMap((lane) => ctx.areas.flatMap((area) => area[lane] ?? [])),
     (run) => run(ctx),
   );
 }

@@ -11,7 +11,8 @@ import { requiredReadMail } from './tell';
 
 export const newsArea: Area = {
   triggers: { receiptWritten: { document: 'receipts/{id}', on: 'write', run: copyReceipt } },
-  sweeps: [publishDue, remindDue],
+  punctual: [publishDue],
+  sweeps: [remindDue],
   jobs: [fanOut, windDown],
   mails: [requiredReadMail],
   fileScopes: { post: postImages },
