@@ -51,8 +51,9 @@ async function deliver(ctx: Context, snapshot: QueryDocumentSnapshot): Promise<b
     await kind?.report?.(ctx, mail.to, 'failed');
     return aboutRecipient.safeParse(failure).success;
   }
-  await won(ref.delete(unchanged));
+  // The mail goes last, or dying in between would leave an invitation shown as queued for ever.
   if (sent) await kind.report?.(ctx, mail.to, 'sent');
+  await won(ref.delete(unchanged));
   return true;
 }
 

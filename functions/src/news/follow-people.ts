@@ -67,10 +67,11 @@ async function followPerson(ctx: Context, changed: User, changedPostIds: string[
       const owed = (await settleReads(ctx, tx, posts, [person])).slice(0, ANNOUNCED_MAX - announced);
       const requests = owed.map(({ post }) => ({ postId: post.id, person, kind: 'news.required' as const }));
       mailed = mailUnreachable(ctx, tx, requests, recipient) || mailed;
+      // Before the commit: a notice can be repeated, but a second run would find nothing new to announce.
+      for (const { post } of owed) await tell(ctx, post, 'news.required', recipient);
       return owed;
     });
     announced += fresh.length;
-    for (const { post } of fresh) await tell(ctx, post, 'news.required', recipient);
   }
   return mailed;
 }
