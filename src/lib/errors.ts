@@ -23,6 +23,9 @@ const messages: Record<string, ParseKeys> = {
   unavailable: 'common.errors.offline',
   'permission-denied': 'common.refusals.forbidden',
   'functions/deadline-exceeded': 'common.errors.slow',
+  // The SDK reports a call that reached no server as internal too.
+  'functions/internal': 'common.errors.server',
+  'functions/unavailable': 'common.errors.server',
 };
 
 /** What to tell the person about any failure. */

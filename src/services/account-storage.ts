@@ -24,6 +24,8 @@ class Items {
 let prefix: string | null = null;
 let items = new Items();
 
+const prefixOf = (userId: string) => `${ROOT}v${FORMAT}:${userId}:`;
+
 const storedKeys = async (start: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 
@@ -43,7 +45,7 @@ export const accountStorage = {
   owner: () => AsyncStorage.getItem(OWNER),
 
   async open(userId: string): Promise<void> {
-    prefix = `${ROOT}v${FORMAT}:${userId}:`;
+    prefix = prefixOf(userId);
     const stored = await load('');
     items = new Items();
     for (const [name, text] of stored) items.put(name, text);
@@ -73,7 +75,7 @@ export const accountStorage = {
     try {
       await AsyncStorage.setItem(prefix + name, text);
     } catch (error) {
-      held.put(name, before);
+      if (held.texts.get(name) === text) held.put(name, before);
       throw error;
     }
   },
@@ -85,10 +87,15 @@ export const accountStorage = {
     await AsyncStorage.multiRemove(names.map((name) => account + name));
   },
 
-  async wipe(): Promise<void> {
+  /** Removes everyone's items but those of the person who comes next. Resolves to whether that person has any. */
+  async wipe(nextUserId: string | null): Promise<boolean> {
     prefix = null;
     items = new Items();
     const keys = await storedKeys(ROOT);
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    const isSpared = (key: string) => nextUserId !== null && key.startsWith(prefixOf(nextUserId));
+    const taken = keys.some(isSpared);
+    const gone = taken ? keys.filter((key) => key !== OWNER && !isSpared(key)) : keys;
+    if (gone.length > 0) await AsyncStorage.multiRemove(gone);
+    return taken;
   },
 };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { queryClient } from '@/lib/query-client';
 
 import { accountStorage } from './account-storage';
-import { listFeed, liveKey, watch } from './live';
+import { listFeed, liveKey, rewatchAll, watch } from './live';
 import { tearDown } from './teardown';
 
 const mockFiles = new Map();
@@ -48,7 +48,7 @@ async function openList() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(tearDown);
+afterEach(() => tearDown());
 
 test('the mirror follows removals, and an empty offline snapshot never replaces it', async () => {
   const list = await openList();
@@ -73,6 +73,15 @@ test('a failed listener keeps its data and subscribes again, each time later', a
   await settle(1300);
   await list.send([post('b')]);
   expect([list.subscriptions.length, list.shown()]).toEqual([3, [post('b')]]);
+});
+
+test('a list that is refused after a change of access leaves the device with its rows', async () => {
+  const list = await openList();
+  await list.send([post('a')]);
+  rewatchAll();
+  list.subscriptions[1].fail({ code: 'permission-denied' });
+  await settle();
+  expect(accountStorage.list('')).toEqual([]);
 });
 
 test('long bodies go to files, a damaged item costs one row, and teardown leaves nothing', async () => {

@@ -23,6 +23,8 @@ export interface Feed<T> extends Listenable<T> {
   key: string;
   restore: () => Promise<LiveState<T>>;
   keep: (data: T) => Promise<void>;
+  /** Removes the copy. */
+  drop: () => Promise<void>;
   /** What the data is when the rules refuse it. */
   refused?: T;
 }
@@ -34,6 +36,7 @@ export function docFeed<Row>(source: DocSource<Row>, mirrored: boolean): Feed<Ro
     // A record that came with a mirrored list opens offline too, and leaves the mirror when it is gone.
     restore: async () => ({ data: await mirror.readDoc(source) }),
     keep: async (row) => (mirrored || !row ? mirror.writeDoc(source, row) : undefined),
+    drop: () => mirror.writeDoc(source, null),
   };
 }
 
@@ -45,6 +48,7 @@ export function listFeed<Row extends Identified>(source: ListSource<Row>, mirror
       return { data, full: data?.length === source.limit };
     },
     keep: async (rows) => (mirrored ? mirror.writeList(source, rows) : undefined),
+    drop: () => mirror.dropList(source),
   };
 }
 
@@ -71,11 +75,11 @@ function start<T>(feed: Feed<T>): Listener {
       if (!metadata.fromCache && !metadata.hasPendingWrites) keep(data);
     },
     (error) => {
-      if (codeOf(error) !== 'permission-denied' || feed.refused === undefined) {
-        return void update((state) => ({ ...state, error }));
-      }
-      update(() => ({ data: feed.refused, confirmed: true }));
-      keep(feed.refused);
+      const refused = codeOf(error) === 'permission-denied';
+      if (refused) feed.drop().catch(console.warn);
+      update((state) =>
+        refused && feed.refused !== undefined ? { data: feed.refused, confirmed: true } : { ...state, error },
+      );
     },
   );
   void feed.restore().then((stored) => {
@@ -101,6 +105,9 @@ export function watch<T>(feed: Feed<T>): () => void {
 }
 
 export const rewatch = (key: string) => watched.get(key)?.listener.restart();
+
+/** For when the person's access has changed: what is still open to them is mirrored again, and the rest is dropped. */
+export const rewatchAll = () => watched.forEach(({ listener }) => listener.restart());
 
 onTeardown(() => {
   for (const { listener, linger } of watched.values()) {

@@ -47,6 +47,12 @@ export const mirror = {
     );
   },
 
+  async dropList<Row>({ key, path }: ListSource<Row>): Promise<void> {
+    const listed = await shelf.read(key, ids);
+    await shelf.remove([key]);
+    await release(path, listed ?? []);
+  },
+
   /** The ids of the records held from a collection. */
   heldIds: (path: string) =>
     shelf

@@ -11,6 +11,7 @@ import { useSession } from '@/stores/session';
 import { reportServerAnswers } from './connection';
 import { forgetAllFiles } from './files/cache';
 import { keepListening } from './listen';
+import { rewatchAll } from './live';
 import { mirror } from './mirror';
 
 /**
@@ -39,6 +40,7 @@ export function followOwnProfile(userId: string, end: (reason: unknown) => void)
     const before = useSession.getState().user;
     const lostRole = before?.roles.some((role) => !user.roles.includes(role));
     if (lostRole) Promise.all([mirror.forgetAllBut(source), forgetAllFiles()]).catch(console.warn);
+    if (lostRole || (before && before.locationId !== user.locationId)) rewatchAll();
     if (confirmed) mirror.writeDoc(source, user).catch(console.warn);
     useSession.setState({ phase: 'signedIn', user });
   }

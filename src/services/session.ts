@@ -23,11 +23,11 @@ async function enter(userId: string): Promise<void> {
   useSession.setState({ phase: user ? 'signedIn' : 'entering', user, endedBy: null });
 }
 
-async function leave(): Promise<void> {
+async function leave(nextUserId: string | null): Promise<void> {
   open?.stop();
   open = null;
   useSession.setState({ phase: 'signedOut', user: null });
-  await tearDown();
+  await tearDown(nextUserId);
 }
 
 /** One change of person at a time, so that a teardown never runs into the next session. */
@@ -36,7 +36,7 @@ function switchTo(whom: () => Promise<string | null | undefined>): void {
     .then(async () => {
       const userId = await whom();
       if (userId === undefined || userId === open?.userId) return;
-      if (open || !userId) await leave();
+      if (open || !userId) await leave(userId);
       if (userId) await enter(userId);
     })
     .catch(console.error);
@@ -49,7 +49,7 @@ export function startSession(): void {
   });
   // Firebase asks its server before it names the signed-in person, which takes long with bad reception.
   // The mirror opens meanwhile.
-  switchTo(async () => (await accountStorage.owner()) ?? undefined);
+  switchTo(async () => (await accountStorage.owner()) || undefined);
   onLoginChanged((userId) => switchTo(async () => userId));
 }
 

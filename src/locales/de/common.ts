@@ -60,6 +60,7 @@ export const common: typeof english = {
   errors: {
     offline: 'Sie sind offline. Versuchen Sie es erneut, sobald eine Verbindung besteht.',
     slow: 'Der Server hat zu lange gebraucht. Prüfen Sie, ob es geklappt hat, und versuchen Sie es sonst erneut.',
+    server: 'Der Server antwortet gerade nicht richtig. Versuchen Sie es in ein paar Minuten erneut.',
     unknown: 'Etwas ist schiefgegangen. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
   },
   problems: {

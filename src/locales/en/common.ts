@@ -58,6 +58,7 @@ export const common = {
   errors: {
     offline: 'You are offline. Try again once you have a connection.',
     slow: 'The server took too long to answer. Check whether it went through, then try again.',
+    server: 'The server is not answering as it should. Try again in a few minutes.',
     unknown: 'Something went wrong. Check your connection and try again.',
   },
   problems: {

@@ -33,7 +33,9 @@ export async function registerDevice(gateway: PushGateway, userId: string): Prom
   if (permission === 'denied') return unregisterDevice();
   if (!pushToken) return;
 
-  const id = accountStorage.get(DEVICE_ID) ?? `${randomUUID()}_${userId}`;
+  const stored = accountStorage.get(DEVICE_ID);
+  // The rules would refuse a damaged id at every start.
+  const id = stored?.endsWith(`_${userId}`) ? stored : `${randomUUID()}_${userId}`;
   await accountStorage.set(DEVICE_ID, id);
   await saveDevice({ id, userId, pushToken, platform: device.shape.platform.parse(Platform.OS) });
 }
