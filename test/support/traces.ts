@@ -1,4 +1,4 @@
-async function documentsUnder(parent) {
+export async function documentsUnder(parent) {
   const collections = await parent.listCollections();
   // Unlike a query, this also lists a deleted document that still has collections under it.
   const refs = (await Promise.all(collections.map((collection) => collection.listDocuments()))).flat();
