@@ -79,19 +79,26 @@ export function ImagePreview({ urls, first = '', onClose }: Props) {
           <IconButton
             icon={IconZoomOut}
             label={t('files.zoomOut')}
+            repeats
             disabled={scale === 1}
             onPress={() => zoomBy(1 / ZOOM_STEP)}
           />
           {urls.length > 1 && (
             <>
-              <IconButton icon={IconChevronLeft} label={t('files.previous')} onPress={() => turn(-1)} />
+              <IconButton
+                icon={IconChevronLeft}
+                label={t('files.previous')}
+                repeats
+                onPress={() => turn(-1)}
+              />
               <Text kind="label">{t('common.shownOf', { shown: index + 1, total: urls.length })}</Text>
-              <IconButton icon={IconChevronRight} label={t('files.next')} onPress={() => turn(1)} />
+              <IconButton icon={IconChevronRight} label={t('files.next')} repeats onPress={() => turn(1)} />
             </>
           )}
           <IconButton
             icon={IconZoomIn}
             label={t('files.zoomIn')}
+            repeats
             disabled={scale === ZOOM_MAX}
             onPress={() => zoomBy(ZOOM_STEP)}
           />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useScreenFocus } from '@/hooks/ui/use-focus';
 import { useKeyboardShown } from '@/hooks/ui/use-keyboard-shown';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
@@ -45,6 +46,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { wide } = useLayout();
   const isTab = useNavigationState((state) => state.type === 'tab');
+  const titleId = useScreenFocus();
   const inListPane = use(InListPane);
   // The tab bar or the keyboard, when there is one, already covers the home bar.
   const paddingBottom = useKeyboardShown() || (isTab && !wide) ? 0 : insets.bottom;
@@ -67,7 +69,14 @@ export function Screen({
         )}
         {!!leading && <View style={isTab && styles.leading}>{leading}</View>}
         <Stack gap="none" grow style={styles.titles}>
-          <Text kind="title" level={1} numberOfLines={1}>
+          <Text
+            id={titleId}
+            kind="title"
+            level={1}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={subtitle ? 1 : 2}
+            style={styles.title}
+          >
             {title || 'Branchline'}
           </Text>
           {!!subtitle && (
@@ -97,6 +106,8 @@ const useStyles = themedStyles((colors) => ({
   header: { minHeight: 57, paddingHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.border },
   leading: { paddingLeft: space.sm },
   titles: { paddingHorizontal: space.sm },
+  // It takes the focus only to be read out.
+  title: { outlineWidth: 0, outlineStyle: 'solid' },
   content: { flex: 1, backgroundColor: colors.page },
   footer: { borderTopWidth: 1, borderColor: colors.border },
   footerRow: { paddingHorizontal: space.md, paddingVertical: space.snug },

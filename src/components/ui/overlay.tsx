@@ -10,7 +10,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useFocusReturn } from '@/hooks/ui/use-focus';
 import { useTheme } from '@/lib/theme';
+
+import { isSecondTap } from './double-tap';
 
 interface Props {
   label: string;
@@ -27,13 +30,14 @@ const OpenModal = createContext<Place | null>(null);
 
 function Layer({ onClose, style, children }: Props) {
   const { colors } = useTheme();
+  useFocusReturn();
   return (
     <>
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={({ nativeEvent }) => isSecondTap(nativeEvent) || onClose()}
       />
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.layer}>
         <View style={[styles.layer, style]}>{children}</View>

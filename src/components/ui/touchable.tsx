@@ -5,23 +5,26 @@ import { TOUCH } from '@/constants/tokens';
 import { usePress } from '@/hooks/ui/use-press';
 import { themedStyles } from '@/lib/theme';
 
+import { isSecondTap } from './double-tap';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** May return a promise: a second tap then waits for it, and a failure is shown. */
   onPress?: () => unknown;
+  /** Counts both halves of a double tap, as a control that steps should. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touchable({ onPress, style, role = 'button', disabled, ...rest }: TouchableProps) {
+export function Touchable({ onPress, style, role = 'button', repeats, disabled, ...rest }: TouchableProps) {
   const styles = useStyles();
   const { press } = usePress(onPress);
   const [hovered, setHovered] = useState(false);
-  // In the browser the space bar presses only buttons by itself.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' &&
-    role !== 'link' && {
+  // In the browser the space bar presses only buttons by itself, and Enter everything but links.
+  const missingKey = Platform.OS === 'web' &&
+    role !== 'button' && {
       onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ' || disabled) return;
+        if (event.key !== (role === 'link' ? 'Enter' : ' ') || disabled) return;
         event.preventDefault();
         void press();
       },
@@ -29,10 +32,12 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...rest }
   return (
     <Pressable
       {...rest}
-      {...spaceBar}
+      {...missingKey}
       role={role}
       disabled={disabled}
-      onPress={() => void press()}
+      onPress={(event) => {
+        if (repeats || !isSecondTap(event?.nativeEvent)) void press();
+      }}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [
