@@ -13,6 +13,8 @@ import { Touchable, type TouchableProps } from './touchable';
 interface Props extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
+  /** The most lines of the subtitle; 0 for all. */
+  lines?: number;
   leading?: ReactNode;
   /** Takes the place of the chevron. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
+  lines = 2,
   leading,
   trailing,
   highlighted,
@@ -42,7 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text kind="small" ink="muted" numberOfLines={2}>
+          <Text kind="small" ink="muted" numberOfLines={lines}>
             {subtitle}
           </Text>
         )}
