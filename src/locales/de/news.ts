@@ -5,6 +5,7 @@ const confirmByTooEarly = 'Die Frist zum Bestätigen muss nach der Veröffentlic
 export const news: typeof english = {
   title: 'News',
   post: 'Beitrag',
+  latest: 'Neueste Beiträge',
   all: 'Alle',
   empty: {
     title: 'Noch keine News',
@@ -30,7 +31,7 @@ export const news: typeof english = {
   goesOutAt: 'Erscheint am {{time}}',
   openManual: 'Handbuch öffnen',
   changes: {
-    title: 'Das hat sich geändert',
+    title: 'Was sich geändert hat',
     askedAgain: 'Sie haben eine frühere Fassung bestätigt. Bitte lesen und bestätigen Sie auch diese.',
     corrected: 'Dieser Beitrag wurde korrigiert, seit Sie ihn erhalten haben. Bitte lesen Sie diese Fassung.',
     images: 'Die Bilder wurden geändert.',

@@ -3,6 +3,7 @@ const confirmByTooEarly = 'The date to confirm by must be after the post goes ou
 export const news = {
   title: 'News',
   post: 'Post',
+  latest: 'Latest posts',
   all: 'All',
   empty: {
     title: 'No news yet',

@@ -1,6 +1,6 @@
 import IconNews from '@tabler/icons-react-native/IconNews';
 
-import { RequiredReadsWidget } from '@/components/news/required-reads-widget';
+import { NewsWidgets } from '@/components/news/news-widgets';
 import { useNewsBadge, useOfflineNews } from '@/hooks/news/use-feed';
 import { receiptKind } from '@/services/news/receipts';
 
@@ -51,7 +51,7 @@ export const news: AppArea = {
       component: lazyScreen('EditPostScreen'),
     },
   ],
-  widgets: [{ access: 'signedIn', component: RequiredReadsWidget }],
+  widgets: [{ access: 'signedIn', component: NewsWidgets }],
   shortcuts: [
     {
       access: 'editor',
