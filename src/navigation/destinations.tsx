@@ -8,7 +8,7 @@ import { allowed, type ScreenEntry, type TabEntry } from './area';
 import { areas } from './areas';
 
 const widgets = areas.flatMap((area) => area.widgets ?? []);
-const shortcuts = areas.flatMap((area) => area.shortcuts ?? []);
+export const shortcuts = areas.flatMap((area) => area.shortcuts ?? []);
 
 function HomeTab() {
   const { roles } = useMe();

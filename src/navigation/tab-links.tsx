@@ -14,6 +14,7 @@ import { themedStyles } from '@/lib/theme';
 
 import { allowed, type TabEntry } from './area';
 import { tabs } from './destinations';
+import { RailShortcuts } from './rail-shortcuts';
 
 interface Props {
   current: string | undefined;
@@ -82,6 +83,7 @@ export function SideRail(props: Props) {
         <View role="tablist" style={styles.railLinks}>
           <TabLinks {...props} inRail />
         </View>
+        <RailShortcuts />
       </ScrollView>
     </View>
   );

@@ -20,7 +20,7 @@ test('a post survives a closed app, a draft and a second save with its time and 
   await backend.call(editor, 'people.saveLocation', { name: 'South', region: 'Alps' });
   await backend.addCrowd([{ locationId: north.id }]);
   const page = await device(editor, { viewport: LAPTOP });
-  await text(page, 'Manage news').click();
+  await page.getByRole('button', { name: 'Manage news' }).click();
   await button(page, 'New post').click();
   await button(page, 'Next').click();
   await expect(text(page, 'This is required.')).toHaveCount(2);

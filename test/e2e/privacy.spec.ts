@@ -70,7 +70,7 @@ test('a guest learns why their request was rejected, and an admin files one for 
     device(await backend.addPerson({ roles: ['admin'] })),
   ]);
   await requestDeletion(page);
-  await text(admin, 'Deletion requests').click();
+  await admin.getByRole('button', { name: 'Deletion requests' }).click();
   await button(admin, 'Reject').click();
   await field(admin, 'Reason').fill('Your application is still open.');
   await button(admin.getByRole('dialog'), 'Reject').click();

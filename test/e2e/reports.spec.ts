@@ -47,7 +47,7 @@ test('an editor finds the location that is behind, and reminds its people', asyn
     .toEqual({ confirmed: 16, asked: 21 });
 
   const page = await device(editor);
-  await text(page, 'Location overview').click();
+  await page.getByRole('button', { name: 'Location overview' }).click();
   await expect(text(page, `${PLACES_PAGE} of 22`)).toBeVisible();
   await tab(page, 'Fewest reads').click();
   await expect(text(page, 'Zwickau')).toBeInViewport();
