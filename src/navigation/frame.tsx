@@ -4,11 +4,12 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MeContext } from '@/hooks/auth/use-me';
 import { useLayout } from '@/hooks/ui/use-layout';
+import { useConfirmation } from '@/stores/confirm';
 
 import { tabOf } from './destinations';
 import { SideRail } from './tab-links';
@@ -24,6 +25,8 @@ export function Frame({ state, navigation, children }: Props) {
   const { wide } = useLayout();
   const top = state.routes[state.index];
   const current = (top?.name === 'Tabs' ? getFocusedRouteNameFromRoute(top) : tabOf(top?.name)) ?? 'Home';
+  // The browser's Back can leave a screen while its question is open.
+  useEffect(() => () => useConfirmation.getState().question?.answer(false), [top?.key, current]);
   return (
     <View style={styles.frame}>
       {wide && use(MeContext) && (
