@@ -7,7 +7,7 @@ const titled = (english: string, german: string): Notice => ({
 });
 
 export const newsNotices = {
-  'news.published': titled('News', 'Neuigkeit'),
+  'news.published': titled('News', 'Neuer Beitrag'),
   'news.required': titled('Please read and confirm', 'Bitte lesen und bestätigen'),
   'news.corrected': titled('Updated: please confirm', 'Aktualisiert: bitte bestätigen'),
   'news.reminder': titled('Reminder: please confirm', 'Erinnerung: bitte bestätigen'),

@@ -87,21 +87,29 @@ export function RecordTable<Row extends { id: string }>({
   return (
     <View style={[styles.frame, column('table')]}>
       <Card flush style={styles.card}>
-        <View style={styles.row}>
-          {cells(({ title }) => (
-            <Text kind="overline" ink="muted">
-              {title}
-            </Text>
-          ))}
-        </View>
-        <Divider />
+        {shown > 0 && (
+          <>
+            <View style={styles.row}>
+              {cells(({ title }) => (
+                <Text kind="overline" ink="muted">
+                  {title}
+                </Text>
+              ))}
+            </View>
+            <Divider />
+          </>
+        )}
         <RecordList {...list} query={query} layout="rows" renderRow={renderRow} />
-        <Divider />
-        <Text kind="overline" ink="muted" center style={styles.count}>
-          {all === undefined
-            ? t('common.shown', { shown })
-            : t('common.shownOf', { shown, total: Math.max(all, shown) })}
-        </Text>
+        {shown > 0 && (
+          <>
+            <Divider />
+            <Text kind="overline" ink="muted" center style={styles.count}>
+              {all === undefined
+                ? t('common.shown', { shown })
+                : t('common.shownOf', { shown, total: Math.max(all, shown) })}
+            </Text>
+          </>
+        )}
       </Card>
     </View>
   );

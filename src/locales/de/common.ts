@@ -22,7 +22,7 @@ export const common: typeof english = {
   noMatches: 'Keine Treffer.',
   loading: 'Wird geladen …',
   slow: 'Das dauert länger als sonst.',
-  failed: 'Das wurde nicht geladen',
+  failed: 'Laden fehlgeschlagen',
   today: 'Heute',
   yesterday: 'Gestern',
   justNow: 'gerade eben',
@@ -39,7 +39,7 @@ export const common: typeof english = {
   offlineBanner: 'Sie sind offline und sehen den Stand auf diesem Gerät.',
   notOffline: {
     title: 'Dafür ist eine Verbindung nötig',
-    message: 'Es lädt von selbst, sobald Sie wieder online sind.',
+    message: 'Der Inhalt erscheint, sobald Sie wieder online sind.',
   },
   unavailable: {
     title: 'Nicht verfügbar',

@@ -160,7 +160,7 @@ export const people: typeof english = {
     toList: 'Zur Personenliste',
   },
   mail: {
-    title: 'Nicht gesendete E-Mails',
+    title: 'Postausgang',
     hint: 'Sehen, was nicht gesendet wurde, und warum',
     why: 'Ursache ansehen',
     waiting_one: '{{count, number}} E-Mail wartet',

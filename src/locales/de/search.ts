@@ -2,7 +2,7 @@ import type { search as english } from '../en/search';
 
 export const search: typeof english = {
   title: 'Suche',
-  everything: 'Handbücher, News und Kurse durchsuchen',
+  everything: 'Handbücher, News, Kurse suchen',
   onlyNews: 'News durchsuchen',
   kinds: { manual: 'Handbuch', post: 'News', course: 'Kurs' },
   filters: { all: 'Alle', manual: 'Handbücher', post: 'News', course: 'Kurse' },

@@ -12,7 +12,7 @@ export function DraftBadges({ draft }: { draft: CourseDraft | null }) {
     return (
       <Badge
         label={t(draft?.version ? 'learning.manage.unpublished' : 'learning.manage.draft')}
-        color="grey"
+        color={draft?.version ? 'grey' : 'amber'}
       />
     );
   return (
