@@ -101,7 +101,7 @@ export function PeopleSearch(props: StaffScope & PeopleChoice & { header?: React
         ListEmptyComponent={
           people.data ? (
             <Text kind="small" ink="muted" center style={styles.nobody}>
-              {t(people.hasMore ? 'chat.picker.nobodyYet' : 'chat.picker.nobody')}
+              {t(`chat.picker.${people.hasMore ? 'nobodyYet' : search ? 'nobody' : 'alone'}`)}
             </Text>
           ) : (
             <Pending query={people} />

@@ -18,7 +18,7 @@ import { useFollowDeletions, useForgetUnlisted } from './use-message-mirror';
 const FOLLOWED = 10;
 
 /** A conversation as it stands for the signed-in person. */
-export type Chat = Conversation & { unread: number; muted: boolean };
+export type Chat = Conversation & { unread: number; counted: boolean; muted: boolean };
 
 function useStanding(conversations: Conversation[] | undefined): Chat[] | undefined {
   const me = useMe();
@@ -32,6 +32,7 @@ function useStanding(conversations: Conversation[] | undefined): Chat[] | undefi
   return conversations?.map((chat, index) => ({
     ...chat,
     unread: counts[index] ?? 0,
+    counted: counts[index] !== undefined,
     muted: reads[index]?.muted ?? false,
   }));
 }
@@ -68,9 +69,10 @@ export function useUnreadChats(): Loading<Chat[]> & { total: number } {
   const announced = new Set(useUnreadEntries().data?.flatMap(({ path }) => conversationAt(path) ?? []));
   const olderIds = [...announced].filter((id) => followed?.every((chat) => chat.id !== id));
   const older = useLiveDocs(olderIds.map(conversationSource)).flatMap((chat) => chat ?? []);
-  const data = useStanding(followed && [...followed, ...older])?.filter(
-    ({ unread, muted }) => unread && !muted,
-  );
+  const heard = useStanding(followed && [...followed, ...older])?.filter(({ muted }) => !muted);
+  const waiting = heard?.filter(({ unread }) => unread);
+  // That nothing is unread is known only once everything is counted.
+  const data = waiting?.length || heard?.every(({ counted }) => counted) ? waiting : undefined;
   return { data, error, refetch, total: data?.reduce((sum, { unread }) => sum + unread, 0) ?? 0 };
 }
 

@@ -79,6 +79,7 @@ export const chat: typeof english = {
   picker: {
     search: 'Nach Namen suchen',
     remove: '{{name}} entfernen',
+    alone: 'Hier steht noch niemand zur Auswahl.',
     nobody: 'Niemand gefunden. Prüfen Sie die Schreibweise oder versuchen Sie den Nachnamen.',
     nobodyYet: 'Bisher niemand gefunden. Geben Sie mehr vom Namen ein oder suchen Sie weiter.',
   },
