@@ -18,6 +18,9 @@ const headShelf = createShelf('manual-head', 700_000);
 const bodyShelf = createShelf('manual', 0);
 const imageShelf = createShelf('manual-images', 50_000);
 
+/** So that the network is busy while a batch is being stored. */
+const DOWNLOADS_AT_ONCE = 3;
+
 const urls = z.array(z.string());
 const heldHead = manualHead.extend({ imageUrls: urls });
 const headOf = (released: Manual) => heldHead.parse({ ...released, imageUrls: fileUrlsIn(released.body) });
@@ -84,13 +87,16 @@ export async function syncLibrary(entries: ManualCatalogue['entries'], signal: A
 
   const have = new Set(current.map(({ manualId }) => manualId));
   const lacking = Object.keys(entries).filter((manualId) => !have.has(manualId));
-  for (const manualIds of chunked(lacking, IDS_PER_QUERY)) {
-    if (signal.aborted) return;
-    // A version that was released meanwhile comes with the next catalogue.
-    const fetched = (await releasedSource(manualIds).read()).filter(({ id }) => wanted.has(id));
-    for (const released of fetched) if (!signal.aborted) await keep(released);
-    if (!signal.aborted) useLibrary.setState({ heads: [...held(), ...fetched.map(headOf)] });
+  const batches = chunked(lacking, IDS_PER_QUERY);
+  async function download() {
+    for (let ids = batches.shift(); ids && !signal.aborted; ids = batches.shift()) {
+      // A version that was released meanwhile comes with the next catalogue.
+      const fetched = (await releasedSource(ids).read()).filter(({ id }) => wanted.has(id));
+      if (!signal.aborted) await Promise.all(fetched.map(keep));
+      if (!signal.aborted) useLibrary.setState({ heads: [...held(), ...fetched.map(headOf)] });
+    }
   }
+  await Promise.all(Array.from({ length: DOWNLOADS_AT_ONCE }, download));
   await syncImages(signal);
 }
 
