@@ -1,5 +1,5 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Manual } from '@domain/manuals/manual';
@@ -9,7 +9,6 @@ import { useMe } from '@/hooks/auth/use-me';
 import { useLatestVersion } from '@/hooks/manuals/use-latest-version';
 import { useManualActions } from '@/hooks/manuals/use-manual-actions';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
-import { showSuccess } from '@/lib/feedback';
 
 import { Button, IconButton } from '../ui/button';
 import { ReleaseSheet } from './release-sheet';
@@ -67,18 +66,8 @@ function VersionActions({ manual }: { manual: Manual }) {
 
 /** An editor's buttons beneath a version. */
 export function ManualActions({ manual }: { manual: Manual }) {
-  const { t } = useTranslation();
   // The draft as it was read: if its owner saves again meanwhile, the release is refused.
   const [releasing, setReleasing] = useState<Manual>();
-  // A toast that is shown while the sheet is still open would vanish with it.
-  const [success, setSuccess] = useState<string>();
-  useEffect(() => void (success && showSuccess(success)), [success]);
-
-  const close = () => setReleasing(undefined);
-  function released() {
-    close();
-    setSuccess(t('manuals.release.done', { version: manual.version }));
-  }
   return (
     <>
       {manual.status === 'draft' ? (
@@ -86,7 +75,7 @@ export function ManualActions({ manual }: { manual: Manual }) {
       ) : (
         <VersionActions manual={manual} />
       )}
-      {releasing && <ReleaseSheet draft={releasing} onReleased={released} onClose={close} />}
+      {releasing && <ReleaseSheet draft={releasing} onClose={() => setReleasing(undefined)} />}
     </>
   );
 }

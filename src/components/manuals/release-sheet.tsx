@@ -5,6 +5,7 @@ import { releaseDetails } from '@domain/manuals/commands';
 import type { Manual } from '@domain/manuals/manual';
 
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showSuccess } from '@/lib/feedback';
 import { runCommand } from '@/services/commands';
 
 import { FormSheet } from '../templates/form-sheet';
@@ -14,11 +15,9 @@ import { Text } from '../ui/text';
 
 export function ReleaseSheet({
   draft: { manualId, version, saveId },
-  onReleased,
   onClose,
 }: {
   draft: Manual;
-  onReleased: () => void;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
@@ -26,7 +25,8 @@ export function ReleaseSheet({
   const asking = useWatch({ control, name: 'askToConfirm' });
   const release = handleSubmit(async (details) => {
     await runCommand('manuals.release', { manualId, version, saveId, ...details });
-    onReleased();
+    onClose();
+    showSuccess(t('manuals.release.done', { version }));
   });
   return (
     <FormSheet
