@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { IDS_PER_QUERY } from '@/api-client/manuals';
 import { localFiles } from '@/services/local-files';
 
 import { callCommand } from './fake-server';
@@ -40,6 +41,38 @@ test('a member finds part of a word and opens the manual, also on a device that 
   fireEvent.press(await screen.findByText('Kühlraumreinigung'));
   expect(await screen.findByText('Cream')).toBeOnTheScreen();
   noRoom.mockRestore();
+});
+
+test('the first download shows how far it has come', async () => {
+  const all = Array.from({ length: IDS_PER_QUERY + 2 }, (_, at) => ({
+    ...released,
+    id: `m${at}_1`,
+    manualId: `m${at}`,
+  }));
+  let finish;
+  const last = new Promise((resolve) => (finish = resolve));
+  const slow = jest
+    .spyOn(localFiles, 'writeText')
+    .mockImplementation(async (name) => name.endsWith(all.at(-1).id) && last);
+  const entries = Object.fromEntries(all.map(({ manualId }) => [manualId, 1]));
+  await renderApp('/knowledge', {
+    records: {
+      catalogue: [{ id: 'manuals', entries, recent: [] }, records.catalogue[1]],
+      manuals: (asked) => all.filter(({ manualId }) => asked.includes(manualId)),
+    },
+  });
+  await screen.findByText('Saving manuals for offline use: 30 of 32');
+  finish();
+  await screen.findByRole('button', { name: 'Food safety, 32 manuals' });
+  expect(screen.queryByText(/Saving manuals/)).toBeNull();
+  slow.mockRestore();
+});
+
+test('a draft whose category has been deleted asks for another', async () => {
+  const manuals = [{ ...draft, categoryId: 'deleted' }];
+  await renderApp('/manuals/cold/versions/2/edit', { ...asEditor, records: { ...records, manuals } });
+  await press('Save draft');
+  expect(await screen.findByText(/This category no longer exists/)).toBeOnTheScreen();
 });
 
 test('Home leads to the search over everything', async () => {

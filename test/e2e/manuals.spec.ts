@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { versionId } from '@domain/manuals/manual';
 
 import { addCategory, addDraft, addReleased } from '../../dev/manuals';
@@ -20,6 +22,11 @@ import {
 const row = (page, name) => page.getByRole('button', { name });
 const dialog = (page) => page.getByRole('dialog').last();
 const search = (page, words) => field(page, 'Search the manuals').fill(words);
+
+const expectDrawn = (page, description) =>
+  expect
+    .poll(() => page.getByAltText(description).evaluate((image) => image.naturalWidth))
+    .toBeGreaterThan(0);
 
 /** The names and contents of everything that the app has stored in the browser. */
 const stored = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
@@ -44,14 +51,32 @@ test('an editor writes a manual and releases version 2; members see only that on
   await expect(button(desk, 'Category: Food safety')).toBeVisible();
   await field(desk, 'Text').fill('## Deliveries\n\nRefuse cream above seven degrees.');
   await inspect(desk, 'manuals-editor');
+
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await desk.route(/\/files\b/, (route) => held.then(() => route.fallback()));
+  const chooser = desk.waitForEvent('filechooser');
+  await button(desk, 'Insert an image').click();
+  const picture = sharp({ create: { width: 300, height: 90, channels: 3, background: '#cf9652' } });
+  await (
+    await chooser
+  ).setFiles({ name: 'Thermometer.png', mimeType: 'image/png', buffer: await picture.png().toBuffer() });
+  await expect(text(desk, 'Thermometer.png')).toBeVisible();
+  await button(desk, 'Save draft').click();
+  await expect(text(desk, 'An image is not uploaded yet')).toBeVisible();
+  letThrough();
+  await expect(field(desk, 'Text')).toHaveValue(/!\[Thermometer\]/);
   await button(desk, 'Save draft').click();
   await expect(text(desk, 'Draft of version 1')).toBeVisible();
   await inspect(desk, 'manuals-draft');
   await expect(text(phone, 'No manuals yet')).toBeVisible();
   await button(desk, 'Release').click();
   await button(dialog(desk), 'Release').click();
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+  await expect(text(desk, 'Version 1 released')).toBeVisible();
   await expect(button(phone, 'Food safety, 1 manual')).toBeVisible();
   await row(phone, 'The cold chain').click();
+  await expectDrawn(phone, 'Thermometer');
 
   await button(desk, 'New version').click();
   await field(desk, 'Text').fill('## Deliveries\n\nRefuse cream above four degrees.');
@@ -109,10 +134,7 @@ test('manuals that were never opened are read and searched after a restart offli
   await inspect(page, 'manuals-tree');
 
   await row(page, 'The cold chain').click();
-  const image = page.locator('img[alt^="Shelves from top"]');
-  await expect
-    .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
-    .toBeGreaterThan(0);
+  await expectDrawn(page, 'Shelves from top');
   await inspect(page, 'manuals-reader');
   await button(page, 'Back').click();
 
@@ -150,6 +172,39 @@ test('manuals that were never opened are read and searched after a restart offli
   await expectOffline(page);
   await expect(tab(page, 'Knowledge')).toBeHidden();
   expect(await stored(page)).not.toMatch(/Kühlraumreinigung|Reinigungsplan|\/files\//);
+});
+
+test('a damaged copy is fetched again, and then reads offline', async ({ backend, device }) => {
+  const editor = await backend.addPerson({ roles: ['editor'] });
+  const till = await addReleased(backend, editor, { title: 'Till', body: 'Count the float daily.' });
+  const oven = await addReleased(backend, editor, { title: 'Oven', body: 'Wipe the door daily.' });
+  const page = await device(await backend.addPerson(), { path: '/knowledge' });
+  async function expectBothFound() {
+    await search(page, 'daily');
+    await expect(text(page, '2 results')).toBeVisible();
+  }
+  await expectBothFound();
+
+  await page.evaluate(
+    async ([head, body]) => {
+      localStorage.setItem(
+        Object.keys(localStorage).find((key) => key.endsWith(head)),
+        '{"cut off',
+      );
+      const opening = indexedDB.open('branchline');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const change = opening.result.transaction('account', 'readwrite');
+      change.objectStore('account').put('{"cut off', body);
+      await new Promise((resolve) => (change.oncomplete = resolve));
+    },
+    [`manual-head:${versionId(till)}`, `manual:${versionId(oven)}`],
+  );
+  await page.reload();
+  await expectBothFound();
+  expect(await stored(page)).not.toContain('cut off');
+  await goOffline(page);
+  await page.reload();
+  await expectBothFound();
 });
 
 test('unsaved text survives a closed app, and a stale copy never saves over a newer one unasked', async ({

@@ -55,6 +55,7 @@ export function ManualForm({ isNew, ...editing }: Editing & { isNew: boolean }) 
           control={control}
           name="body"
           label={t('manuals.editor.body')}
+          onBusyChange={form.setUploading}
         />
       </Card>
       {addingCategory && (

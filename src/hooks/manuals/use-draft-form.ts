@@ -17,6 +17,7 @@ import { requireOnline } from '@/services/connection';
 import { useMe } from '../auth/use-me';
 import { useAppNavigation } from '../ui/use-app-navigation';
 import { useSchemaForm } from '../ui/use-schema-form';
+import { useCategories } from './use-catalogue';
 import type { UnsavedText } from './use-unsaved-text';
 
 export interface Editing extends VersionKey {
@@ -30,6 +31,7 @@ export function useDraftForm({ manualId, version, stored, kept: { restored, keep
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
+  const categories = useCategories().data;
   const key = { manualId, version };
   const {
     control,
@@ -40,6 +42,7 @@ export function useDraftForm({ manualId, version, stored, kept: { restored, keep
   } = useSchemaForm(manualContent, restored?.content ?? contentOf(stored));
   const [knownSaves, setKnownSaves] = useState(restored?.knownSaves ?? (stored ? [stored.saveId] : []));
   const [showsRestored, setShowsRestored] = useState(!!restored);
+  const [uploading, setUploading] = useState(false);
 
   const [title, categoryId, body] = useWatch({ control, name: ['title', 'categoryId', 'body'] });
   const text = useMemo(
@@ -70,7 +73,8 @@ export function useDraftForm({ manualId, version, stored, kept: { restored, keep
     control,
     setValue,
     content: text.content,
-    unsaved,
+    unsaved: unsaved || uploading,
+    setUploading,
     obstacle,
     showsRestored: showsRestored && unsaved,
     keepMine,
@@ -86,6 +90,10 @@ export function useDraftForm({ manualId, version, stored, kept: { restored, keep
     save: handleSubmit(async (content) => {
       requireOnline();
       if (obstacle) throw new Problem(t('manuals.editor.blocked'));
+      if (uploading) throw new Problem(t('news.editor.stillUploading'));
+      // A withdrawn manual can outlast its category.
+      if (categories?.every(({ id }) => id !== content.categoryId))
+        throw new Problem(t('manuals.refusals.unknownCategory'));
       const saveId = randomUUID();
       // Known beforehand, since the save may arrive although its answer does not.
       setKnownSaves([...knownSaves, saveId]);
