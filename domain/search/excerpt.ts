@@ -13,8 +13,13 @@ export interface Run {
 }
 
 function* markedWords(text: string, terms: ReadonlySet<string>) {
-  for (const { 0: word, index } of text.matchAll(WORD))
+  let index = 0;
+  // `matchAll` would copy the pattern for every text.
+  for (const word of text.match(WORD) ?? []) {
+    index = text.indexOf(word, index);
     if (termsOf(word).some((term) => terms.has(term))) yield { word, index };
+    index += word.length;
+  }
 }
 
 /** A text cut into the words that have one of these terms, and what stands between them. */
