@@ -4,8 +4,8 @@ import type { Difference, Piece } from './difference';
 import { plainText, sliceWhole } from './text';
 
 const TIME_MAX = 250;
-/** Unchanged characters that are kept on each side of a change. */
-const CONTEXT = 120;
+/** Unchanged characters that are kept on each side of a change: enough to place it, on a phone's screen. */
+const CONTEXT = 50;
 /** These keep a stored difference far below the size of a Firestore document. */
 const PIECE_MAX = 5000;
 const PIECES_MAX = 600;
@@ -51,7 +51,8 @@ function asPhrases(pieces: Piece[]): Piece[] {
 }
 
 function withLittleContext(piece: Piece, at: number, all: Piece[]): Piece[] {
-  if (piece.kind !== 'same' || piece.text.length <= 3 * CONTEXT) return [piece];
+  const sides = Number(at > 0) + Number(at < all.length - 1);
+  if (piece.kind !== 'same' || piece.text.length <= (sides + 1) * CONTEXT) return [piece];
   const head: Piece = { kind: 'same', text: sliceWhole(piece.text, 0, CONTEXT).replace(/\s\S*$/, '') };
   const tail: Piece = { kind: 'same', text: sliceWhole(piece.text, -CONTEXT).replace(/^\S*\s/, '') };
   return [...(at > 0 ? [head] : []), { kind: 'skipped', text: '' }, ...(at < all.length - 1 ? [tail] : [])];

@@ -85,7 +85,7 @@ describe('comparing wordings', () => {
   test('leaves out long unchanged stretches', () => {
     const filler = 'Nothing new here.\n\n'.repeat(5000);
     expect(shown(`${filler}old\n\n${filler}`, `${filler}new\n\n${filler}`)).toMatch(
-      /^…[^…]{50,130}\[-old\]\[\+new\][^…]{50,130}…$/,
+      /^…[^…]{30,60}\[-old\]\[\+new\][^…]{30,60}…$/,
     );
   });
 
