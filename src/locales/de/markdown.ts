@@ -24,7 +24,7 @@ export const markdown: typeof english = {
   changes: {
     added: 'Neu',
     removed: 'Entfernt',
-    none: 'Der Wortlaut des Textes ist unverändert.',
+    none: 'Der Wortlaut ist unverändert.',
     cut: 'Es hat sich mehr geändert, als hier zu sehen ist. Bitte lesen Sie den ganzen Text.',
   },
 };

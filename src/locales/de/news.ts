@@ -77,7 +77,7 @@ export const news: typeof english = {
     stillUploading: 'Ein Bild ist noch nicht hochgeladen. Warten Sie darauf, oder brechen Sie es ab.',
   },
   audience: {
-    title: 'Wer ihn erhält',
+    title: 'Wer den Beitrag erhält',
     allStaff: 'Alle Mitarbeitenden',
     allStaffHint: 'Ausschalten, um Rollen oder Standorte zu wählen.',
     roles: 'Rollen',

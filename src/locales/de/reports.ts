@@ -2,7 +2,7 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   title: 'Lesebericht',
-  link: 'Gelesen {{done, number}}/{{all, number}}',
+  link: 'Bestätigungen {{done, number}}/{{all, number}}',
   linkHint: 'Sehen, wer bestätigt hat, und die anderen erinnern',
   score: '{{done, number}}/{{all, number}}',
   someOf: '{{done, number}} von {{all, number}}',
