@@ -54,9 +54,17 @@ const server = {
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
+/** Browsers let text stand directly in a view; phones do not. */
+const bareText = (node) =>
+  [node?.children ?? node].flat().flatMap((child) => {
+    if (typeof child === 'string') return node.type === 'View' ? [child] : [];
+    return child?.children ? bareText(child) : [];
+  });
+
 test('the report draws its chart, goes back to a past day and shares that day’s export', async () => {
   await renderApp('/news/p/readers', server);
   expect(await screen.findByLabelText(/^1 of 3 confirmed between/)).toBeOnTheScreen();
+  expect(bareText(screen.toJSON())).toEqual([]);
   await press('As of…');
   await press('Show');
   await screen.findByText(/^As of \d/);
@@ -83,6 +91,7 @@ test('the overview leads to a location’s people, who are reminded after a ques
   fireEvent.press(await screen.findByText('Altona'));
   fireEvent.press(await screen.findByText('2 outstanding'));
   expect(await screen.findByText('Former user')).toBeOnTheScreen();
+  expect(bareText(screen.toJSON())).toEqual([]);
   await press('Remind 2 people');
   await press('Send reminder');
   await screen.findByText('The reminder is on its way to 2 people.');
