@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
+import { use, type ComponentType } from 'react';
 
 import { Pending } from '@/components/templates/loaded';
+import { Ground } from '@/components/templates/page';
 import { Screen } from '@/components/templates/screen';
+import { MeContext } from '@/hooks/auth/use-me';
 import type * as afterHome from '@/screens/after-home';
 
 type Screens = typeof afterHome;
@@ -25,11 +27,8 @@ export function lazyScreen<Name extends keyof Screens>(name: Name): Screens[Name
     });
     const Component = query.data?.[name] as ComponentType | undefined;
     if (Component) return <Component {...props} />;
-    return (
-      <Screen title="">
-        <Pending query={query} />
-      </Screen>
-    );
+    const pending = <Pending query={query} />;
+    return use(MeContext) ? <Screen title="">{pending}</Screen> : <Ground>{pending}</Ground>;
   }
   return LazyScreen as Screens[Name];
 }

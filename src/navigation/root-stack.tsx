@@ -6,19 +6,21 @@ import { hasAccess } from '@domain/people/roles';
 
 import { CrashBoundary } from '@/components/templates/crash-boundary';
 import { MeContext } from '@/hooks/auth/use-me';
-import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
-import { InviteScreen } from '@/screens/auth/invite-screen';
-import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { UnavailableScreen } from '@/screens/home/unavailable-screen';
 import type { Routes } from '@/constants/routes';
 
 import { screens } from './destinations';
 import { Frame } from './frame';
+import { lazyScreen } from './lazy-screen';
 import { tabsAtBottom } from './stack-router';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const ForgotPasswordScreen = lazyScreen('ForgotPasswordScreen');
+const InviteScreen = lazyScreen('InviteScreen');
+const ResetPasswordScreen = lazyScreen('ResetPasswordScreen');
 
 export function RootStack() {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
 // The screens that a browser fetches once Home is up. They make one chunk, because Expo loads whatever
 // two chunks share before the first screen.
+export { ForgotPasswordScreen } from './auth/forgot-password-screen';
+export { InviteScreen } from './auth/invite-screen';
+export { ResetPasswordScreen } from './auth/reset-password-screen';
 export { ChatDetailsScreen } from './chat/chat-details-screen';
 export { ChatScreen } from './chat/chat-screen';
 export { ConversationScreen } from './chat/conversation-screen';

@@ -1,11 +1,7 @@
-import IconEye from '@tabler/icons-react-native/IconEye';
-import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
-import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { IconButton } from './button';
 import { Chips, type Choice, type Option } from './chips';
+import { emailBox, usePasswordBox } from './credential-boxes';
 import { Field, type FieldProps } from './field';
 import { Picker } from './picker';
 import { SwitchRow, type SwitchRowProps } from './switch-row';
@@ -38,23 +34,11 @@ export function FormText<Values extends FieldValues, Output>({
 }
 
 export function FormEmail<Values extends FieldValues, Output>(props: TextProps<Values, Output>) {
-  return <FormText inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+  return <FormText {...emailBox} {...props} />;
 }
 
 export function FormPassword<Values extends FieldValues, Output>(props: TextProps<Values, Output>) {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(false);
-  const eye = (
-    <IconButton
-      icon={shown ? IconEyeOff : IconEye}
-      ink="muted"
-      label={t(shown ? 'auth.conceal' : 'auth.reveal')}
-      onPress={() => setShown(!shown)}
-    />
-  );
-  return (
-    <FormText secureTextEntry={!shown} autoCapitalize="none" autoCorrect={false} trailing={eye} {...props} />
-  );
+  return <FormText {...usePasswordBox()} {...props} />;
 }
 
 export function FormSwitch<Values extends FieldValues, Output>({

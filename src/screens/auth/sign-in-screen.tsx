@@ -1,4 +1,6 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { credentials } from '@domain/auth/credentials';
 
@@ -6,40 +8,60 @@ import { logIn } from '@/api-client/auth';
 import { AuthCard } from '@/components/auth/auth-card';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
-import { FormEmail, FormPassword } from '@/components/ui/form-fields';
+import { emailBox, usePasswordBox } from '@/components/ui/credential-boxes';
+import { Field } from '@/components/ui/field';
+import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import type { RouteProps } from '@/constants/routes';
-import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { useSubmit } from '@/hooks/ui/use-submit';
 import { describeError } from '@/lib/errors';
 import { useSession } from '@/stores/session';
 
+/** The one form that loads before Home. It does without react-hook-form, which would lengthen every start. */
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
   const { t } = useTranslation();
   const endedBy = useSession((session) => session.endedBy);
-  const form = useSchemaForm(credentials, { email: '', password: '' });
-  const { submit, busy, failure } = useSubmit(
-    form.handleSubmit(({ email, password }) => logIn(email, password)),
+  const [typed, setTyped] = useState({ email: '', password: '' });
+  const [tried, setTried] = useState(false);
+  const password = useRef<TextInput>(null);
+  const passwordBox = usePasswordBox();
+
+  const { data, error } = credentials.safeParse(typed);
+  const { submit, busy, failure } = useSubmit(() =>
+    data ? logIn(data.email, data.password) : setTried(true),
   );
   const message = failure ?? (endedBy ? describeError(endedBy) : null);
+
+  const problemOf = (name: keyof typeof typed) =>
+    tried ? error?.issues.find(({ path }) => path[0] === name)?.message : undefined;
+  const box = (name: keyof typeof typed): TextBoxProps => ({
+    label: t(`auth.${name}`),
+    value: typed[name],
+    invalid: !!problemOf(name),
+    onChangeText: (text) => setTyped((before) => ({ ...before, [name]: text })),
+  });
+
   return (
     <AuthCard title={t('auth.signIn.title')} lead={t('auth.signIn.lead')}>
-      <FormEmail
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormPassword
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <Field label={t('auth.email')} error={problemOf('email')}>
+        <TextBox
+          {...box('email')}
+          {...emailBox}
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => password.current?.focus()}
+        />
+      </Field>
+      <Field label={t('auth.password')} error={problemOf('password')}>
+        <TextBox
+          {...box('password')}
+          {...passwordBox}
+          ref={password}
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      </Field>
       {!!message && <Callout accent="danger" message={message} />}
       <Button label={t('auth.signIn.action')} busy={busy} onPress={submit} />
       <Button
