@@ -1,0 +1,40 @@
+import { storeFile } from '@server/files/store';
+
+import { addSampleFranchise } from '../../dev/sample';
+import { expect } from '../e2e/support/test';
+import { picture } from '../support/files';
+
+export async function expectServerIdle(db) {
+  for (const queue of ['jobs', 'mail'])
+    await expect.poll(async () => (await db.collection(queue).get()).size, queue).toBe(0);
+}
+
+/** The sample franchise, and what it lacks: a photo, both imports, a change of roles, a deletion and a request for one. */
+export async function addWholeFranchise() {
+  const franchise = await addSampleFranchise();
+  const { backend, admin, editor, member, guest, colleagues } = franchise;
+  const store = (person, kind, details, bytes) =>
+    storeFile(backend.ctx, { ...details, scope: { kind, id: person.id }, uploaderId: person.id }, bytes);
+
+  const photo = await store(member, 'person', { name: 'me.png' }, await picture(60, 60).png().toBuffer());
+  await backend.call(member, 'files.setPhoto', { photoUrl: photo.url });
+
+  const file = Buffer.from('email,name\nada@example.com,Ada Brandt (sample)').toString('base64');
+  await backend.call(admin, 'people.startImport', { importId: 'starters', file });
+
+  const chapters = Buffer.from('# Fire drill\n\nMeet in the yard.\n\n# Lost keys\n\nCall head office.');
+  await store(editor, 'temporary', { id: 'house-rules', name: 'House rules.md' }, chapters);
+  const choices = { split: true, name: 'House rules', categoryId: null };
+  await backend.call(editor, 'wordImport.start', { fileId: 'house-rules', choices });
+
+  const leaver = colleagues[1];
+  for (const { id: userId } of [leaver, guest])
+    await backend.db
+      .doc(`deletionRequests/${userId}`)
+      .set({ userId, status: 'pending', createdAt: new Date() });
+  await backend.call(admin, 'privacy.process', { userId: leaver.id });
+
+  await backend.call(admin, 'people.update', { userId: editor.id, roles: ['editor', 'agent', 'admin'] });
+  await expectServerIdle(backend.db);
+  return franchise;
+}
