@@ -6,7 +6,7 @@ import { ports } from '../dev/emulator-env';
 import { findChromium } from '../dev/runner/checks';
 import { runProgram } from '../dev/runner/processes';
 import { bundleDevFunctions, checkMachine, startStack } from '../dev/runner/stack';
-import { exportDevApp, serveFolder } from '../dev/runner/web-build';
+import { exportWeb, serveFolder } from '../dev/runner/web-build';
 import { runTool } from '../scripts/run-tool';
 
 const FOLDER = '.work/test';
@@ -30,7 +30,7 @@ runProgram(async () => {
   console.log(`Starting the servers; their logs are in ${FOLDER}.`);
   await Promise.all([
     startStack(FOLDER, inBrowser ? await bundleDevFunctions() : undefined),
-    inBrowser && exportDevApp().then((folder) => serveFolder(folder, ports.app)),
+    inBrowser && exportWeb('dev').then((folder) => serveFolder(folder, ports.app)),
   ]);
 
   const failed = [];

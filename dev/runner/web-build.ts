@@ -8,14 +8,14 @@ import { offlineExpo } from '../../scripts/expo-env';
 import { runTool } from '../../scripts/run-tool';
 import { LOOPBACK } from '../ports';
 
-/** Makes the optimised web build of the dev entry, and returns its folder. */
-export async function exportDevApp(): Promise<string> {
+/** Makes the optimised web build of an Expo project, and returns its folder. */
+export async function exportWeb(project: string): Promise<string> {
   await runTool('expo', ['export', '-p', 'web'], {
-    cwd: 'dev',
+    cwd: project,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: offlineExpo,
   });
-  return resolve('dev/dist');
+  return resolve(project, 'dist');
 }
 
 /** Serves a folder as a single-page app until the program ends. */
