@@ -15,6 +15,9 @@ export const elevation = {
   overlay: '0 4px 12px rgba(0, 0, 0, 0.15)',
 } as const;
 
+/** How far the system's text size enlarges what is large already, or stands in a fixed space. */
+export const TIGHT_SCALE = 1.4;
+
 export const typeScale = {
   display: { fontSize: 24, lineHeight: 32, fontWeight: '600' },
   figure: { fontSize: 20, lineHeight: 28, fontWeight: '700' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Accent } from '@/constants/palette';
 import { space } from '@/constants/tokens';
@@ -54,9 +54,9 @@ export function Widget<Item extends { id: string }>({
     <View role="region" aria-label={title}>
       <Card flush>
         <View style={{ height: space.xs, backgroundColor: colors[accent] }} />
-        <Row style={styles.header}>
+        <Row wrap style={styles.header}>
           <IconTile icon={icon} size={28} accent={accent} />
-          <Row grow>
+          <Row grow style={{ minWidth: 100 * PixelRatio.getFontScale() }}>
             <Text kind="strong" level={2} style={styles.title}>
               {title}
             </Text>

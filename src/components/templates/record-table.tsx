@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
-import { space } from '@/constants/tokens';
+import { space, TIGHT_SCALE } from '@/constants/tokens';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
@@ -44,6 +44,7 @@ export function RecordTable<Row extends { id: string }>({
   const { t } = useTranslation();
   const styles = useStyles();
   const { tablet } = useLayout();
+  const scale = Math.min(PixelRatio.getFontScale(), TIGHT_SCALE);
   const shown = query.data?.length ?? 0;
   const all = query.hasMore ? total : shown;
 
@@ -53,7 +54,7 @@ export function RecordTable<Row extends { id: string }>({
       .map((one) => {
         const value = content(one);
         return (
-          <View key={one.title} style={one.width ? { width: one.width } : { flex: one.flex ?? 1 }}>
+          <View key={one.title} style={one.width ? { width: one.width * scale } : { flex: one.flex ?? 1 }}>
             {typeof value === 'string' ? (
               <Text kind="small" numberOfLines={2}>
                 {value}
@@ -91,7 +92,7 @@ export function RecordTable<Row extends { id: string }>({
           <>
             <View style={styles.row}>
               {cells(({ title }) => (
-                <Text kind="overline" ink="muted">
+                <Text kind="overline" ink="muted" maxFontSizeMultiplier={TIGHT_SCALE}>
                   {title}
                 </Text>
               ))}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/constants/tokens';
+import { space, TIGHT_SCALE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useScreenFocus } from '@/hooks/ui/use-focus';
 import { useKeyboardShown } from '@/hooks/ui/use-keyboard-shown';
@@ -69,18 +69,11 @@ export function Screen({
         )}
         {!!leading && <View style={isTab && styles.leading}>{leading}</View>}
         <Stack gap="none" grow style={styles.titles}>
-          <Text
-            id={titleId}
-            kind="title"
-            level={1}
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={subtitle ? 1 : 2}
-            style={styles.title}
-          >
+          <Text id={titleId} kind="title" level={1} numberOfLines={subtitle ? 1 : 2} style={styles.title}>
             {title || 'Branchline'}
           </Text>
           {!!subtitle && (
-            <Text kind="caption" ink="muted" numberOfLines={1}>
+            <Text kind="caption" ink="muted" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE}>
               {subtitle}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { solid, type Solid } from '@/constants/palette';
-import { radius, space } from '@/constants/tokens';
+import { radius, space, TIGHT_SCALE } from '@/constants/tokens';
 
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -12,7 +12,7 @@ export function Badge({ label, color, icon }: { label: string; color: Solid; ico
     <View style={styles.holder}>
       <View style={[styles.badge, { backgroundColor: solid[color] }]}>
         {icon && <Icon icon={icon} size={13} ink="onSolid" />}
-        <Text kind="tag" ink="onSolid" style={styles.label}>
+        <Text kind="tag" ink="onSolid" maxFontSizeMultiplier={TIGHT_SCALE} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -25,7 +25,7 @@ export function CountBubble({ count, style }: { count?: number | string; style?:
   if (!count) return null;
   return (
     <View style={[styles.bubble, style]}>
-      <Text kind="overline" ink="onSolid" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <Text kind="overline" ink="onSolid" maxFontSizeMultiplier={TIGHT_SCALE} numberOfLines={1}>
         {typeof count === 'number' && count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   bubble: {
     minWidth: 18,
     minHeight: 18,

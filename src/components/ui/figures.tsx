@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Ink } from '@/constants/palette';
 import { radius, space } from '@/constants/tokens';
@@ -33,7 +33,7 @@ export function Figures({ items }: { items: { label: string; value: number | str
 const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 120,
+    flexBasis: 120 * PixelRatio.getFontScale(),
     padding: space.snug,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

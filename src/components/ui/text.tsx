@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Ink } from '@/constants/palette';
-import { typeScale } from '@/constants/tokens';
+import { TIGHT_SCALE, typeScale } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
 
 interface Props extends TextProps {
@@ -19,6 +19,7 @@ export function Text({ kind = 'body', ink = 'text', center, grow, level, style, 
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={typeScale[kind].fontSize > typeScale.body.fontSize ? TIGHT_SCALE : undefined}
       {...rest}
       style={[
         typeScale[kind],

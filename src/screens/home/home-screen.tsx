@@ -12,10 +12,9 @@ import { useLayout } from '@/hooks/ui/use-layout';
 
 export function HomeScreen({ widgets, shortcuts }: { widgets: ComponentType[]; shortcuts: Shortcut[] }) {
   const { t } = useTranslation();
-  const columns = useLayout().tablet && widgets.length > 1 ? [0, 1] : [0];
-  // The left column has the taller cards, so an odd one out goes to the right.
-  const columnOf = (index: number) =>
-    index === widgets.length - 1 ? columns.length - 1 : index % columns.length;
+  const half = Math.ceil(widgets.length / 2);
+  const columns =
+    useLayout().tablet && widgets.length > 1 ? [widgets.slice(0, half), widgets.slice(half)] : [widgets];
   return (
     <Screen title={t('home.title')}>
       <Page width="table">
@@ -24,9 +23,11 @@ export function HomeScreen({ widgets, shortcuts }: { widgets: ComponentType[]; s
         </Greeting>
         <FirstSteps />
         <Row gap="md" align="flex-start">
-          {columns.map((column) => (
-            <Stack key={column} grow>
-              {widgets.map((AreaWidget, index) => columnOf(index) === column && <AreaWidget key={index} />)}
+          {columns.map((column, side) => (
+            <Stack key={side} grow>
+              {column.map((AreaWidget, index) => (
+                <AreaWidget key={index} />
+              ))}
             </Stack>
           ))}
         </Row>
