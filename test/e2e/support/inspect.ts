@@ -32,17 +32,21 @@ async function photograph(page: Page, name: string, widths: number[]) {
     .toFile(`${FOLDER}/${name}.png`);
 }
 
+/** Where the screen breaks WCAG 2.2 AA. */
+export async function accessFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+  );
+}
+
 /**
  * Checks the screen against WCAG 2.2 AA. With SCREENSHOTS=1 it also saves a picture at phone and laptop width;
  * SCREENSHOTS=360,820,1440 names the widths.
  */
 export async function inspect(page: Page, name: string) {
   const wanted = process.env.SCREENSHOTS;
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
-  );
-  expect.soft(found, `accessibility of ${name}`).toEqual([]);
+  expect.soft(await accessFaults(page), `accessibility of ${name}`).toEqual([]);
   if (wanted)
     await photograph(page, name, wanted === '1' ? [360, LAPTOP.width] : wanted.split(',').map(Number));
 }
