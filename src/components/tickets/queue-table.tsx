@@ -91,6 +91,7 @@ export function QueueTable({ filter, search, ...selection }: Props) {
       {...useQueue(filter, search)}
       {...selection}
       columns={columns}
+      reorders
       empty={{
         icon: IconInbox,
         title: t('tickets.queue.empty.title'),

@@ -1,6 +1,5 @@
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import IconMessagePlus from '@tabler/icons-react-native/IconMessagePlus';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatRow } from '@/components/chat/chat-row';
@@ -11,11 +10,10 @@ import { RecordList } from '@/components/templates/record-list';
 import { Screen } from '@/components/templates/screen';
 import { SplitView } from '@/components/templates/split-view';
 import { EmptyState } from '@/components/ui/empty-state';
-import type { TabProps } from '@/constants/routes';
 import { useChats } from '@/hooks/chat/use-chats';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
-import { useLayout } from '@/hooks/ui/use-layout';
+import { useOpenPane } from '@/hooks/ui/use-open-pane';
 
 function ChatList({ openId }: { openId?: string }) {
   const { t } = useTranslation();
@@ -30,6 +28,7 @@ function ChatList({ openId }: { openId?: string }) {
         <RecordList
           query={chats}
           layout="rows"
+          reorders
           renderRow={(chat) => <ChatRow chat={chat} open={chat.id === openId} />}
           empty={{ icon: IconMessageCircle, title: t('chat.empty.title'), message: t('chat.empty.message') }}
         />
@@ -38,19 +37,9 @@ function ChatList({ openId }: { openId?: string }) {
   );
 }
 
-export function ChatScreen({ route, navigation }: TabProps<'Chat'>) {
+export function ChatScreen() {
   const { t } = useTranslation();
-  const { wide } = useLayout();
-  const openChat = useEffectEvent(useOpenChat());
-  const openId = route.params?.open;
-
-  // Turning a tablet upright takes the right pane away, so its conversation gets a screen of its own.
-  useEffect(() => {
-    if (wide || !openId) return;
-    navigation.setParams({ open: undefined });
-    if (navigation.isFocused()) openChat(openId);
-  }, [wide, openId, navigation]);
-
+  const { openId } = useOpenPane(useOpenChat());
   const detail = openId ? (
     <ConversationView key={openId} id={openId} />
   ) : (
