@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { accountStorage } from '@/services/account-storage';
 import { useConnection } from '@/stores/connection';
@@ -53,7 +53,7 @@ test('a chat opens from the list and is marked read, and a long press deletes on
   await renderApp('/chat', { records });
   fireEvent.press(await screen.findByText('Jonas: The oven is on'));
   fireEvent(await screen.findByText('Good morning'), 'longPress');
-  expect(saveReadUpTo).toHaveBeenCalledWith('team', 'me', 2000);
+  await waitFor(() => expect(saveReadUpTo).toHaveBeenCalledWith('team', 'me', 2000));
   await press('Delete message');
   await press('Delete');
   await act(async () => undefined);
@@ -62,7 +62,8 @@ test('a chat opens from the list and is marked read, and a long press deletes on
 
 test('offline a message waits with a clock, and on a full device it returns to the field', async () => {
   useConnection.setState({ hasNetwork: false });
-  await renderApp('/chat/team', { records });
+  const chatReads = [{ id: 'team_me', conversationId: 'team', userId: 'me', lastReadAt: 2000 }];
+  await renderApp('/chat/team', { records: { ...records, chatReads } });
   fireEvent.changeText(await screen.findByLabelText('Message'), 'On my way');
   await press('Send');
   expect(await screen.findByLabelText('Waiting to be sent')).toBeOnTheScreen();

@@ -1,8 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '@domain/refusal';
 
+import { useConnection } from '@/stores/connection';
+
 import { renderApp, samplePerson } from './render-app';
+
+jest.mock('@/api-client/auth', () => ({
+  ...jest.requireActual('@/api-client/auth'),
+  refreshToken: async () => undefined,
+}));
+jest.mock('@/api-client/tickets', () => {
+  const refuse = () => Promise.reject(Object.assign(new Error('Refused'), { code: 'permission-denied' }));
+  return { ...jest.requireActual('@/api-client/tickets'), createTicket: refuse, createComment: refuse };
+});
 
 const agent = samplePerson({ roles: ['agent'] });
 const ticket = (fields = {}) => ({
@@ -70,4 +81,39 @@ test('a refused move keeps the reply, and a note never becomes the reply', async
   await press(/resolve/i);
   expect(await screen.findByText(/^Someone else was quicker/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Fixed');
+});
+
+describe('what was written offline and then refused', () => {
+  const connect = (hasNetwork) => act(async () => useConnection.setState({ hasNetwork }));
+
+  async function reply(text) {
+    fireEvent.changeText(await screen.findByLabelText('Write a reply'), text);
+    await press('Send reply');
+    await screen.findByText(text);
+    await screen.findByDisplayValue('');
+  }
+
+  beforeEach(() => connect(false));
+  afterEach(() => connect(true));
+
+  test('returns to the composer in its order', async () => {
+    await renderApp('/tickets/till', { records: { tickets: [ticket()] } });
+    await reply('First this');
+    await reply('Then that');
+    await connect(true);
+    expect(await screen.findByDisplayValue(/^First this\sThen that$/)).toBeOnTheScreen();
+  });
+
+  test('returns to the form of a new ticket, with the comments that waited behind it', async () => {
+    await renderApp('/tickets/new');
+    fireEvent.press(await screen.findByRole('radio', { name: 'IT' }));
+    fireEvent.changeText(screen.getByLabelText('Subject'), 'No network');
+    fireEvent.changeText(screen.getByLabelText('Description'), 'In the cellar.');
+    await press('Send ticket');
+    await reply('Nor upstairs.');
+    await connect(true);
+    await press('Open the draft');
+    expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('No network');
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(/^In the cellar.\sNor upstairs.$/);
+  });
 });

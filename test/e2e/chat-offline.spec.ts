@@ -1,3 +1,4 @@
+import { storeMessages } from '../../dev/chat-messages';
 import { addReleased } from '../../dev/manuals';
 import { publish } from '../../dev/news';
 import { addPair, chatRow, clocks, deleteFromMenu, messages, say, shownTexts } from './support/chat';
@@ -38,6 +39,30 @@ test('@check-6 messages written offline survive a restart, and arrive once and i
   for (const page of [hers, his]) await expect.poll(() => shownTexts(page)).toEqual(all);
   expect((await stored()).map((message) => message.get('text'))).toEqual(all);
   expect(failures).toBeGreaterThan(1);
+});
+
+test('a chat that was read offline stays read after a restart', async ({ backend, device }) => {
+  const { mia, jonas, conversationId, path } = await addPair(backend);
+  const mark = backend.db.doc(`chatReads/${conversationId}_${mia.id}`);
+  const readUpTo = async () => (await mark.get()).get('lastReadAt')?.toMillis();
+  const at = Date.now();
+  await storeMessages(backend, conversationId, [{ senderId: jonas.id, text: 'The oven is on', at }]);
+
+  // The device holds the message, and it is unread, as when it arrives while the app is in the background.
+  const page = await device(mia, { path });
+  await expect.poll(readUpTo).toBe(at);
+  await button(page, 'Back').click();
+  await tab(page, 'Chat').click();
+  await mark.update({ lastReadAt: new Date(0) });
+  await expect(tab(page, 'Chat')).toHaveAccessibleName('Chat, 1 waiting');
+
+  await goOffline(page);
+  await chatRow(page, 'Jonas Müller').click();
+  await expect.poll(() => outboxOf(page)).toHaveLength(1);
+  await page.goto('/chat');
+  await expect(chatRow(page, 'Jonas Müller')).toHaveAccessibleName(/The oven is on [\d:]+$/);
+  await goOnline(page);
+  await expect.poll(readUpTo).toBe(at);
 });
 
 test('a resend after a lost acknowledgement changes nothing, and revives no deleted message', async ({

@@ -2,8 +2,10 @@ import IconBellOff from '@tabler/icons-react-native/IconBellOff';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import { isToday } from 'date-fns/isToday';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { previewOf } from '@domain/chat/message';
 
@@ -17,8 +19,8 @@ import { useWaiting } from '@/hooks/outbox/use-waiting';
 import { usePerson } from '@/hooks/people/use-person';
 import { formatDay, formatTime } from '@/lib/format';
 import { useTheme } from '@/lib/theme';
-import { isBlank } from '@/services/chat/drafts';
 import { asMessage, queuedMessage, threadOf } from '@/services/chat/send';
+import { isBlank } from '@/services/composer-drafts';
 
 import { CountBubble } from '../ui/badge';
 import { Icon } from '../ui/icon';
@@ -57,7 +59,7 @@ function LastMessage({ chat }: { chat: Chat }) {
 }
 
 /** `open` marks the one that is shown in the other pane. */
-export function ChatRow({ chat, open }: { chat: Chat; open?: boolean }) {
+function Summary({ chat, open }: { chat: Chat; open?: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openChat = useOpenChat();
@@ -100,5 +102,8 @@ export function ChatRow({ chat, open }: { chat: Chat; open?: boolean }) {
     </ListRow>
   );
 }
+
+/** A list builds its chats anew whenever one of them changes, so they are compared by their fields. */
+export const ChatRow = memo(Summary, (a, b) => a.open === b.open && shallow(a.chat, b.chat));
 
 const styles = StyleSheet.create({ marks: { minHeight: 18 } });

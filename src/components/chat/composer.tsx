@@ -8,8 +8,8 @@ import { MESSAGE_MAX } from '@domain/chat/message';
 import { TOUCH } from '@/constants/tokens';
 import { useChatDraft } from '@/hooks/chat/use-chat-draft';
 import { showError } from '@/lib/feedback';
-import { changeDraft, isBlank, type ChatDraft } from '@/services/chat/drafts';
-import { sendDraft } from '@/services/chat/send';
+import { chatDraftName, sendDraft } from '@/services/chat/send';
+import { changeDraft, isBlank, type ComposerDraft } from '@/services/composer-drafts';
 
 import { AttachButton } from '../files/attachment-field';
 import { LocalAttachments } from '../files/local-attachments';
@@ -32,8 +32,8 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const tooLong = used > MESSAGE_MAX;
 
   // On a full device the draft is still on screen, and sending says what is wrong.
-  const change = (changes: Partial<ChatDraft>) =>
-    void changeDraft(conversationId, () => changes).catch(console.warn);
+  const change = (changes: Partial<ComposerDraft>) =>
+    void changeDraft(chatDraftName(conversationId), changes).catch(console.warn);
   const setPhotos = (photos: typeof attachments) => change({ attachments: photos });
   const send = () => void (tooLong || sendDraft(conversationId).catch(showError));
   const behaviour = composerBehaviour(text, send);

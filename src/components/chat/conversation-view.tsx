@@ -59,7 +59,7 @@ export function ConversationView({ id }: { id: string }) {
   const query = useConversation(id);
   const chat = query.data;
   const { name, partner } = useChatName(chat);
-  const muted = useChatRead(id)?.muted;
+  const muted = useChatRead(id).data?.muted;
   useShowing(conversationPath(id));
 
   const about =

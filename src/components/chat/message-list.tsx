@@ -1,25 +1,21 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import type { Conversation } from '@domain/chat/conversation';
-import { isUnread } from '@domain/chat/timeline';
 
-import { elevation, radius, space, TOUCH } from '@/constants/tokens';
-import { useMe } from '@/hooks/auth/use-me';
-import { useChatRead, useMarkRead } from '@/hooks/chat/use-conversation';
+import { space, TOUCH } from '@/constants/tokens';
 import type { MessageRow } from '@/hooks/chat/use-timeline';
 import type { Paged } from '@/hooks/data/use-paged-list';
-import { useInView } from '@/hooks/notifications/use-showing';
 import { tick } from '@/lib/feedback';
 import { useOnline } from '@/stores/connection';
 
-import { Button, IconButton } from '../ui/button';
+import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { MessageLine } from './message-line';
 import { MessageMenu } from './message-menu';
+import { ReadingPosition } from './reading-position';
 
 /** Within this share of its height from the end, the list follows new messages. */
 const FOLLOWS_WITHIN = 0.3;
@@ -29,6 +25,9 @@ const anchoring = {
   autoscrollToBottomThreshold: FOLLOWS_WITHIN,
   animateAutoScrollToBottom: false,
 };
+
+const keyOf = ({ message }: MessageRow) => message.id;
+const typeOf = ({ message }: MessageRow) => (message.attachmentUrl ? 'photo' : 'text');
 
 type Paging = Pick<Paged<MessageRow>, 'hasMore' | 'loadMore'>;
 
@@ -49,8 +48,6 @@ function Earlier({ hasMore, loadMore }: Paging) {
 }
 
 export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversation; rows: MessageRow[] }) {
-  const { t } = useTranslation();
-  const me = useMe();
   const list = useRef<FlashListRef<MessageRow>>(null);
   const [scrolledBack, setScrolledBack] = useState(false);
   const [menuId, setMenuId] = useState<string>();
@@ -59,10 +56,11 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
     tick();
     setMenuId(id);
   }, []);
-
-  const newestAt = rows.findLast(({ waiting }) => !waiting)?.message.createdAt;
-  useMarkRead(chat.id, useInView() && !scrolledBack ? newestAt : undefined);
-  const since = useChatRead(chat.id)?.lastReadAt ?? 0;
+  const inGroup = chat.type === 'group';
+  const renderRow = useCallback(
+    ({ item }: { item: MessageRow }) => <MessageLine {...item} inGroup={inGroup} onMenu={openMenu} />,
+    [inGroup, openMenu],
+  );
 
   function follow({ contentSize, contentOffset: { y }, layoutMeasurement: { height } }: NativeScrollEvent) {
     const farFromEnd = contentSize.height - y - height > height * FOLLOWS_WITHIN;
@@ -85,9 +83,9 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
         ref={list}
         testID="messages"
         data={rows}
-        keyExtractor={({ message }) => message.id}
-        getItemType={({ message }) => (message.attachmentUrl ? 'photo' : 'text')}
-        renderItem={({ item }) => <MessageLine {...item} inGroup={chat.type === 'group'} onMenu={openMenu} />}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
         ListHeaderComponent={<Earlier {...paging} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={anchoring}
@@ -97,19 +95,8 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
       />
-      {scrolledBack && (
-        <IconButton
-          kind="secondary"
-          icon={IconArrowDown}
-          label={t('chat.toLatest')}
-          count={rows.filter(({ message }) => isUnread(message, { since, readerId: me.id })).length}
-          onPress={toLatest}
-          style={styles.toLatest}
-        />
-      )}
-      {inMenu && (
-        <MessageMenu message={inMenu} own={inMenu.senderId === me.id} onClose={() => setMenuId(undefined)} />
-      )}
+      <ReadingPosition conversationId={chat.id} rows={rows} scrolledBack={scrolledBack} toLatest={toLatest} />
+      {inMenu && <MessageMenu message={inMenu} onClose={() => setMenuId(undefined)} />}
     </>
   );
 }
@@ -123,11 +110,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   content: { paddingBottom: space.snug },
-  toLatest: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    borderRadius: radius.round,
-    boxShadow: elevation.overlay,
-  },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Message } from '@domain/chat/message';
 
+import { useMe } from '@/hooks/auth/use-me';
 import { showSuccess } from '@/lib/feedback';
 import { formatDateTime } from '@/lib/format';
 import { deleteMessage } from '@/services/chat/delete';
@@ -14,16 +15,9 @@ import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
-export function MessageMenu({
-  message,
-  own,
-  onClose,
-}: {
-  message: Message;
-  own: boolean;
-  onClose: () => void;
-}) {
+export function MessageMenu({ message, onClose }: { message: Message; onClose: () => void }) {
   const { t } = useTranslation();
+  const own = useMe().id === message.senderId;
 
   async function copy() {
     await setStringAsync(message.text);

@@ -9,12 +9,14 @@ import { useCan, useMe } from '@/hooks/auth/use-me';
 import { useOwnTickets } from '@/hooks/tickets/use-own-tickets';
 import { useTicketOptions } from '@/hooks/tickets/use-ticket-options';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useHasTicketDraft } from '@/services/tickets/drafts';
 
 import { FilterBar } from '../templates/filter-bar';
 import { ListScreen } from '../templates/list-screen';
 import { RecordList } from '../templates/record-list';
 import { Card } from '../ui/card';
 import { Segments } from '../ui/segments';
+import { DraftNotice } from './draft-notice';
 import { QueueTable } from './queue-table';
 import { TicketRow } from './ticket-row';
 
@@ -32,6 +34,8 @@ function OwnTickets({ openId, onOpen }: Selection) {
   return (
     <RecordList
       query={useOwnTickets()}
+      reorders
+      header={useHasTicketDraft() && <DraftNotice />}
       renderRow={(ticket) => (
         <Card flush>
           <TicketRow ticket={ticket} open={ticket.id === openId} onPress={() => onOpen(ticket)} />

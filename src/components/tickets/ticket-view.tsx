@@ -6,10 +6,12 @@ import { useShowing } from '@/hooks/notifications/use-showing';
 import type { Shown } from '@/hooks/tickets/unsent';
 import { useThreadScroll } from '@/hooks/tickets/use-thread-scroll';
 import { useThread, useTicket } from '@/hooks/tickets/use-ticket';
+import { useHasTicketDraft } from '@/services/tickets/drafts';
 
 import { Pending, Unavailable } from '../templates/loaded';
 import { Page } from '../templates/page';
 import { Screen } from '../templates/screen';
+import { DraftNotice } from './draft-notice';
 import { NextStep } from './next-step';
 import { TicketComposer } from './ticket-composer';
 import { TicketSummary } from './ticket-summary';
@@ -37,6 +39,16 @@ function LoadedTicket({ ticket }: { ticket: Shown<Ticket> }) {
   );
 }
 
+function Missing({ ticketId }: { ticketId: string }) {
+  const refused = useHasTicketDraft(ticketId);
+  if (!refused) return <Unavailable />;
+  return (
+    <Page>
+      <DraftNotice />
+    </Page>
+  );
+}
+
 /** One ticket, as a screen of its own or as the right pane. */
 export function TicketView({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
@@ -44,7 +56,7 @@ export function TicketView({ ticketId }: { ticketId: string }) {
   if (query.data) return <LoadedTicket ticket={query.data} />;
   return (
     <Screen title={t('tickets.one')}>
-      {query.data === null ? <Unavailable /> : <Pending query={query} />}
+      {query.data === null ? <Missing ticketId={ticketId} /> : <Pending query={query} />}
     </Screen>
   );
 }

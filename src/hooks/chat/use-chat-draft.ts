@@ -1,8 +1,5 @@
-import { useEffect } from 'react';
+import { chatDraftName } from '@/services/chat/send';
 
-import { loadDraft, NO_DRAFT, useChatDrafts } from '@/services/chat/drafts';
+import { useComposerDraft } from '../outbox/use-composer-draft';
 
-export function useChatDraft(conversationId: string) {
-  useEffect(() => void loadDraft(conversationId), [conversationId]);
-  return useChatDrafts((known) => known[conversationId] ?? NO_DRAFT);
-}
+export const useChatDraft = (conversationId: string) => useComposerDraft(chatDraftName(conversationId));

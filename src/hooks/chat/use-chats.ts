@@ -3,16 +3,15 @@ import { useQueries } from '@tanstack/react-query';
 import { conversationAt, type Conversation } from '@domain/chat/conversation';
 
 import { chatReadSource, conversationSource, conversationsSource } from '@/api-client/chat';
-import { queuedMessage } from '@/services/chat/send';
-import { unreadQuery } from '@/services/chat/unread';
+import { laterMark, unreadQuery } from '@/services/chat/unread';
 
 import { useMe } from '../auth/use-me';
 import { useLiveList, type Loading } from '../data/use-live';
 import { useLiveDocs } from '../data/use-live-docs';
 import { usePagedList, type Paged } from '../data/use-paged-list';
 import { useUnreadEntries } from '../notifications/use-inbox';
-import { useWaiting } from '../outbox/use-waiting';
 import { useFollowDeletions, useForgetUnlisted } from './use-message-mirror';
+import { useUnsentMessageTimes, useUnsentReadTimes } from './use-unsent-times';
 
 /** How many conversations are followed from the start of the app, at two reads each. */
 const FOLLOWED = 10;
@@ -25,8 +24,9 @@ function useStanding(conversations: Conversation[] | undefined): Chat[] | undefi
   const all = conversations ?? [];
   useFollowDeletions(conversations);
   const reads = useLiveDocs(all.map(({ id }) => chatReadSource(id, me.id)));
+  const unsent = useUnsentReadTimes();
   const counts = useQueries({
-    queries: all.map((chat, index) => unreadQuery(chat, me.id, reads[index])),
+    queries: all.map((chat, index) => unreadQuery(chat, me.id, laterMark(reads[index], unsent[chat.id]))),
     combine: (results) => results.map(({ data }) => data),
   });
   return conversations?.map((chat, index) => ({
@@ -52,12 +52,10 @@ export function useConversations(): Paged<Conversation> {
 /** The list of chats. A direct chat in which nobody has written is in it only while it is open. */
 export function useChats(openId: string | undefined): Paged<Chat> {
   const page = useConversations();
-  const unsentAt = new Map(
-    useWaiting(queuedMessage).map((item) => [item.payload.conversationId, item.createdAt]),
-  );
+  const unsentAt = useUnsentMessageTimes();
   useForgetUnlisted(page.data);
   const data = useStanding(page.data)
-    ?.map((chat) => ({ ...chat, lastMessageAt: Math.max(chat.lastMessageAt, unsentAt.get(chat.id) ?? 0) }))
+    ?.map((chat) => ({ ...chat, lastMessageAt: Math.max(chat.lastMessageAt, unsentAt[chat.id] ?? 0) }))
     .filter(({ id, lastMessageAt }) => lastMessageAt > 0 || id === openId)
     .sort((a, b) => b.lastMessageAt - a.lastMessageAt);
   return { ...page, data };

@@ -3,8 +3,7 @@ import { useEffect, useRef } from 'react';
 import type { Conversation } from '@domain/chat/conversation';
 import { messagesPath } from '@domain/chat/message';
 
-import { MESSAGES_PAGE, messagesSource } from '@/api-client/chat';
-import { listFeed, watch } from '@/services/live';
+import { preloadMessages } from '@/services/chat/preload';
 import { mirror } from '@/services/mirror';
 
 /** Calls back with each conversation as it was in the list before, and as it is now if it is still there. */
@@ -27,9 +26,7 @@ function forgetIfUnlisted({ id }: Conversation, now: Conversation | undefined) {
 
 function refreshIfDeletedFrom({ id, lastDeletedAt }: Conversation, now: Conversation | undefined) {
   if (!now || now.lastDeletedAt === lastDeletedAt || mirror.heldIds(messagesPath(id)).length === 0) return;
-  // The listener lingers after it is let go, which is long enough to rewrite the mirror.
-  const letGo = watch(listFeed(messagesSource(id, MESSAGES_PAGE), true));
-  letGo();
+  preloadMessages(id);
 }
 
 /** The device keeps the messages of the listed conversations, and of no others. */

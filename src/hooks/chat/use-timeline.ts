@@ -10,7 +10,7 @@ import type { Waiting } from '@/services/outbox/kind';
 import { useMe } from '../auth/use-me';
 import { usePagedList, type Paged } from '../data/use-paged-list';
 import { useWaiting } from '../outbox/use-waiting';
-import { useChatRead } from './use-conversation';
+import { useReadUpTo } from './use-conversation';
 
 /** A row, with its item of the outbox while it waits. */
 export type MessageRow = TimelineRow & { item?: Waiting };
@@ -24,10 +24,9 @@ export function useTimeline(chat: Conversation): Paged<MessageRow> {
   });
 
   // The line above the new messages stays where it was when the conversation was opened.
-  const read = useChatRead(chat.id);
+  const lastReadAt = useReadUpTo(chat.id);
   const [since, setSince] = useState<number | null>();
-  if (since === undefined && read !== undefined) {
-    const lastReadAt = read?.lastReadAt ?? 0;
+  if (since === undefined && lastReadAt !== undefined) {
     setSince(chat.lastMessage && lastReadAt < chat.lastMessageAt ? lastReadAt : null);
   }
 

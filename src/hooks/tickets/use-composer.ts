@@ -1,31 +1,23 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { ATTACHMENTS_MAX, TEXT_MAX, type Comment, type Ticket } from '@domain/tickets/ticket';
 
 import { describeError, Problem } from '@/lib/errors';
 import { runCommand } from '@/services/commands';
+import { changeDraft, isBlank, NO_DRAFT, type ComposerDraft } from '@/services/composer-drafts';
 import { enqueue } from '@/services/outbox/outbox';
-import {
-  changeCommentDraft,
-  commentDraftName,
-  NO_DRAFT,
-  openCommentDraft,
-  useCommentDrafts,
-  type CommentDraft,
-} from '@/services/tickets/drafts';
+import { commentDraftName } from '@/services/tickets/drafts';
 import { queuedComment, threadOf } from '@/services/tickets/outbox';
 
 import { useMe } from '../auth/use-me';
+import { useComposerDraft } from '../outbox/use-composer-draft';
 import { usePress } from '../ui/use-press';
 import { stepFrom } from './use-ticket';
 
-export function useCommentDraft(ticketId: string, internal: boolean): CommentDraft {
-  const name = commentDraftName(ticketId, internal);
-  useEffect(() => void openCommentDraft(name), [name]);
-  return useCommentDrafts((open) => open[name]) ?? NO_DRAFT;
-}
+export const useCommentDraft = (ticketId: string, internal: boolean) =>
+  useComposerDraft(commentDraftName(ticketId, internal));
 
 /** The reply or note that is being written. It leaves its draft only once it is safe in the outbox. */
 export function useComposer(ticket: Ticket, entries: Comment[], internal: boolean) {
@@ -34,17 +26,17 @@ export function useComposer(ticket: Ticket, entries: Comment[], internal: boolea
   const [error, setError] = useState<unknown>(null);
 
   const text = draft.text.trim();
-  const filled = text !== '' || draft.attachments.length > 0;
+  const filled = !isBlank(draft);
   const colleagues = entries.filter(
     ({ authorId }) => authorId && ![me.id, ticket.creatorId].includes(authorId),
   );
   const latest = me.id === ticket.creatorId ? undefined : colleagues.at(-1);
   const [whenBegun, setWhenBegun] = useState<{ latestId?: string }>();
 
-  function change(fields: Partial<CommentDraft>) {
+  function change(fields: Partial<ComposerDraft>) {
     if (!filled || !whenBegun) setWhenBegun({ latestId: latest?.id });
     setError(null);
-    changeCommentDraft(commentDraftName(ticket.id, internal), fields).catch(console.warn);
+    changeDraft(commentDraftName(ticket.id, internal), fields).catch(console.warn);
   }
 
   async function send(move?: 'ask' | 'resolve') {

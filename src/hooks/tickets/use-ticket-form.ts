@@ -8,19 +8,14 @@ import { ATTACHMENTS_MAX, ticketDetails } from '@domain/tickets/ticket';
 import { drafts } from '@/services/drafts';
 import { discardAttachments } from '@/services/files/attachments';
 import { enqueue } from '@/services/outbox/outbox';
-import { NEW_TICKET_DRAFTS, ticketDraft } from '@/services/tickets/drafts';
+import { findTicketDraft, NEW_TICKET_DRAFTS, removeTicketDraft } from '@/services/tickets/drafts';
 import { queuedTicket, threadOf } from '@/services/tickets/outbox';
 
 import { useSchemaForm } from '../ui/use-schema-form';
 
 const newTicket = ticketDetails.extend({ attachments: z.array(attachment).max(ATTACHMENTS_MAX) });
 
-function findDraft() {
-  const stored = drafts
-    .names(NEW_TICKET_DRAFTS)
-    .map((name) => ({ name, values: drafts.peek(name, ticketDraft) }));
-  return stored.find(({ values }) => values) ?? { name: NEW_TICKET_DRAFTS + randomUUID(), values: undefined };
-}
+const findDraft = () => findTicketDraft() ?? { name: NEW_TICKET_DRAFTS + randomUUID(), values: undefined };
 
 /** The form of a new ticket. It starts from what the server refused, or what was being typed when the app was closed. */
 export function useTicketForm(onQueued: (ticketId: string) => void) {
@@ -41,7 +36,7 @@ export function useTicketForm(onQueued: (ticketId: string) => void) {
     return () => {
       stop();
       const abandoned = queued.current ? [] : getValues('attachments');
-      Promise.all([drafts.remove([name]), discardAttachments(abandoned)]).catch(console.warn);
+      Promise.all([removeTicketDraft(name), discardAttachments(abandoned)]).catch(console.warn);
     };
   }, [name, subscribe, getValues]);
 

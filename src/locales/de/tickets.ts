@@ -53,6 +53,10 @@ export const tickets: typeof english = {
     readers: 'Nur Sie und der Support der Zentrale können dieses Ticket lesen.',
     submit: 'Ticket senden',
   },
+  draft: {
+    message: 'Eines Ihrer Tickets wurde nicht gesendet. Es ist als Entwurf gespeichert.',
+    open: 'Entwurf öffnen',
+  },
   queue: {
     title: 'Ticket-Eingang',
     search: 'Nummer oder Betreff',

@@ -50,6 +50,10 @@ export const tickets = {
     readers: 'Only you and head office’s support agents can read this ticket.',
     submit: 'Send ticket',
   },
+  draft: {
+    message: 'A ticket of yours has not been sent. It is kept as a draft.',
+    open: 'Open the draft',
+  },
   queue: {
     title: 'Ticket queue',
     search: 'Number or subject',

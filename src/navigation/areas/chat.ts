@@ -3,6 +3,7 @@ import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import { ChatWidget } from '@/components/chat/chat-widget';
 import { useUnreadTotal } from '@/hooks/chat/use-chats';
 import { queuedMessage } from '@/services/chat/send';
+import { queuedRead } from '@/services/chat/unread';
 
 import type { AppArea } from '../area';
 import { lazyScreen } from '../lazy-screen';
@@ -49,6 +50,6 @@ export const chat: AppArea = {
       component: lazyScreen('ChatDetailsScreen'),
     },
   ],
-  outbox: [queuedMessage],
+  outbox: [queuedMessage, queuedRead],
   widgets: [{ access: 'staff', component: ChatWidget }],
 };

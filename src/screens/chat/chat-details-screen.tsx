@@ -23,7 +23,7 @@ export function ChatDetailsScreen({ route, navigation }: RouteProps<'ChatDetails
   const conversationId = route.params.id;
   const query = useConversation(conversationId);
   const { name, partner } = useChatName(query.data);
-  const { muted, setMuted } = useMuting(conversationId);
+  const { muted, loading, setMuted } = useMuting(conversationId);
   const locationName = useLocationName();
   const manages = useMe().id === query.data?.ownerId;
   const [renaming, setRenaming] = useState(false);
@@ -60,7 +60,13 @@ export function ChatDetailsScreen({ route, navigation }: RouteProps<'ChatDetails
             badges={partner && <RoleBadges roles={partner.roles} />}
           />
           <Card>
-            <SwitchRow label={t('chat.mute')} hint={t('chat.muteHint')} value={muted} onChange={setMuted} />
+            <SwitchRow
+              label={t('chat.mute')}
+              hint={t('chat.muteHint')}
+              value={muted}
+              onChange={setMuted}
+              disabled={loading}
+            />
           </Card>
           {chat.type === 'group' && (
             <>

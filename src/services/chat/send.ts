@@ -4,13 +4,22 @@ import { message, type Message } from '@domain/chat/message';
 
 import { createMessage, messageSource } from '@/api-client/chat';
 
+import {
+  changeDraft,
+  currentDraft,
+  isBlank,
+  NO_DRAFT,
+  returnToDraft,
+  type ComposerDraft,
+} from '../composer-drafts';
 import type { OutboxItem, OutboxKind } from '../outbox/kind';
 import { enqueue } from '../outbox/outbox';
-import { changeDraft, isBlank, NO_DRAFT, returnToDraft, useChatDrafts, type ChatDraft } from './drafts';
 
 export type Typed = Pick<Message, 'conversationId' | 'text'>;
 
 export const threadOf = (conversationId: string) => `chat/${conversationId}`;
+
+export const chatDraftName = threadOf;
 
 /** The message that an item of the outbox will become. */
 export const asMessage = ({
@@ -36,10 +45,10 @@ export const queuedMessage: OutboxKind<Typed> = {
   arrived: async ({ id, payload }) => (await messageSource(payload.conversationId, id).read()) !== null,
   scope: ({ id, payload }) => ({ kind: 'message', id, parentId: payload.conversationId }),
   rescue: ({ payload: { conversationId, text }, attachments }) =>
-    returnToDraft(conversationId, { text, attachments }),
+    returnToDraft(chatDraftName(conversationId), { text, attachments }),
 };
 
-async function queue(conversationId: string, { text, attachments }: ChatDraft): Promise<void> {
+async function queue(conversationId: string, { text, attachments }: ComposerDraft): Promise<void> {
   try {
     const payload = { conversationId, text };
     await enqueue(queuedMessage, {
@@ -49,18 +58,18 @@ async function queue(conversationId: string, { text, attachments }: ChatDraft): 
       attachments,
     });
   } catch (error) {
-    await returnToDraft(conversationId, { text, attachments }).catch(console.warn);
+    await returnToDraft(chatDraftName(conversationId), { text, attachments }).catch(console.warn);
     throw error;
   }
 }
 
 /** Sends what stands in the composer. A message holds one photo, so each further one becomes a message of its own. */
 export async function sendDraft(conversationId: string): Promise<void> {
-  const draft = useChatDrafts.getState()[conversationId];
-  if (!draft || isBlank(draft)) return;
+  const draft = currentDraft(chatDraftName(conversationId));
+  if (isBlank(draft)) return;
   const queued = [
     { text: draft.text.trim(), attachments: draft.attachments.slice(0, 1) },
     ...draft.attachments.slice(1).map((photo) => ({ text: '', attachments: [photo] })),
   ].map((part) => queue(conversationId, part));
-  await Promise.all([...queued, changeDraft(conversationId, () => NO_DRAFT)]);
+  await Promise.all([...queued, changeDraft(chatDraftName(conversationId), NO_DRAFT)]);
 }

@@ -7,9 +7,10 @@ import {
 
 import { commentSource, createComment, createTicket, ticketSource } from '@/api-client/tickets';
 
-import { drafts } from '../drafts';
+import { joinDrafts, returnToDraft } from '../composer-drafts';
 import type { OutboxKind } from '../outbox/kind';
-import { commentDraftName, NEW_TICKET_DRAFTS, restoreCommentDraft } from './drafts';
+import { waitingOf } from '../outbox/outbox';
+import { commentDraftName, keepRefusedTicket } from './drafts';
 
 /** A ticket and its comments go out in order. */
 export const threadOf = (ticketId: string) => `ticket/${ticketId}`;
@@ -20,7 +21,14 @@ export const queuedTicket: OutboxKind<TicketDetails> = {
   send: createTicket,
   arrived: async ({ id, userId }) => (await ticketSource(id).read())?.creatorId === userId,
   scope: ({ id }) => ({ kind: 'ticket', id }),
-  rescue: ({ id, payload, attachments }) => drafts.write(NEW_TICKET_DRAFTS + id, { ...payload, attachments }),
+  rescue({ id, payload, attachments }) {
+    // The comments behind it will have no ticket to return to, so they join its description.
+    const all = joinDrafts([
+      { text: payload.description, attachments },
+      ...waitingOf(queuedComment, threadOf(id)).map((item) => ({ ...item, text: item.payload.text })),
+    ]);
+    return keepRefusedTicket(id, { ...payload, description: all.text, attachments: all.attachments });
+  },
 };
 
 export const queuedComment: OutboxKind<CommentDetails> = {
@@ -30,5 +38,5 @@ export const queuedComment: OutboxKind<CommentDetails> = {
   arrived: async ({ id, userId }) => (await commentSource(id).read())?.authorId === userId,
   scope: ({ id, payload }) => ({ kind: 'comment', id, parentId: payload.ticketId }),
   rescue: ({ payload: { ticketId, internal, text }, attachments }) =>
-    restoreCommentDraft(commentDraftName(ticketId, internal), { text, attachments }),
+    returnToDraft(commentDraftName(ticketId, internal), { text, attachments }),
 };
