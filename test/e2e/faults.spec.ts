@@ -48,8 +48,6 @@ test('a full device still reads, says why it cannot send, and keeps what was typ
   const { mia, editor, path, sent, fieldOf } = await addShop(backend);
   const page = await device(mia, { path });
   const noRoom = text(page, /^This device has no storage left/);
-  // In a browser, FlashList may still measure a row that has just gone. It throws in a timer, and the list stays intact.
-  expectConsoleError(page, /not enough layouts/);
   await expect(text(page, 'No messages yet')).toBeVisible();
   await goOffline(page);
   await say(page, 'Before');

@@ -11,6 +11,7 @@ import type { Paged } from '@/hooks/data/use-paged-list';
 import { tick } from '@/lib/feedback';
 import { useOnline } from '@/stores/connection';
 
+import { ListCell } from '../templates/list-cell';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { MessageLine } from './message-line';
@@ -81,6 +82,7 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
     <>
       <FlashList
         ref={list}
+        CellRendererComponent={ListCell}
         testID="messages"
         data={rows}
         keyExtractor={keyOf}

@@ -13,6 +13,7 @@ import { useOnline } from '@/stores/connection';
 import { Button } from '../ui/button';
 import { Divider } from '../ui/card';
 import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
+import { ListCell } from './list-cell';
 import { Pending } from './loaded';
 import { column } from './page';
 
@@ -65,6 +66,7 @@ export function RecordList<Row extends { id: string }>({
   return (
     <FlashList
       ref={list}
+      CellRendererComponent={ListCell}
       data={query.data}
       keyExtractor={({ id }, index) => (reorders ? String(index) : id)}
       renderItem={({ item, index }) => (

@@ -1,0 +1,15 @@
+import { useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/**
+ * The cell of a FlashList. A browser reports a layout a moment late, to the handler of the row that the cell held
+ * then. If the list has shrunk since, FlashList throws, so only the present handler gets it.
+ */
+export function ListCell({ onLayout, ...props }: ViewProps) {
+  const present = useRef(onLayout);
+  useLayoutEffect(() => {
+    present.current = onLayout;
+    return () => void (present.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => present.current?.(event)} />;
+}
