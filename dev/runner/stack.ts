@@ -8,7 +8,6 @@ import { ports } from '../emulator-env';
 import { LOOPBACK } from '../ports';
 import { requireFreePort, requireProgram } from './checks';
 import { startEmulators } from './emulators';
-import { joinRules } from './join-rules';
 import { answers, atExit, startService } from './processes';
 
 export async function checkMachine(): Promise<void> {
@@ -50,7 +49,6 @@ export async function bundleDevFunctions({ watch = false } = {}): Promise<string
 
 /** Starts the emulators and the mail server, with their logs and mails in `folder`. */
 export async function startStack(folder: string, functions?: string, args?: string[]): Promise<void> {
-  joinRules();
   await Promise.all([
     startMailServer(folder),
     startEmulators({ ports, functions, args, log: join(folder, 'emulators.log') }),

@@ -1,5 +1,0 @@
-    // ── Imports of people ──
-
-    match /imports/{importId} {
-      allow read: if isAdmin();
-    }

@@ -1,5 +1,0 @@
-    // ── Importing manuals ──
-
-    match /manualImports/{userId} {
-      allow get: if isEditor() && isUser(userId);
-    }
