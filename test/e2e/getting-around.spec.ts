@@ -70,8 +70,11 @@ test('a double tap, the browser’s Back and a resized window lose nothing', asy
   await resizeToAndFro();
   await page.reload();
   await expect(field(page, 'Write a reply')).toBeVisible();
-  await resizeToAndFro();
+  await row(page, /^Notifications/).click();
+  await page.setViewportSize(LAPTOP);
+  await expect(page.getByRole('navigation')).toBeVisible();
   await button(page, 'Back').click();
+  await expect(page).toHaveURL(/tickets\?open=/);
 
   await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -37,9 +38,11 @@ export function SplitView({
 export function OwnScreenOrPane({ tab, id, children }: { tab: SplitTab; id: string; children: ReactNode }) {
   const navigation = useAppNavigation();
   const { wide } = useLayout();
+  // Moving would close any screen above this one.
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (wide) navigation.popTo('Tabs', { screen: tab, params: { open: id } });
-  }, [wide, navigation, tab, id]);
+    if (wide && inFront) navigation.popTo('Tabs', { screen: tab, params: { open: id } });
+  }, [wide, inFront, navigation, tab, id]);
   return wide ? <Ground /> : children;
 }
 
