@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { queuedRead } from '@/services/chat/unread';
 import { countUnsavedCourses } from '@/services/learning/course-editor';
 import { signOut } from '@/services/session';
 import { confirm } from '@/stores/confirm';
@@ -9,7 +10,9 @@ import { useOutbox } from '@/stores/outbox';
 export function useSignOut() {
   const { t } = useTranslation();
   return async () => {
-    const count = useOutbox.getState().items.length + countUnsavedCourses();
+    // A chat's read mark is nothing that the person wrote.
+    const written = useOutbox.getState().items.filter(({ kind }) => kind !== queuedRead.name);
+    const count = written.length + countUnsavedCourses();
     const unsent = count > 0 ? `${t('outbox.lostBySigningOut', { count })} ` : '';
     const question = {
       title: t('auth.signOut.title'),
