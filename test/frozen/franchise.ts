@@ -1,4 +1,5 @@
 import { storeFile } from '@server/files/store';
+import { keepTalliesReady } from '@server/reports/tally';
 
 import { addSampleFranchise } from '../../dev/sample';
 import { expect } from '../e2e/support/test';
@@ -9,7 +10,7 @@ export async function expectServerIdle(db) {
     await expect.poll(async () => (await db.collection(queue).get()).size, queue).toBe(0);
 }
 
-/** The sample franchise, and what it lacks: a photo, both imports, a change of roles, a deletion and a request for one. */
+/** The sample franchise, with the kinds of record that it lacks. */
 export async function addWholeFranchise() {
   const franchise = await addSampleFranchise();
   const { backend, admin, editor, member, guest, colleagues } = franchise;
@@ -19,13 +20,13 @@ export async function addWholeFranchise() {
   const photo = await store(member, 'person', { name: 'me.png' }, await picture(60, 60).png().toBuffer());
   await backend.call(member, 'files.setPhoto', { photoUrl: photo.url });
 
-  const file = Buffer.from('email,name\nada@example.com,Ada Brandt (sample)').toString('base64');
-  await backend.call(admin, 'people.startImport', { importId: 'starters', file });
-
   const chapters = Buffer.from('# Fire drill\n\nMeet in the yard.\n\n# Lost keys\n\nCall head office.');
   await store(editor, 'temporary', { id: 'house-rules', name: 'House rules.md' }, chapters);
   const choices = { split: true, name: 'House rules', categoryId: null };
   await backend.call(editor, 'wordImport.start', { fileId: 'house-rules', choices });
+
+  const closed = await backend.call(admin, 'people.saveLocation', { name: 'Kiel Hafen', region: 'North' });
+  await backend.call(admin, 'people.deleteLocation', closed);
 
   const leaver = colleagues[1];
   for (const { id: userId } of [leaver, guest])
@@ -36,5 +37,6 @@ export async function addWholeFranchise() {
 
   await backend.call(admin, 'people.update', { userId: editor.id, roles: ['editor', 'agent', 'admin'] });
   await expectServerIdle(backend.db);
+  await keepTalliesReady(backend.ctx);
   return franchise;
 }

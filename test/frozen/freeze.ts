@@ -6,10 +6,27 @@ import { exportStorage, unsentKinds } from './device';
 import { exportDocuments } from './firestore';
 import { writeVersion } from './folder';
 import { addWholeFranchise, expectServerIdle } from './franchise';
-import { expectScreens, follow } from './screens';
+import { darkTheme, expectScreens, follow } from './screens';
 import { storyOf, TYPED } from './story';
 
 const OF_THIS_MACHINE = /localhost|127\.0\.0\.1|blob:|file:\/\/|(access|refresh|id)Token/;
+
+async function choose(page, label, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await chooser).setFiles(file);
+}
+
+async function importPeople(page) {
+  const rows = 'email,name\nada@example.com,Ada Brandt (sample)\nben@example.com,Ben Winter (sample)';
+  await choose(page, 'Choose a file', {
+    name: 'starters.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(rows),
+  });
+  await button(page, 'Import 2 people').click();
+  await expect(text(page, 'The import is complete')).toBeVisible();
+}
 
 async function workOffline(page, paths) {
   await goOffline(page);
@@ -19,10 +36,8 @@ async function workOffline(page, paths) {
   await button(page, 'Confirm read').click();
 
   await follow(page, paths.team);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Attach a photo').click();
   const buffer = await picture().png().toBuffer();
-  await (await chooser).setFiles({ name: TYPED.photo, mimeType: 'image/png', buffer });
+  await choose(page, 'Attach a photo', { name: TYPED.photo, mimeType: 'image/png', buffer });
   await expect(text(page, TYPED.photo)).toBeVisible();
   await say(page, TYPED.message);
   await field(page, 'Message').fill(TYPED.draft);
@@ -46,10 +61,13 @@ async function workOffline(page, paths) {
 
 test('freeze what this release stores', async ({ backend: { db }, device }) => {
   const franchise = await addWholeFranchise();
+  await importPeople(await device(franchise.admin, { path: '/people/import' }));
   const { paths, seenBefore, expected } = await storyOf(franchise);
 
   const page = await device(franchise.member);
   await expectScreens(page, seenBefore);
+  await follow(page, '/profile');
+  await darkTheme(page).click();
   await workOffline(page, paths);
   await expectServerIdle(db);
 

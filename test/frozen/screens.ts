@@ -1,5 +1,7 @@
 import { expect, text } from '../e2e/support/test';
 
+export const darkTheme = (page) => page.getByRole('radio', { name: 'Dark', exact: true });
+
 /** Opens an address without restarting the app. */
 export const follow = (page, path) =>
   page.evaluate((address) => {
@@ -9,8 +11,9 @@ export const follow = (page, path) =>
 
 /** Opens each address in turn, and finds its texts there, and a picture if it has one. */
 export async function expectScreens(page, screens) {
-  for (const [path, { texts, picture }] of Object.entries(screens)) {
+  for (const [path, { search, texts, picture }] of Object.entries(screens)) {
     await follow(page, path);
+    if (search) await page.getByRole('searchbox').fill(search);
     for (const content of texts)
       await expect(text(page, content).first(), `${path}: ${content}`).toBeVisible();
     if (!picture) continue;

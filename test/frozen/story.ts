@@ -41,6 +41,7 @@ export async function storyOf({ backend: { db }, member, editor }) {
     '/courses/hygiene': shows('before their first shift', 'Clean hands'),
     '/courses/first-day': shows('One short film', 'Washing hands'),
     '/courses/coffee/lessons/milk': shows('How hot is milk for a cappuccino?'),
+    '/search': { search: 'spelt', texts: ['Three new loaves join the range'] },
     '/inbox': shows('Window posters arrived in the wrong size'),
     '/profile': withPicture(member.email, 'Hamburg Altona'),
   });
