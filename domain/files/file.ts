@@ -10,7 +10,7 @@ export const CHUNK = 960 * 1024;
 /** The most that one request carries of a file that travels in parts. */
 export const PART_MAX = 4 * CHUNK;
 
-export const FILE_NAME_MAX = 255;
+const FILE_NAME_MAX = 255;
 
 /** The name as it was, without what could make it a path, break a header or hide its ending. */
 export const fileName = z

@@ -20,7 +20,7 @@ export type CardReview = z.infer<typeof cardReview>;
 
 /** `reviews/{courseId_lessonId_userId}` */
 export const lessonReviews = learnerLesson.extend({ cards: z.record(partId, cardReview) });
-export type LessonReviews = z.infer<typeof lessonReviews>;
+type LessonReviews = z.infer<typeof lessonReviews>;
 type Reviews = LessonReviews['cards'];
 
 export const supersedes = (review: CardReview, other: CardReview | undefined) =>

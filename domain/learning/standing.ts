@@ -5,7 +5,7 @@ import { hasAccess } from '../people/roles';
 import type { DirectoryEntry } from '../people/user';
 import { partId } from './course';
 
-export const STARTED_STATES = ['underWay', 'complete', 'passed'] as const;
+const STARTED_STATES = ['underWay', 'complete', 'passed'] as const;
 export const COURSE_STATES = ['notStarted', ...STARTED_STATES] as const;
 export type CourseState = (typeof COURSE_STATES)[number];
 

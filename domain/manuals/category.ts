@@ -27,7 +27,7 @@ export const childrenOf = (all: Category[], parentId: string | null) =>
   all.filter((category) => category.parentId === parentId);
 
 /** The way from the top down to a category, itself included. */
-export function pathTo(all: Category[], categoryId: string | null): Category[] {
+function pathTo(all: Category[], categoryId: string | null): Category[] {
   const found = all.find((category) => category.id === categoryId);
   return found ? [...pathTo(all, found.parentId), found] : [];
 }

@@ -5,7 +5,7 @@ import { id, millis } from '../common/fields';
 import { categoryDetails } from './category';
 import { CHANGE_NOTE_MAX, manualId, versionKey } from './manual';
 
-export const RELEASE_TOGETHER_MAX = 500;
+const RELEASE_TOGETHER_MAX = 500;
 
 /** What an editor decides when releasing. */
 export const releaseDetails = z.object({

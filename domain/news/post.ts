@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { id, instant } from '../common/fields';
 import { audience } from './audience';
 
-export const POST_STATUSES = ['draft', 'scheduled', 'published', 'archived'] as const;
+const POST_STATUSES = ['draft', 'scheduled', 'published', 'archived'] as const;
 export type PostStatus = (typeof POST_STATUSES)[number];
 
 /** How much of its body a published post carries, so that a list of long posts stays small. */

@@ -19,7 +19,6 @@ export const receipt = z.object({
   readAt: instant,
   confirmations,
 });
-export type Receipt = z.infer<typeof receipt>;
 
 /** The id of a person's receipt for a post, and of their required read. */
 export const readId = (postId: string, userId: string) => `${postId}_${userId}`;

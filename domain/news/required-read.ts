@@ -12,7 +12,6 @@ const period = z.object({
   locationId: id.nullable(),
   revision: z.number(),
 });
-export type Period = z.infer<typeof period>;
 
 /**
  * `requiredReads/{postId_userId}`: the server's record of what one person owes for one post. The flat fields say how

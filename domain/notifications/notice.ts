@@ -2,7 +2,7 @@ import type { Locale } from '../common/fields';
 import type { NotifyArea } from '../people/user';
 
 /** What a notice may mention. It never holds chat or comment text. */
-export interface NoticeFacts {
+interface NoticeFacts {
   /** The title of the record that the notice points to. */
   subject: string;
   /** The name of whoever caused it, looked up when the notice is shown. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, line } from '../common/fields';
 
-export const REASON_MAX = 500;
+const REASON_MAX = 500;
 
 export const rejection = z.object({ reason: line(1, REASON_MAX) });
 

@@ -11,7 +11,7 @@ export const wordingFacts = postRevision.pick({
   asksToConfirm: true,
   createdAt: true,
 });
-export type WordingFacts = z.infer<typeof wordingFacts>;
+type WordingFacts = z.infer<typeof wordingFacts>;
 
 /** How a required post stands now, or stood at a past moment. */
 export interface ReadReport extends Progress {

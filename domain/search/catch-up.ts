@@ -1,7 +1,7 @@
 import { chunked } from '../common/lists';
 
 /** How many of the latest posts the search covers. */
-export const POSTS_SEARCHED = 2000;
+const POSTS_SEARCHED = 2000;
 const PAGE = 200;
 
 interface Dated {

@@ -5,7 +5,7 @@ import { columnNamed, type ColumnName } from './vocabulary';
 
 /** How many rows of titles and notes may stand above the headings. */
 export const TITLE_ROWS_MAX = 30;
-export const COLUMNS_MAX = 200;
+const COLUMNS_MAX = 200;
 
 /** A row of a table that is not empty. */
 export interface Line {

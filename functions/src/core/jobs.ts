@@ -18,7 +18,7 @@ export const JOB_MEMORY = '2GiB';
 export const TURN = 2 * MINUTE;
 
 /** So many attempts at one step take half an hour. The job is never given up: a corrected release finishes it. */
-export const STUCK_AFTER = 4;
+const STUCK_AFTER = 4;
 
 const jobRecord = z.object({
   kind: z.string(),

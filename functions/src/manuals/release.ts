@@ -21,7 +21,7 @@ async function readVersions(ctx: Context, tx: Transaction, ids: string[]): Promi
 }
 
 /** Releases drafts and withdraws the versions before them. It reads first, so the transaction must not have written yet. */
-export async function releaseDrafts(
+async function releaseDrafts(
   ctx: Context,
   tx: Transaction,
   drafts: Manual[],

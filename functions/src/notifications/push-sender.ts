@@ -1,6 +1,6 @@
 import type { Device, PushMessage } from '@domain/notifications/inbox';
 
-export interface PushDelivery {
+interface PushDelivery {
   device: Device;
   /** The inbox entry that this push announces. A sender can use it as the collapse key. */
   entryId: string;

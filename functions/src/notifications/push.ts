@@ -17,7 +17,7 @@ export interface Announcement extends Pick<InboxEntry, 'kind' | 'subject' | 'act
 export const entryId = (key: string, userId: string) => `${key}_${userId}`;
 
 /** The devices on which push can reach these people: none without a sender. */
-export async function pushDevices(ctx: Context, userIds: string[]): Promise<Device[]> {
+async function pushDevices(ctx: Context, userIds: string[]): Promise<Device[]> {
   if (!ctx.pushSender) return [];
   const pages = await Promise.all(
     chunked(userIds, IN_MAX).map((ids) => ctx.db.collection('devices').where('userId', 'in', ids).get()),

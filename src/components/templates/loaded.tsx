@@ -33,7 +33,7 @@ export function Failed({ error, retry }: { error: unknown; retry: () => unknown 
 }
 
 /** A spinner that offers a retry once it has turned for long. */
-export function Waiting({ retry }: { retry?: () => unknown }) {
+function Waiting({ retry }: { retry?: () => unknown }) {
   const { t } = useTranslation();
   const slow = useSettled(true, SLOW_AFTER, false);
   return (

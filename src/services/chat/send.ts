@@ -19,6 +19,7 @@ export type Typed = Pick<Message, 'conversationId' | 'text'>;
 
 export const threadOf = (conversationId: string) => `chat/${conversationId}`;
 
+/** @alias */
 export const chatDraftName = threadOf;
 
 /** The message that an item of the outbox will become. */

@@ -9,7 +9,7 @@ import type { OutboxKind, Waiting } from './kind';
 export const OUTBOX_PREFIX = 'outbox:';
 
 /** The part of the account's storage that the outbox needs. */
-export interface OutboxStorage {
+interface OutboxStorage {
   list(start: string): [key: string, text: string][];
   load(start: string): Promise<[key: string, text: string][]>;
   set(key: string, text: string): Promise<void>;

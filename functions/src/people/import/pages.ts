@@ -14,7 +14,6 @@ const KEPT_FOR = 3 * DAY;
 const pendingRow = importRow
   .pick({ email: true, displayName: true, roles: true, locale: true })
   .extend({ locationId: id.nullable(), userId: id.nullable() });
-export type PendingRow = z.infer<typeof pendingRow>;
 
 /** `importPages/{runId_number}`: rows that wait for their turn. The commit that applies a page deletes it. */
 export const importPage = z.object({ rows: z.array(pendingRow), usualLocale: locale });
