@@ -17,12 +17,14 @@ async function addLogin({ ctx: { auth }, db }, uid) {
   return login;
 }
 
+const plain = (value) => value?.toMillis?.() ?? value;
+
 /** Names a collection once for each of its documents that has the given fields. */
 async function arrivals(db, unsent) {
   const found = Object.entries(unsent).map(async ([collection, fields]) => {
     const { docs } = await db.collection(collection).get();
     const matches = (doc) =>
-      Object.entries(fields).every(([name, value]) => isDeepStrictEqual(doc.get(name), value));
+      Object.entries(fields).every(([name, value]) => isDeepStrictEqual(plain(doc.get(name)), value));
     return docs.filter(matches).map(() => collection);
   });
   return (await Promise.all(found)).flat();

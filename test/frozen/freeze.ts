@@ -1,6 +1,6 @@
 import { say } from '../e2e/support/chat';
 import { expectOffline, goOffline } from '../e2e/support/network';
-import { button, expect, field, test, text } from '../e2e/support/test';
+import { button, expect, expectConsoleError, field, test, text } from '../e2e/support/test';
 import { picture } from '../support/files';
 import { exportStorage, unsentKinds } from './device';
 import { exportDocuments } from './firestore';
@@ -29,6 +29,13 @@ async function importPeople(page) {
 }
 
 async function workOffline(page, paths) {
+  await expect.poll(() => unsentKinds(page)).toEqual([]);
+  // Writes fail first, so that an unread chat still loads and its read mark stays behind.
+  expectConsoleError(page, /net::ERR_/);
+  await page.route(/Write\/channel/, (route) => route.abort());
+  await follow(page, paths.unreadChat);
+  await expect.poll(() => unsentKinds(page)).toEqual(['chatRead']);
+
   await goOffline(page);
   await expectOffline(page);
 
@@ -56,7 +63,7 @@ async function workOffline(page, paths) {
 
   await expect
     .poll(() => unsentKinds(page))
-    .toEqual(['comment', 'learning.progress', 'learning.review', 'message', 'receipt', 'ticket']);
+    .toEqual(['chatRead', 'comment', 'learning.progress', 'learning.review', 'message', 'receipt', 'ticket']);
 }
 
 test('freeze what this release stores', async ({ backend: { db }, device }) => {

@@ -19,10 +19,17 @@ export async function storyOf({ backend: { db }, member, editor }) {
     (await db.collection(collection).where(name, '==', value).get()).docs[0].id;
   const recall = await idOf('news', 'title', 'Recall: sesame from Nordsaat');
   const team = await idOf('conversations', 'title', 'Team Altona');
+  const managers = await idOf('conversations', 'title', 'Store managers');
+  const lastReadAt = (await db.doc(`conversations/${managers}`).get()).get('lastMessageAt').toMillis();
   const terminal = await idOf('tickets', 'subject', 'Card terminal keeps losing its connection');
   const invoice = await idOf('tickets', 'subject', 'Flour invoiced twice');
   const [coldChain] = (await idOf('manuals', 'title', 'The cold chain')).split('_');
-  const paths = { recall: `/news/${recall}`, team: `/chat/${team}`, lesson: '/courses/hygiene/lessons/cold' };
+  const paths = {
+    recall: `/news/${recall}`,
+    team: `/chat/${team}`,
+    unreadChat: `/chat/${managers}`,
+    lesson: '/courses/hygiene/lessons/cold',
+  };
   const lesson = { userId: member.id, courseId: 'hygiene', lessonId: 'cold' };
 
   const memberScreens = (typed) => ({
@@ -55,6 +62,7 @@ export async function storyOf({ backend: { db }, member, editor }) {
       unsent: {
         [`conversations/${team}/messages`]: { senderId: member.id, text: TYPED.message },
         files: { uploaderId: member.id, 'scope.parentId': team },
+        chatReads: { userId: member.id, conversationId: managers, lastReadAt },
         tickets: { creatorId: member.id, subject: TYPED.ticket, pending: false },
         comments: { authorId: member.id, text: TYPED.comment, pending: false },
         receipts: { userId: member.id, postId: recall, revision: 2 },
