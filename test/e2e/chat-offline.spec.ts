@@ -130,6 +130,10 @@ test('after signing out with an unsent message, a guest finds nothing on the pho
   await expect(text(page, 'Left, right.')).toBeVisible();
   await page.goto(path);
   await expect(text(page, 'No messages yet')).toBeVisible();
+  const devices = async () =>
+    (await backend.db.collection('devices').get()).docs.map((saved) => saved.data());
+  await expect.poll(devices).toMatchObject([{ userId: mia.id }]);
+  const [{ pushToken }] = await devices();
   await goOffline(page);
   await say(page, secrets[2]);
   expect(await held()).toEqual(secrets);
@@ -144,6 +148,7 @@ test('after signing out with an unsent message, a guest finds nothing on the pho
   await signIn(page, guest);
   await tab(page, 'News').click();
   await expect(text(page, 'No news yet')).toBeVisible();
+  await expect.poll(devices).toMatchObject([{ userId: guest.id, pushToken }]);
 
   await goOffline(page);
   for (const address of ['/news/bonus', `/manuals/${manualId}`, path]) {

@@ -73,6 +73,7 @@ test('three of five is 60% and failed, offers the lessons to repeat, and reaches
 
   await page.goto('/my-progress');
   await expect(page.getByRole('group', { name: 'Best score: 60%' })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Last attempt: \d+ \w+ \d{4}$/ })).toBeVisible();
   await expect(text(page, 'Repeat 2 lessons, then take the test again.')).toBeVisible();
   await expect(text(page, '7 cards are due')).toBeVisible();
   await inspect(page, 'learning-progress');

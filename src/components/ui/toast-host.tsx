@@ -59,9 +59,19 @@ const config: ToastConfig = {
 
 const BELOW_HEADER = 64;
 
+/** Like sheets and dialogs, a toast appears without moving, which also suits those who asked for reduced motion. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   useEffect(() => keepUnreadToast, []);
-  return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />;
+  return (
+    <Toast
+      config={config}
+      animationConfig={AT_ONCE}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + BELOW_HEADER}
+    />
+  );
 }
 
 // Taps go through a toast, so that it never stands between a person and their next step.
