@@ -68,6 +68,8 @@ export function RecordList<Row extends { id: string }>({
       ref={list}
       CellRendererComponent={ListCell}
       data={query.data}
+      // A search draws all its rows anew at each keystroke, so it draws few beyond those in view.
+      drawDistance={topWith === undefined ? undefined : 50}
       keyExtractor={({ id }, index) => (reorders ? String(index) : id)}
       renderItem={({ item, index }) => (
         <View style={cell}>
