@@ -11,7 +11,7 @@ import type { Paged } from '@/hooks/data/use-paged-list';
 import { tick } from '@/lib/feedback';
 import { useOnline } from '@/stores/connection';
 
-import { ListCell } from '../templates/list-cell';
+import { DRAW_DISTANCE, ListCell } from '../templates/list-cell';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { MessageLine } from './message-line';
@@ -85,6 +85,7 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
         CellRendererComponent={ListCell}
         testID="messages"
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}

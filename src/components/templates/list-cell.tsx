@@ -1,6 +1,9 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+/** How far beyond the visible rows a list draws. FlashList's default in a browser is twice this, and slower to open. */
+export const DRAW_DISTANCE = 250;
+
 /**
  * The cell of a FlashList. A browser reports a layout a moment late, to the handler of the row that the cell held
  * then. If the list has shrunk since, FlashList throws, so only the present handler gets it.

@@ -13,7 +13,7 @@ import { useOnline } from '@/stores/connection';
 import { Button } from '../ui/button';
 import { Divider } from '../ui/card';
 import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
-import { ListCell } from './list-cell';
+import { DRAW_DISTANCE, ListCell } from './list-cell';
 import { Pending } from './loaded';
 import { column } from './page';
 
@@ -69,7 +69,7 @@ export function RecordList<Row extends { id: string }>({
       CellRendererComponent={ListCell}
       data={query.data}
       // A search draws all its rows anew at each keystroke, so it draws few beyond those in view.
-      drawDistance={topWith === undefined ? undefined : 50}
+      drawDistance={topWith === undefined ? DRAW_DISTANCE : 50}
       keyExtractor={({ id }, index) => (reorders ? String(index) : id)}
       renderItem={({ item, index }) => (
         <View style={cell}>
