@@ -21,8 +21,15 @@ export function startMetro(folder: string, host: string | undefined): Promise<vo
       '--port',
       `${ports.app}`,
     ],
-    // CI would turn reloading off.
-    env: { ...offlineExpo, CI: undefined, BROWSER: 'none', REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    env: {
+      ...offlineExpo,
+      // CI would turn reloading off.
+      CI: undefined,
+      // One bundle, or the first tap on a tab would wait for a second build.
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
     log: join(folder, 'app.log'),
     async isReady() {
       const script = /<script src="([^"]+)"/.exec(await (await fetch(origin)).text())?.[1];
