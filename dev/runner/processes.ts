@@ -33,6 +33,7 @@ function fail(error: unknown): Promise<never> {
 export function runProgram(main: () => Promise<number>, codeWhenInterrupted = 130): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
     process.on(signal, () => void stop(codeWhenInterrupted));
+  process.on('uncaughtException', (error) => void fail(error));
   main().then(stop, fail);
 }
 
