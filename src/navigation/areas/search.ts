@@ -1,5 +1,4 @@
 import { usePostCopyGuard } from '@/hooks/search/use-post-copy-guard';
-import { loadEngine } from '@/services/search/engine';
 
 import type { AppArea } from '../area';
 import { lazyScreen } from '../lazy-screen';

@@ -1,10 +1,9 @@
 import { create } from 'zustand';
 
 import { hitId, type SearchKind, type SearchText } from '@domain/search/hit';
-import type { SearchIndex } from '@domain/search/search-index';
+import { SearchIndex } from '@domain/search/search-index';
 
 import { onTeardown } from '../teardown';
-import { loadEngine } from './engine';
 
 /** How long indexing may run before the screen gets its turn. */
 const SLICE = 15;
@@ -54,7 +53,7 @@ function announce(): void {
 }
 
 async function work(own: typeof session): Promise<void> {
-  const index = (own.index ??= new (await loadEngine()).SearchIndex());
+  const index = (own.index ??= new SearchIndex());
   let [rested, announced] = [performance.now(), 0];
   async function rest() {
     if (performance.now() - rested < SLICE) return;
