@@ -68,6 +68,9 @@ describe('what only the server writes', () => {
     ['mail/invite_member', []],
     ['jobs/job', []],
     ['allowances/reset_member', []],
+    ['chatAnnouncements/message', []],
+    ['closedLocations/north', []],
+    ['readTallies/post', []],
   ])('%s', async (path, readers) => {
     if (!path.startsWith('directory')) await seed(path, { userId: 'member' });
     expect(await whoCan((db) => getDoc(doc(db, path)))).toEqual(readers);
