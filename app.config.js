@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const withNoBackup = require('./scripts/with-no-backup');
+
 const green = '#15803d';
 
 /** What iOS shows when it asks. "Save Image" in the share sheet needs the last one. */
@@ -21,7 +23,7 @@ const permissionTexts = {
 /** Asset paths are relative to the project that Expo runs, which is dev/ during development. */
 module.exports = ({ projectRoot }) => {
   const asset = (name) => `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
-  return {
+  return withNoBackup({
     name: 'Branchline',
     slug: 'branchline',
     scheme: 'branchline',
@@ -32,8 +34,6 @@ module.exports = ({ projectRoot }) => {
     locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
     android: {
       package: 'app.branchline',
-      // A backup would carry one person's offline copy to another device.
-      allowBackup: false,
       adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: green },
     },
     web: { output: 'single', favicon: asset('favicon.png'), themeColor: green },
@@ -46,5 +46,5 @@ module.exports = ({ projectRoot }) => {
       'expo-video',
       '@react-native-community/datetimepicker',
     ],
-  };
+  });
 };

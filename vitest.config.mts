@@ -22,7 +22,7 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['{domain,src,functions/src,test/support}/**/*.test.ts'] },
+        test: { name: 'unit', include: ['{domain,src,functions/src,scripts,test/support}/**/*.test.ts'] },
       },
       {
         extends: true,

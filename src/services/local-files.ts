@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+/** Not in the cache, which the system may purge with unsent attachments in it. `with-no-backup.js` keeps it out of backups. */
 const folder = () => new Directory(Paths.document, 'account');
 
 /** Where a file waits for the share sheet. */
