@@ -19,6 +19,7 @@ export const PAGE = 400;
 /** The most values that one `in` filter takes. */
 export const IN_MAX = 30;
 const PAGES_AT_ONCE = 25;
+const LARGEST_PAGE = 1000;
 
 /** A batch or a transaction. */
 export interface Writer {
@@ -55,11 +56,18 @@ export async function readMany<S extends z.ZodType>(
   return parseDocs(schema, await db.getAll(...ids.map((id) => db.collection(collection).doc(id))));
 }
 
-/** All of a query's documents, a page at a time. A query with `select` must select the fields that order it. */
-export async function* pagesOf(query: Query): AsyncIterable<QueryDocumentSnapshot[]> {
-  const { docs } = await query.limit(PAGE).get();
-  yield docs;
-  if (docs.length === PAGE) yield* pagesOf(query.startAfter(docs.at(-1)));
+/**
+ * All of a query's documents, a page at a time. Pages double from `size` on, so a caller who stops early has read few.
+ * A query with `select` must select the fields that order it.
+ */
+export async function* pagesOf(query: Query, size = PAGE): AsyncIterable<QueryDocumentSnapshot[]> {
+  let rest = query;
+  for (let limit = Math.min(size, LARGEST_PAGE); ; limit = Math.min(2 * limit, LARGEST_PAGE)) {
+    const { docs } = await rest.limit(limit).get();
+    yield docs;
+    if (docs.length < limit) return;
+    rest = query.startAfter(docs.at(-1));
+  }
 }
 
 /** Changes one page of a query's documents in one batch and returns their number. The change must take them out of the query. */

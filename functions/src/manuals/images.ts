@@ -4,15 +4,14 @@ import { fileUrlsIn } from '@domain/files/url';
 import { hasAccess } from '@domain/people/roles';
 
 import type { FileScopeRules } from '../core/context';
+import { pagesOf } from '../core/documents';
 import { manuals, versionsOf } from './records';
 
-/** Few at a time, since the latest version nearly always settles it. */
-const VERSIONS_AT_ONCE = 2;
-
 async function anyShows(versions: Query, url: string): Promise<boolean> {
-  const { docs } = await versions.select('body', 'version').limit(VERSIONS_AT_ONCE).get();
-  if (docs.some((version) => fileUrlsIn(String(version.get('body'))).includes(url))) return true;
-  return docs.length === VERSIONS_AT_ONCE && anyShows(versions.startAfter(docs.at(-1)), url);
+  // The latest version nearly always settles it.
+  for await (const docs of pagesOf(versions.select('body', 'version'), 1))
+    if (docs.some((version) => fileUrlsIn(String(version.get('body'))).includes(url))) return true;
+  return false;
 }
 
 /** The scope's id is the manual's stable one, so a new version keeps its images. */

@@ -11,7 +11,7 @@ import { invite, inviteMail, inviteRef, voidInvite } from '../auth/invites';
 import { spend } from '../core/allowance';
 import { audit } from '../core/audit';
 import type { Context } from '../core/context';
-import { parseDocs } from '../core/documents';
+import { pagesOf, parseDocs } from '../core/documents';
 import { defineJob } from '../core/jobs';
 import { sendMailSoon } from '../mail/delivery';
 import { allLocations } from './locations';
@@ -19,7 +19,6 @@ import { userRef } from './records';
 
 const BULK_RESENDS = { name: 'bulkResend', most: 30, per: HOUR };
 const RESEND_PAGE = 100;
-const EXPORT_PAGE = 2500;
 
 const peopleQuery = (ctx: Context, filter: PeopleFilter) =>
   conditionsOf(filter).reduce<Query>(
@@ -71,14 +70,10 @@ export async function resendInvites(ctx: Context, filter: PeopleFilter, caller: 
 export async function exportPeople(ctx: Context, filter: PeopleFilter, caller: User) {
   const query = peopleQuery(ctx, filter)
     .orderBy('sortName')
-    .select('sortName', ...Object.keys(user.shape))
-    .limit(EXPORT_PAGE);
+    .select('sortName', ...Object.keys(user.shape));
   const people: User[] = [];
-  for (let next: Query | null = query; next;) {
-    const { docs }: FirebaseFirestore.QuerySnapshot = await next.get();
+  for await (const docs of pagesOf(query))
     people.push(...parseDocs(user, docs).filter((person) => matchesFilter(filter, person)));
-    next = docs.length === EXPORT_PAGE ? query.startAfter(docs.at(-1)) : null;
-  }
   const csv = peopleCsv(people, await allLocations(ctx), caller.locale);
   const batch = ctx.db.batch();
   audit(ctx, batch, { action: 'exportedPeople', actorId: caller.id, detail: String(people.length) });

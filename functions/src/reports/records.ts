@@ -13,11 +13,9 @@ import { readerAt, type UnnamedReader } from '@domain/reports/reader';
 import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
-import { parseDocs, readMany } from '../core/documents';
+import { pagesOf, parseDocs, readMany } from '../core/documents';
 import { requirePost } from '../news/records';
 import { allLocations } from '../people/locations';
-
-const SCAN_PAGE = 1000;
 
 export async function reportedPost(ctx: Context, postId: string, tx?: Transaction): Promise<Post> {
   const post = await requirePost(ctx, postId, tx);
@@ -74,12 +72,10 @@ export async function scan<T>(
 ): Promise<T[]> {
   const ordered = records.orderBy(FieldPath.documentId());
   const found: T[] = [];
-  let [last, limit] = [after, Math.min(enough, SCAN_PAGE)];
-  do {
-    const { docs } = await (last ? ordered.startAfter(last) : ordered).limit(limit).get();
+  for await (const docs of pagesOf(after ? ordered.startAfter(after) : ordered, enough)) {
     found.push(...pick(docs));
-    [last, limit] = [docs[limit - 1]?.id, Math.min(limit * 2, SCAN_PAGE)];
-  } while (last && found.length < enough);
+    if (found.length >= enough) break;
+  }
   return found.slice(0, enough);
 }
 
