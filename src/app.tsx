@@ -10,19 +10,21 @@ import { ConfirmHost } from '@/components/ui/confirm-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSystemLook } from '@/hooks/ui/use-system-look';
 import { queryClient } from '@/lib/query-client';
-import { useTheme } from '@/lib/theme';
+import { SchemeContext, useChosenScheme } from '@/lib/theme';
 
 /** What every screen needs around it. */
 export function App({ children }: { children: ReactNode }) {
-  const { scheme } = useTheme();
-  useSystemLook();
+  const scheme = useChosenScheme();
+  useSystemLook(scheme);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <CrashBoundary>{children}</CrashBoundary>
-        <ConfirmHost />
-        <ToastHost />
+        <SchemeContext value={scheme}>
+          <CrashBoundary>{children}</CrashBoundary>
+          <ConfirmHost />
+          <ToastHost />
+        </SchemeContext>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

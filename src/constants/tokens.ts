@@ -4,8 +4,14 @@ export const radius = { small: 4, control: 6, card: 8, sheet: 12, round: 999 } a
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 44;
 
-/** From these window widths on: more table columns; then the side rail and two panes. */
-export const breakpoint = { tablet: 624, wide: 1000 } as const;
+/** From these window widths on: things side by side; more table columns; the side rail and two panes. */
+export const breakpoint = { phone: 270, tablet: 624, wide: 1000 } as const;
+
+/** A window lower than this has no room for ornament. */
+export const SHORT_WINDOW = 480;
+
+/** Draws a browser's focus ring inside its element, where no card or list can cut it off. */
+export const innerFocusRing = { outlineOffset: -2 } as const;
 
 /** How wide content may grow on a large screen. */
 export const measure = { dialog: 400, sheet: 520, reading: 760, table: 1200 } as const;
@@ -15,8 +21,8 @@ export const elevation = {
   overlay: '0 4px 12px rgba(0, 0, 0, 0.15)',
 } as const;
 
-/** How far the system's text size enlarges what is large already, or stands in a fixed space. */
-export const TIGHT_SCALE = 1.4;
+/** How far the system's text size enlarges titles and badges. Running text has no limit. */
+export const TITLE_SCALE = 2;
 
 export const typeScale = {
   display: { fontSize: 24, lineHeight: 32, fontWeight: '600' },

@@ -1,18 +1,23 @@
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { palettes, type Palette } from '@/constants/palette';
 
 import { usePreferences } from './preferences';
 
-// One value for the whole app: with a copy each, as `useColorScheme` keeps, components can end up disagreeing.
-const useSystemScheme = create(() => Appearance.getColorScheme());
-Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(colorScheme, true));
+export type Scheme = keyof typeof palettes;
 
-export function useTheme(): { scheme: 'light' | 'dark'; colors: Palette } {
+export function useChosenScheme(): Scheme {
   const chosen = usePreferences((preferences) => preferences.theme);
-  const system = useSystemScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = chosen === 'system' ? system : chosen;
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return chosen === 'system' ? system : chosen;
+}
+
+/** Every text and icon reads this, and a context costs them far less than a subscription each. */
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useTheme(): { scheme: Scheme; colors: Palette } {
+  const scheme = use(SchemeContext);
   return { scheme, colors: palettes[scheme] };
 }
 
@@ -23,6 +28,6 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
     dark: StyleSheet.create(build(palettes.dark)),
   };
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    return sheets[use(SchemeContext)];
   };
 }

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { StyleSheet, View } from 'react-native';
 
 import { Ground } from '@/components/templates/page';
 import type { Routes } from '@/constants/routes';
@@ -14,9 +13,6 @@ import { useSession } from '@/stores/session';
 import { Background } from './background';
 import { linking, stateAfterSignIn } from './linking';
 import { RootStack } from './root-stack';
-
-// In the browser this takes hidden tabs out of the page, and so out of the keyboard's reach.
-if (Platform.OS === 'web') enableScreens();
 
 function Navigation({ pushGateway }: { pushGateway: PushGateway }) {
   const { scheme, colors } = useTheme();

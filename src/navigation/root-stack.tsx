@@ -6,6 +6,7 @@ import { hasAccess } from '@domain/people/roles';
 
 import { CrashBoundary } from '@/components/templates/crash-boundary';
 import { MeContext } from '@/hooks/auth/use-me';
+import { useReducedMotion } from '@/hooks/ui/use-reduced-motion';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { UnavailableScreen } from '@/screens/home/unavailable-screen';
 import type { Routes } from '@/constants/routes';
@@ -25,9 +26,10 @@ const ResetPasswordScreen = lazyScreen('ResetPasswordScreen');
 export function RootStack() {
   const { t } = useTranslation();
   const me = use(MeContext);
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, animation }}
       UNSTABLE_router={tabsAtBottom}
       layout={({ state, navigation, children }) => (
         <Frame state={state} navigation={navigation}>

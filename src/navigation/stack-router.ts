@@ -1,10 +1,30 @@
-import type { NavigationAction, Router, StackNavigationState } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationAction,
+  type Router,
+  type StackNavigationState,
+} from '@react-navigation/native';
 
 import type { Routes } from '@/constants/routes';
 
 import { tabOf } from './destinations';
 
-type StackRouter<Action extends NavigationAction> = Router<StackNavigationState<Routes>, Action>;
+type State = StackNavigationState<Routes>;
+type StackRouter<Action extends NavigationAction> = Router<State, Action>;
+type Move = NavigationAction & { payload?: { name?: string; params?: { screen?: string } } };
+
+/**
+ * A browser follows the length of `history`: it adds an entry when that grows and goes back when it shrinks. Closing
+ * screens to reach a tab must not count as going back, or Back would skip those places and soon leave the app.
+ */
+function stepsOf({ type, payload }: Move, before: State, after: State): number {
+  const steps = after.routes.length - before.routes.length;
+  if (payload?.name !== 'Tabs' || steps >= 0) return steps;
+  // After a step of one, Back would only undo the change of tab. After more, it restores the screens.
+  if (type === 'NAVIGATE') return 2;
+  const [beneath = 'Home'] = before.routes.map(getFocusedRouteNameFromRoute);
+  return (payload.params?.screen ?? beneath) === beneath ? steps : 0;
+}
 
 /** Keeps exactly one set of tabs, at the bottom of the stack, however a link arrives. */
 export function tabsAtBottom<Action extends NavigationAction>(
@@ -24,13 +44,17 @@ export function tabsAtBottom<Action extends NavigationAction>(
       return { ...state, index: state.index + 1, routes: [tabs, ...state.routes] };
     },
     getStateForAction(state, action, options) {
-      const { type, payload } = action as NavigationAction & { payload?: { name?: string } };
+      const { type, payload } = action as Move;
       const toTabs = type === 'NAVIGATE' && payload?.name === 'Tabs';
-      return original.getStateForAction(
+      const next = original.getStateForAction(
         state,
         toTabs ? { ...action, payload: { ...payload, pop: true } } : action,
         options,
       );
+      if (next?.stale !== false || type === 'RESET' || next.routes.length === state.routes.length)
+        return next;
+      const length = (state.history ?? state.routes).length + stepsOf(action, state, next);
+      return { ...next, history: Array(length).fill(null) };
     },
   };
 }

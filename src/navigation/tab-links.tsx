@@ -10,6 +10,8 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Tabs } from '@/constants/routes';
 import { radius, space } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
+import { MAIN_NAVIGATION } from '@/hooks/ui/use-focus';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
 import { allowed, type TabEntry } from './area';
@@ -20,6 +22,10 @@ interface Props {
   current: string | undefined;
   onOpen: (name: keyof Tabs) => void;
 }
+
+/** The platforms' own tab bars hardly grow with the text size either. */
+const BAR_SCALE = 1.2;
+const RAIL_WIDTH = 220;
 
 const noBadge = () => 0;
 
@@ -44,12 +50,12 @@ function TabLink({ tab, inRail, current, onOpen }: Props & { tab: TabEntry; inRa
         ink={ink}
         numberOfLines={1}
         grow={inRail}
-        maxFontSizeMultiplier={inRail ? 2 : 1.2}
+        maxFontSizeMultiplier={inRail ? undefined : BAR_SCALE}
         style={!inRail && styles.barLabel}
       >
         {t(title)}
       </Text>
-      <CountBubble count={badge} style={!inRail && styles.barBadge} />
+      <CountBubble count={badge} onIcon={!inRail} style={!inRail && styles.barBadge} />
     </Touchable>
   );
 }
@@ -64,6 +70,7 @@ export function TabBar(props: Props) {
   return (
     <View
       role="tablist"
+      id={MAIN_NAVIGATION}
       style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
       <TabLinks {...props} />
@@ -74,8 +81,13 @@ export function TabBar(props: Props) {
 export function SideRail(props: Props) {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
+  const width = RAIL_WIDTH * useLayout().scale + left;
   return (
-    <View role="navigation" style={[styles.rail, { paddingTop: top, paddingLeft: left }]}>
+    <View
+      role="navigation"
+      id={MAIN_NAVIGATION}
+      style={[styles.rail, { width, paddingTop: top, paddingLeft: left }]}
+    >
       <View style={styles.logo}>
         <Logo />
       </View>
@@ -94,7 +106,7 @@ const useStyles = themedStyles((colors) => ({
   barLink: { flexGrow: 1, alignItems: 'center', gap: space.xxs, paddingTop: space.sm, paddingBottom: 6 },
   barLabel: { fontSize: 11, lineHeight: 16 },
   barBadge: { position: 'absolute', top: 3, left: '54%' },
-  rail: { width: 220, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   logo: { minHeight: 57, justifyContent: 'center', paddingHorizontal: space.md },
   railLinks: { padding: space.sm, gap: space.xs },
   railLink: {

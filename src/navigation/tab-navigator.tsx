@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { CrashBoundary } from '@/components/templates/crash-boundary';
 import { useMe } from '@/hooks/auth/use-me';
@@ -10,6 +11,7 @@ import { useLayout } from '@/hooks/ui/use-layout';
 import { allowed } from './area';
 import { tabs } from './destinations';
 import { TabBar } from './tab-links';
+import { TabScene } from './tab-scene';
 
 const Tab = createBottomTabNavigator();
 
@@ -20,9 +22,13 @@ export function TabNavigator() {
   const typing = useKeyboardShown();
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children }) => (
+        <TabScene>
+          <CrashBoundary>{children}</CrashBoundary>
+        </TabScene>
+      )}
       tabBar={({ state, navigation }) =>
         !wide &&
         !typing && (

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { AppState, Modal, Platform } from 'react-native';
 
 import { reconnectDatabase } from '@/api-client/firebase';
-import { App } from '@/app';
 import { FormSheet } from '@/components/templates/form-sheet';
 import { Button } from '@/components/ui/button';
 import { Picker } from '@/components/ui/picker';
@@ -20,6 +19,7 @@ import { saveFile } from '@/services/save-file';
 import { useConnection } from '@/stores/connection';
 
 import { createPlayer } from './fake-video';
+import { renderPart } from './render-part';
 
 jest.mock('@/api-client/firebase', () => ({ reconnectDatabase: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -52,7 +52,7 @@ describe('sheets', () => {
   test('a picker or a question over a sheet opens no second modal on iOS', async () => {
     const expectModals = (count) => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(count);
     const stacked = Platform.OS === 'ios' ? 1 : 2;
-    render(<Form />, { wrapper: App });
+    renderPart(<Form />);
     await press('button', 'Edit');
     await press('button', /^Region/);
     expectModals(stacked);
@@ -67,7 +67,7 @@ describe('sheets', () => {
 
   test('a toast outlives the sheet that it was shown from', async () => {
     jest.useFakeTimers();
-    render(<Form />, { wrapper: App });
+    renderPart(<Form />);
     await press('button', 'Edit');
     await press('button', 'Save');
     expect(await screen.findByText('Saved')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/app';
@@ -48,7 +48,6 @@ export async function renderApp(path, { user = samplePerson(), records = {}, ans
 }
 
 afterEach(async () => {
-  cleanup();
   await act(tearDown);
   callCommand.mockClear();
 });

@@ -1,6 +1,14 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Ahead of the library's own clean-up, which first lets timers run and update the screen outside any test.
+afterEach(cleanup);
+
+// The presets' own window is a tablet's, with text at twice the size.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
 
 // What only a phone has.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,7 +32,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-video', () => jest.requireActual('./fake-video'));
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => jest.requireActual('./fake-list'));
 
 // The server, which the browser tests use for real.
 jest.mock('@/api-client/sources', () => jest.requireActual('./fake-server'));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Loading } from '@/hooks/data/use-live';
+import { useLayout } from '@/hooks/ui/use-layout';
 
 import { Card } from '../ui/card';
 import { Row, Stack } from '../ui/stack';
@@ -19,7 +20,9 @@ interface Props<T> extends ScreenProps {
 export function DetailScreen<T>({ query, width, children, ...screen }: Props<T>) {
   return (
     <Screen {...screen}>
-      <Loaded query={query}>{(record) => <Page width={width}>{children(record)}</Page>}</Loaded>
+      <Loaded query={query} shape="record">
+        {(record) => <Page width={width}>{children(record)}</Page>}
+      </Loaded>
     </Screen>
   );
 }
@@ -35,10 +38,12 @@ interface LeadProps {
 
 /** The first card of a detail screen: what this record is, and its state. */
 export function LeadCard({ leading, title, subtitle, badges, children }: LeadProps) {
+  const { cramped } = useLayout();
   return (
     <Card>
+      {cramped && leading}
       <Row gap="md">
-        {leading}
+        {!cramped && leading}
         <Stack gap="xs" grow>
           <Text kind="title" level={2}>
             {title}

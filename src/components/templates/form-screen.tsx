@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { Platform, View, type ScrollView } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useKeyboardShown } from '@/hooks/ui/use-keyboard-shown';
@@ -27,6 +27,21 @@ interface Props extends Omit<ScreenProps, 'footer'> {
   children: ReactNode;
 }
 
+/** Each step starts at the top, and so does a browser's keyboard. Returns the ref for the page. */
+function useStepTop(step: number | undefined) {
+  const page = useRef<ScrollView>(null);
+  const shown = useRef(step);
+  useEffect(() => {
+    if (shown.current === step) return;
+    shown.current = step;
+    page.current?.scrollTo({ y: 0, animated: false });
+    const element: HTMLElement | undefined =
+      Platform.OS === 'web' ? page.current?.getScrollableNode() : undefined;
+    if (!element?.matches(':focus-within')) element?.focus();
+  }, [step]);
+  return page;
+}
+
 export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, children, ...screen }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -41,9 +56,7 @@ export function FormScreen({ unsaved, onDiscard, submit, others, steps, width, c
   });
   const typing = useKeyboardShown();
 
-  // Each step starts at the top.
-  const page = useRef<ScrollView>(null);
-  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [step]);
+  const page = useStepTop(step);
 
   const footer = (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmDiscard } from '@/hooks/ui/use-leave-guard';
+import { confirmDiscard, useLeaveGuard } from '@/hooks/ui/use-leave-guard';
 import { useSubmit } from '@/hooks/ui/use-submit';
 
 import { Button } from '../ui/button';
@@ -22,7 +22,8 @@ interface Props {
 /** A form of a field or two, over the screen. */
 export function FormSheet({ title, unsaved, submitLabel, onSubmit, onClose, children }: Props) {
   const { t } = useTranslation();
-  const { submit, busy, failure } = useSubmit(onSubmit);
+  const unguarded = useLeaveGuard(unsaved);
+  const { submit, busy, failure } = useSubmit(() => unguarded(onSubmit));
   const close = () => void (unsaved ? confirmDiscard().then((agreed) => agreed && onClose()) : onClose());
   const footer = (
     <>

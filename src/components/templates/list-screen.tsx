@@ -2,7 +2,7 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { elevation, radius, space } from '@/constants/tokens';
 import type { Loading } from '@/hooks/data/use-live';
@@ -10,7 +10,6 @@ import { useLayout } from '@/hooks/ui/use-layout';
 
 import { Button, IconButton } from '../ui/button';
 import type { Glyph } from '../ui/icon';
-import { Stack } from '../ui/stack';
 import { column, type Measure } from './page';
 import { refresh } from './record-list';
 import { Screen, type ScreenProps } from './screen';
@@ -51,9 +50,15 @@ export function ListScreen({
   return (
     <Screen {...screen} actions={allActions}>
       {!!toolbar && (
-        <Stack gap="sm" style={[styles.toolbar, column(width)]}>
+        <ScrollView
+          style={styles.tools}
+          contentContainerStyle={[styles.toolbar, column(width)]}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+        >
           {toolbar}
-        </Stack>
+        </ScrollView>
       )}
       <View style={styles.body}>
         {children}
@@ -66,7 +71,9 @@ export function ListScreen({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: space.md, paddingTop: space.snug },
+  // With large text or in a low window the toolbar scrolls, and leaves the list its room.
+  tools: { flexGrow: 0, flexShrink: 0, maxHeight: '42%' },
+  toolbar: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.snug, paddingBottom: space.xxs },
   body: { flex: 1 },
   inHeader: { marginRight: space.xs },
   floating: {

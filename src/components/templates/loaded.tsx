@@ -15,6 +15,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Spinner } from '../ui/spinner';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { Skeleton, type SkeletonShape } from './skeleton';
 
 const SLOW_AFTER = 8000;
 
@@ -32,19 +33,27 @@ export function Failed({ error, retry }: { error: unknown; retry: () => unknown 
   );
 }
 
-/** A spinner that offers a retry once it has turned for long. */
-function Waiting({ retry }: { retry?: () => unknown }) {
+interface Shaped {
+  /** What the data will look like. Without it, a spinner turns. */
+  shape?: SkeletonShape;
+}
+
+/** Offers a retry once it has waited for long. */
+function Waiting({ retry, shape }: Shaped & { retry: () => unknown }) {
   const { t } = useTranslation();
   const slow = useSettled(true, SLOW_AFTER, false);
+  if (shape && !slow) return <Skeleton shape={shape} />;
   return (
     <Stack align="center" justify="center" style={{ flexGrow: 1, padding: space.lg }}>
       <Spinner large />
       {slow && (
-        <Text kind="small" ink="muted" center>
-          {t('common.slow')}
-        </Text>
+        <>
+          <Text kind="small" ink="muted" center>
+            {t('common.slow')}
+          </Text>
+          <Button kind="secondary" label={t('common.retry')} onPress={() => void retry()} />
+        </>
       )}
-      {slow && retry && <Button kind="secondary" label={t('common.retry')} onPress={() => void retry()} />}
     </Stack>
   );
 }
@@ -62,7 +71,7 @@ export function Unavailable() {
 }
 
 /** What stands in for data that is not there yet: offline, failed or loading. */
-export function Pending({ query }: { query: Omit<Loading<unknown>, 'data'> }) {
+export function Pending({ query, shape }: Shaped & { query: Omit<Loading<unknown>, 'data'> }) {
   const { t } = useTranslation();
   if (!useOnline()) {
     return (
@@ -77,18 +86,19 @@ export function Pending({ query }: { query: Omit<Loading<unknown>, 'data'> }) {
   return query.error ? (
     <Failed error={query.error} retry={query.refetch} />
   ) : (
-    <Waiting retry={query.refetch} />
+    <Waiting retry={query.refetch} shape={shape} />
   );
 }
 
 /** Shows a request's data once there is any. Null means that the record is gone, or not this person's to see. */
 export function Loaded<T>({
   query,
+  shape,
   children,
-}: {
+}: Shaped & {
   query: Loading<T | null>;
   children: (data: T) => ReactNode;
 }) {
-  if (query.data === undefined) return <Pending query={query} />;
+  if (query.data === undefined) return <Pending query={query} shape={shape} />;
   return query.data === null ? <Unavailable /> : children(query.data);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 
-import { measure, space } from '@/constants/tokens';
+import { innerFocusRing, measure, space } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
 
 export type Measure = keyof typeof measure;
@@ -23,6 +23,7 @@ export function Page({
       // A page of plain text must scroll by keyboard too.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       {...rest}
+      style={[innerFocusRing, rest.style]}
       contentContainerStyle={[styles.content, column(width), rest.contentContainerStyle]}
     >
       {children}

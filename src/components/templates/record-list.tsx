@@ -58,7 +58,7 @@ export function RecordList<Row extends { id: string }>({
   const online = useOnline();
   const navigation = useAppNavigation();
   const pull = usePress(() => refresh(query));
-  const cell = layout === 'cards' && [styles.card, column('reading')];
+  const cell = layout === 'cards' && styles.card;
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => {
     if (topWith !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -79,7 +79,13 @@ export function RecordList<Row extends { id: string }>({
       )}
       ListHeaderComponent={header ? <View style={cell}>{header}</View> : null}
       ListEmptyComponent={
-        query.data ? query.hasMore ? null : <EmptyState {...empty} /> : <Pending query={query} />
+        query.data ? (
+          query.hasMore ? null : (
+            <EmptyState {...empty} />
+          )
+        ) : (
+          <Pending query={query} shape={layout} />
+        )
       }
       ListFooterComponent={
         <View style={styles.end}>
@@ -101,6 +107,6 @@ export function RecordList<Row extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.md, paddingTop: space.snug },
+  card: { ...column('reading'), paddingHorizontal: space.md, paddingTop: space.snug },
   end: { minHeight: END_ROOM, alignItems: 'center', paddingTop: space.sm },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
-import { space, TIGHT_SCALE } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
@@ -32,7 +32,7 @@ interface Props<Row> extends Pick<RecordListProps<Row>, 'query' | 'empty' | 'reo
   total?: number;
 }
 
-/** A zebra table in a card, with a count beneath. */
+/** A zebra table in a card, with a count beneath. Where large text leaves no room for columns, a row's cells stack. */
 export function RecordTable<Row extends { id: string }>({
   columns,
   onOpen,
@@ -43,18 +43,25 @@ export function RecordTable<Row extends { id: string }>({
 }: Props<Row>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { tablet } = useLayout();
-  const scale = Math.min(PixelRatio.getFontScale(), TIGHT_SCALE);
+  const { scale, cramped, tablet, short } = useLayout();
   const shown = query.data?.length ?? 0;
   const all = query.hasMore ? total : shown;
+
+  const heading = ({ title }: Column<Row>) => (
+    <Text kind="overline" ink="muted">
+      {title}
+    </Text>
+  );
+  const widthOf = ({ width, flex = 1 }: Column<Row>) => (width ? { width: width * scale } : { flex });
 
   const cells = (content: (column: Column<Row>) => ReactNode) =>
     columns
       .filter(({ roomy }) => tablet || !roomy)
-      .map((one) => {
+      .map((one, index) => {
         const value = content(one);
         return (
-          <View key={one.title} style={one.width ? { width: one.width * scale } : { flex: one.flex ?? 1 }}>
+          <View key={one.title} style={!cramped && widthOf(one)}>
+            {cramped && index > 0 && heading(one)}
             {typeof value === 'string' ? (
               <Text kind="small" numberOfLines={2}>
                 {value}
@@ -70,6 +77,7 @@ export function RecordTable<Row extends { id: string }>({
     const look = [
       styles.row,
       styles.record,
+      cramped && styles.stacked,
       index % 2 === 1 && styles.stripe,
       row.id === openId && styles.open,
     ];
@@ -88,20 +96,14 @@ export function RecordTable<Row extends { id: string }>({
   return (
     <View style={[styles.frame, column('table')]}>
       <Card flush style={styles.card}>
-        {shown > 0 && (
+        {shown > 0 && !cramped && (
           <>
-            <View style={styles.row}>
-              {cells(({ title }) => (
-                <Text kind="overline" ink="muted" maxFontSizeMultiplier={TIGHT_SCALE}>
-                  {title}
-                </Text>
-              ))}
-            </View>
+            <View style={styles.row}>{cells(heading)}</View>
             <Divider />
           </>
         )}
         <RecordList {...list} query={query} layout="rows" renderRow={renderRow} />
-        {shown > 0 && (
+        {shown > 0 && !short && (
           <>
             <Divider />
             <Text kind="overline" ink="muted" center style={styles.count}>
@@ -127,6 +129,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   record: { minHeight: 52 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.sm },
   stripe: { backgroundColor: colors.surface },
   open: { backgroundColor: colors.brandWash },
   count: { padding: 10 },

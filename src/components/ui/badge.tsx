@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { solid, type Solid } from '@/constants/palette';
-import { radius, space, TIGHT_SCALE } from '@/constants/tokens';
+import { radius, space, TITLE_SCALE } from '@/constants/tokens';
 
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -12,7 +12,7 @@ export function Badge({ label, color, icon }: { label: string; color: Solid; ico
     <View style={styles.holder}>
       <View style={[styles.badge, { backgroundColor: solid[color] }]}>
         {icon && <Icon icon={icon} size={13} ink="onSolid" />}
-        <Text kind="tag" ink="onSolid" maxFontSizeMultiplier={TIGHT_SCALE} style={styles.label}>
+        <Text kind="tag" ink="onSolid" maxFontSizeMultiplier={TITLE_SCALE} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -20,12 +20,26 @@ export function Badge({ label, color, icon }: { label: string; color: Solid; ico
   );
 }
 
+/** Any larger, and a number would hide the icon that it sits on. */
+const ON_ICON_SCALE = 1.3;
+
+interface CountProps {
+  count?: number | string;
+  onIcon?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A red number; nothing for zero. */
-export function CountBubble({ count, style }: { count?: number | string; style?: StyleProp<ViewStyle> }) {
+export function CountBubble({ count, onIcon, style }: CountProps) {
   if (!count) return null;
   return (
     <View style={[styles.bubble, style]}>
-      <Text kind="overline" ink="onSolid" maxFontSizeMultiplier={TIGHT_SCALE} numberOfLines={1}>
+      <Text
+        kind="overline"
+        ink="onSolid"
+        maxFontSizeMultiplier={onIcon ? ON_ICON_SCALE : TITLE_SCALE}
+        numberOfLines={1}
+      >
         {typeof count === 'number' && count > 99 ? '99+' : count}
       </Text>
     </View>

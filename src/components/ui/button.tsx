@@ -77,7 +77,7 @@ export function IconButton({
       style={[styles.square, kind && styles[kind], style]}
     >
       {busy ? <Spinner ink={ink} /> : <Icon icon={icon} size={22} ink={ink} />}
-      <CountBubble count={count} style={styles.count} />
+      <CountBubble count={count} onIcon style={styles.count} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { PixelRatio, View, type ViewProps } from 'react-native';
 
 import { elevation, radius, space } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
@@ -28,14 +28,17 @@ interface SectionProps extends Omit<CardProps, 'onPress'> {
   aside?: ReactNode;
 }
 
+/** With less than this for the title, what stands aside goes beneath it. */
+const TITLE_ROOM = 80;
+
 /** A card under a ruled heading: one part of a detail screen or a form. */
 export function Section({ title, icon, aside, flush, children, ...rest }: SectionProps) {
   const styles = useStyles();
   return (
     <Card {...rest} flush>
-      <Row style={styles.heading}>
+      <Row wrap={!!aside} style={styles.heading}>
         {icon && <Icon icon={icon} ink="brand" />}
-        <Text kind="heading" level={2} grow>
+        <Text kind="heading" level={2} grow style={{ minWidth: TITLE_ROOM * PixelRatio.getFontScale() }}>
           {title}
         </Text>
         {aside}

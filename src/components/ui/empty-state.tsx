@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Accent } from '@/constants/palette';
 import { measure, space } from '@/constants/tokens';
+import { useLayout } from '@/hooks/ui/use-layout';
 
 import { IconTile, type Glyph } from './icon';
 import { Stack } from './stack';
@@ -18,10 +19,11 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, accent, children }: EmptyStateProps) {
+  const { cramped, short } = useLayout();
   return (
-    <Stack align="center" justify="center" gap="snug" style={styles.state}>
-      <IconTile icon={icon} size={88} accent={accent} round />
-      <Text kind="figure" level={2} center>
+    <Stack align="center" justify="center" gap="snug" style={[styles.state, !short && styles.roomy]}>
+      {!short && <IconTile icon={icon} size={88} accent={accent} round />}
+      <Text kind={cramped ? 'heading' : 'figure'} level={2} center style={styles.title}>
         {title}
       </Text>
       {!!message && (
@@ -35,6 +37,8 @@ export function EmptyState({ icon, title, message, accent, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  state: { flexGrow: 1, padding: space.md },
+  roomy: { paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  title: { maxWidth: '100%' },
   message: { maxWidth: measure.dialog },
 });

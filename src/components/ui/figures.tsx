@@ -1,7 +1,8 @@
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Ink } from '@/constants/palette';
 import { radius, space } from '@/constants/tokens';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { formatNumber } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
 
@@ -10,13 +11,13 @@ import { Text } from './text';
 
 /** Statistics as tiles: two abreast on a phone. */
 export function Figures({ items }: { items: { label: string; value: number | string; ink?: Ink }[] }) {
-  const styles = useStyles();
+  const tile = [useStyles().tile, { flexBasis: 120 * useLayout().scale }];
   return (
     <Row wrap align="stretch">
       {items.map(({ label, value, ink }) => {
         const figure = typeof value === 'number' ? formatNumber(value) : value;
         return (
-          <View key={label} accessible role="group" aria-label={`${label}: ${figure}`} style={styles.tile}>
+          <View key={label} accessible role="group" aria-label={`${label}: ${figure}`} style={tile}>
             <Text kind="figure" ink={ink} center>
               {figure}
             </Text>
@@ -33,7 +34,7 @@ export function Figures({ items }: { items: { label: string; value: number | str
 const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 120 * PixelRatio.getFontScale(),
+    flexShrink: 1,
     padding: space.snug,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

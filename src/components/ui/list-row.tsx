@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { space } from '@/constants/tokens';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
 import { Icon } from './icon';
@@ -36,11 +37,12 @@ export function ListRow({
   ...rest
 }: Props) {
   const styles = useStyles();
-  const look = [styles.row, highlighted && styles.highlighted, style];
+  const { cramped } = useLayout();
+  const look = [styles.row, cramped && styles.wrapping, highlighted && styles.highlighted, style];
   const content = (
     <>
       {leading}
-      <Stack gap="xxs" grow>
+      <Stack gap="xxs" grow style={cramped && styles.words}>
         <Text kind="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -74,5 +76,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: 10,
   },
+  // Beside large text, a badge goes beneath the words rather than squeeze them.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  words: { minWidth: '58%' },
   highlighted: { backgroundColor: colors.brandWash },
 }));

@@ -1,4 +1,15 @@
-import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -17,7 +28,7 @@ import { isSecondTap } from './double-tap';
 
 interface Props {
   label: string;
-  /** Called for a tap beside the content, for Escape and for Android's back button. */
+  /** Called for a tap beside the content, for Escape, for Android's back button, and when its screen is left. */
   onClose: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -94,6 +105,10 @@ function InOpenModal({ place, layer }: { place: Place; layer: Props }) {
  */
 export function Overlay(props: Props) {
   const place = use(OpenModal);
+  // A link, a push or the browser's buttons can change the screen beneath it.
+  const screen = use(NavigationContext);
+  const close = useEffectEvent(props.onClose);
+  useEffect(() => screen?.addListener('blur', () => close()), [screen]);
   return place && Platform.OS === 'ios' ? (
     <InOpenModal place={place} layer={props} />
   ) : (

@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { space } from '@/constants/tokens';
 
@@ -9,20 +9,26 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+// In a browser a style sheet's entry is compiled once, and an inline style at every render.
+const layouts: Record<string, ViewStyle> = {};
+
+const layoutOf = ({ gap = 'md', align, justify }: Props) =>
+  (layouts[`${gap} ${align} ${justify}`] ??= StyleSheet.create({
+    layout: { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify },
+  }).layout);
+
 /** Children from top to bottom. */
-export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: Props) {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+export function Stack({ gap, align, justify, grow, style, ...rest }: Props) {
+  return <View {...rest} style={[layoutOf({ gap, align, justify }), grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  return (
-    <Stack
-      {...rest}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  return <Stack {...rest} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
+});

@@ -50,7 +50,13 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, backgroundColor: 'transparent' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    backgroundColor: 'transparent',
+    outlineOffset: space.xs,
+  },
   track: { width: 52, padding: 3, borderRadius: radius.round, backgroundColor: colors.edge },
   on: { alignItems: 'flex-end', backgroundColor: solid.green },
   thumb: { width: 26, height: 26, borderRadius: radius.round, backgroundColor: colors.onSolid },

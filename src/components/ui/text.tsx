@@ -1,8 +1,8 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { Ink } from '@/constants/palette';
-import { TIGHT_SCALE, typeScale } from '@/constants/tokens';
-import { useTheme } from '@/lib/theme';
+import { TITLE_SCALE, typeScale } from '@/constants/tokens';
+import { themedStyles } from '@/lib/theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -14,20 +14,41 @@ interface Props extends TextProps {
   level?: number;
 }
 
-export function Text({ kind = 'body', ink = 'text', center, grow, level, style, ...rest }: Props) {
-  const { colors } = useTheme();
+/** Larger text gets more lines, so that it is cut off at about the same word. */
+const linesFor = (lines: number, mostScale: number) =>
+  Math.round(lines * Math.min(Math.max(PixelRatio.getFontScale(), 1), mostScale));
+
+export function Text({
+  kind = 'body',
+  ink = 'text',
+  center,
+  grow,
+  level,
+  numberOfLines,
+  maxFontSizeMultiplier = typeScale[kind].fontSize > typeScale.body.fontSize ? TITLE_SCALE : undefined,
+  style,
+  ...rest
+}: Props) {
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={typeScale[kind].fontSize > typeScale.body.fontSize ? TIGHT_SCALE : undefined}
       {...rest}
-      style={[
-        typeScale[kind],
-        { color: colors[ink] },
-        center && { textAlign: 'center' },
-        grow && { flex: 1 },
-        style,
-      ]}
+      numberOfLines={numberOfLines && linesFor(numberOfLines, maxFontSizeMultiplier ?? Infinity)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles[kind], inks[ink], center && styles.center, grow && styles.grow, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' }, grow: { flex: 1 } });
+
+const useInks = themedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  onSolid: { color: colors.onSolid },
+  brand: { color: colors.brand },
+  danger: { color: colors.danger },
+  warning: { color: colors.warning },
+  info: { color: colors.info },
+}));

@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { TOUCH } from '@/constants/tokens';
+import { innerFocusRing, TOUCH } from '@/constants/tokens';
 import { usePress } from '@/hooks/ui/use-press';
 import { themedStyles } from '@/lib/theme';
 
+import { controlKeys } from './control-keys';
 import { isSecondTap } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -19,28 +19,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 export function Touchable({ onPress, style, role = 'button', repeats, disabled, ...rest }: TouchableProps) {
   const styles = useStyles();
   const { press } = usePress(onPress);
-  const [hovered, setHovered] = useState(false);
-  // In the browser the space bar presses only buttons by itself, and Enter everything but links.
-  const missingKey = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown(event: KeyboardEvent) {
-        if (event.key !== (role === 'link' ? 'Enter' : ' ') || disabled) return;
-        event.preventDefault();
-        void press();
-      },
-    };
   return (
     <Pressable
       {...rest}
-      {...missingKey}
+      {...(!disabled && controlKeys(role, press))}
       role={role}
       disabled={disabled}
       onPress={(event) => {
         if (repeats || !isSecondTap(event?.nativeEvent)) void press();
       }}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,
         hovered && styles.hovered,
         style,
@@ -51,7 +39,7 @@ export function Touchable({ onPress, style, role = 'button', repeats, disabled, 
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', ...innerFocusRing },
   hovered: { backgroundColor: colors.surface },
   dimmed: { opacity: 0.55 },
 }));

@@ -22,7 +22,8 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void) {
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!saving.current) {
-      if (!(await confirmDiscard())) return;
+      // After a reload, the navigator cannot undo the browser's Back. Any change brings this screen's address back.
+      if (!(await confirmDiscard())) return navigation.setParams({});
       onDiscard?.();
     }
     navigation.dispatch(data.action);

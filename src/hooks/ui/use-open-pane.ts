@@ -12,12 +12,18 @@ export function useOpenPane(openScreen: (id: string) => void) {
   const { wide } = useLayout();
 
   // Turning a tablet upright takes the right pane away, so its record gets a screen of its own.
-  const moveOut = useEffectEvent(openScreen);
+  const moveOut = useEffectEvent((id: string) => {
+    tab.setParams({ open: undefined });
+    openScreen(id);
+  });
   useEffect(() => {
     if (wide || !openId) return;
-    tab.setParams({ open: undefined });
-    if (tab.isFocused()) moveOut(openId);
+    if (!tab.isFocused()) return tab.addListener('focus', () => moveOut(openId));
+    moveOut(openId);
   }, [wide, openId, tab]);
 
-  return { openId, open: (id: string) => (wide ? tab.setParams({ open: id }) : openScreen(id)) };
+  return {
+    openId: wide ? openId : undefined,
+    open: (id: string) => (wide ? tab.setParams({ open: id }) : openScreen(id)),
+  };
 }

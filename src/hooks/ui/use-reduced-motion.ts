@@ -1,0 +1,9 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+/** Whether the person has asked their system for less motion. */
+export const useReducedMotion = create(() => false);
+
+const follow = (reduced: boolean) => useReducedMotion.setState(reduced, true);
+void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
