@@ -9,8 +9,8 @@ import { COURSE_STATES } from './standing';
 const course = z.object({ courseId: id });
 const search = z.string().max(200).default('');
 
-/** `key` is what the list is ordered by: a name or a time. */
-const learnerCursor = z.object({ key: z.union([z.string().max(1000), millis]), id });
+/** `key` is what the list is ordered by: a name, a time, or null for the id alone. */
+const learnerCursor = z.object({ key: z.union([z.string().max(1000), millis]).nullable(), id });
 export type LearnerCursor = z.infer<typeof learnerCursor>;
 
 export const learnerFilter = course.extend({

@@ -1,21 +1,25 @@
 import { readFileSync } from 'node:fs';
 
-import { WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, WriteBatch } from 'firebase-admin/firestore';
 import { BufferSource, HLS_FORMATS, Input, CustomPathedSource } from 'mediabunny';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { MB } from '@domain/files/scope';
+import { fileIdOf } from '@domain/files/url';
 
 import { refusal, testServer } from '../support/server';
 import { inflatedVideo } from '../../dev/sample/inflated-video';
 import { SAMPLE_VIDEO } from '../../dev/sample/video';
+import { publishVideoCourse } from '../../dev/video-course';
+import { serverReads } from '../../bench/support/count-reads';
 import { fileEndpoint } from '../support/files';
 
 import { bytesOf } from '@server/files/byte-store';
+import { removeFile } from '@server/files/records';
 import { storeFile } from '@server/files/store';
 import { filesArea } from '@server/files/area';
 import { GRANT_MARGIN } from '@server/video/grants';
-import { repackage } from '@server/video/repackage';
+import { OPENING, PLAYLIST, repackage } from '@server/video/repackage';
 
 const sample = readFileSync(SAMPLE_VIDEO);
 const fixture = (name) => readFileSync(`test/fixtures/video/${name}`);
@@ -140,4 +144,62 @@ test('a grant opens one video, until it expires or its holder is disabled', asyn
   expect(await statusOf(renewed)).toBe(401);
   while ((await filesArea.erase(server.ctx, editor.id, 'alias')) > 0);
   expect(await server.readAll('videoGrants')).toEqual([]);
+});
+
+/** A member whose player has fetched a published video's opening once. */
+async function watching() {
+  const { server, get, add, grant, editor, member } = await setUp();
+  const video = await add(fixture('upright-silent.mov'));
+  await publishVideoCourse(server, editor, 'hygiene', { videoUrl: video.url, durationSec: 1 });
+  async function playerOf(person) {
+    const address = await grant(video, person);
+    return async () => {
+      const statuses = new Set();
+      for (const piece of OPENING) statuses.add((await get(null, address.replace(PLAYLIST, piece))).status);
+      return [...statuses];
+    };
+  }
+  const open = await playerOf(member);
+  expect(await open()).toEqual([200]);
+  const unpublish = () => server.call(editor, 'learning.unpublish', { courseId: 'hygiene' });
+  return { server, member, video, open, playerOf, unpublish };
+}
+
+test('a video’s opening comes from memory, for three small reads a piece', async () => {
+  const { server, open } = await watching();
+  expect(await serverReads(server.db, open)).toEqual({ documents: 3 * OPENING.length, counts: 0 });
+});
+
+test.each([
+  ['the course is unpublished', 404, ({ unpublish }) => unpublish()],
+  ['the file is removed', 404, ({ server, video }) => removeFile(server.ctx, fileIdOf(video.url))],
+  [
+    'the person is disabled',
+    401,
+    ({ server, member }) => server.db.doc(`users/${member.id}`).update({ status: 'disabled' }),
+  ],
+])('what is in memory closes at once when %s', async (_, status, change) => {
+  const viewing = await watching();
+  await change(viewing);
+  expect(await viewing.open()).toEqual([status]);
+});
+
+test('a draft’s video closes at once for someone who is no longer an editor', async () => {
+  const { server, playerOf, unpublish } = await watching();
+  const [colleague] = await server.addCrowd([{ roles: ['member', 'editor'] }]);
+  await unpublish();
+  const open = await playerOf(colleague);
+  expect(await open()).toEqual([200]);
+  await server.db.doc(`users/${colleague.id}`).update({ roles: ['member'] });
+  expect(await open()).toEqual([404]);
+});
+
+test('a course in the first stored format plays its video until it is unpublished', async () => {
+  const { server, open, unpublish } = await watching();
+  await server.db
+    .doc('courses/hygiene')
+    .update({ publishedTitle: FieldValue.delete(), publishedVideoUrls: FieldValue.delete() });
+  expect(await open()).toEqual([200]);
+  await unpublish();
+  expect(await open()).toEqual([404]);
 });

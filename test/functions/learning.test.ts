@@ -1,9 +1,12 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 
+import { serverReads } from '../../bench/support/count-reads';
 import { learnCards, publishCourse, saveDraft } from '../../dev/courses';
 import { cardLesson, cleanHands, coldChain, complaints, hygiene } from '../../dev/sample/course-texts';
 import { refusal, testServer } from '../support/server';
 
+import { hashOf } from '@server/core/secrets';
 import { learningArea } from '@server/learning/area';
 import { writeStanding } from '@server/learning/standings';
 
@@ -195,6 +198,48 @@ test('paging by name or by state misses and doubles nobody, and a rare state is 
   }
   expect(await pages('passed')).toEqual([[member.id]]);
   expect(await pages('complete')).toEqual([[]]);
+});
+
+test('the few who have not started are found without reading those who have', async () => {
+  const { server, editor, member } = await school();
+  async function start(people) {
+    const writer = server.db.bulkWriter({ throttling: false });
+    for (const person of people)
+      writeStanding(server.ctx, writer, { person, courseId, lessonIds: ['hands'] }, {});
+    await writer.close();
+  }
+  const crowd = (length, idOf) => server.addCrowd(Array.from({ length }, (_, n) => ({ id: idOf(n) })));
+  const page = (after) => server.call(editor, 'learning.byPerson', { courseId, state: 'notStarted', after });
+  await start(await crowd(400, (n) => hashOf(`early${n}`)));
+
+  expect(await page()).toMatchObject({ rows: [{ name: 'Elias' }, { name: 'Mia' }], next: null });
+  const { documents, counts } = await serverReads(server.db, page);
+  expect(documents + counts).toBeLessThan(150);
+
+  // Ids that begin alike, and that are the beginning of each other.
+  const late = await crowd(40, (n) => `late${n}`);
+  await start(late.slice(0, 10));
+  const first = await page();
+  const second = await page(first.next);
+  expect([first.rows.length, second.next]).toEqual([25, null]);
+  expect([...first.rows, ...second.rows].map(({ id }) => id).sort()).toEqual(
+    [editor, member, ...late.slice(10)].map(({ id }) => id).sort(),
+  );
+});
+
+test.each([
+  ['today’s format', { ownerId: 'editor' }],
+  ['the first format', { publishedTitle: FieldValue.delete(), publishedVideoUrls: FieldValue.delete() }],
+])('the report keeps the published title while the draft is renamed, in %s', async (_, stored) => {
+  const server = testServer();
+  const [editor] = await server.addCrowd([{ id: 'editor', roles: ['editor'] }]);
+  await publishCourse(server, editor, courseId, hygiene);
+  await server.db.doc('courses/hygiene').update(stored);
+  await saveDraft(server, editor, courseId, { ...hygiene, title: 'Not ready' });
+  const summary = () => server.call(editor, 'learning.summary', { courseId });
+  expect(await summary()).toMatchObject({ title: hygiene.title });
+  await server.call(editor, 'learning.unpublish', { courseId });
+  expect(await summary()).toMatchObject({ title: hygiene.title });
 });
 
 test('a video opens for staff only while a published version lists it, and only the owner uploads', async () => {

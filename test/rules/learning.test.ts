@@ -41,6 +41,8 @@ describe('courses', () => {
     version: { version: 1 },
     publishedRevision: { publishedRevision: 'r1' },
     publishedLessonIds: { publishedLessonIds: [] },
+    publishedTitle: { publishedTitle: 'Other' },
+    publishedVideoUrls: { publishedVideoUrls: ['/files/film'] },
     owner: { ownerId: 'coEditor' },
     title: { title: 'x'.repeat(TITLE_MAX + 1) },
     description: { description: 'x'.repeat(DESCRIPTION_MAX + 1) },

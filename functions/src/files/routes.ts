@@ -5,7 +5,7 @@ import { Refusal, type RefusalKey } from '@domain/refusal';
 import { requireCaller, type Token } from '../core/caller';
 import type { Context } from '../core/context';
 import { accept } from '../core/input';
-import { streamPiece } from '../video/grants';
+import { streamPiece } from '../video/stream';
 import { openFile } from './access';
 import { filePart, smallImage, wholeFile } from './download';
 import { jsonReply, type Reply } from './reply';

@@ -11,7 +11,7 @@ import { audit } from '../core/audit';
 import type { Context } from '../core/context';
 import { parseDoc, parseDocs } from '../core/documents';
 import { announceCourse } from './announce';
-import { courseRef, keyRef, readPublication, versionRef } from './records';
+import { courseRef, keyRef, publishedFacts, readPublication, versionRef } from './records';
 import { restateCourse } from './standings';
 import { requireVideos } from './videos';
 
@@ -59,7 +59,7 @@ export function publish(
       published: true,
       version,
       publishedRevision: revision,
-      publishedLessonIds: entry.lessonIds,
+      ...publishedFacts(course),
     });
     audit(ctx, tx, { action: 'publishedCourse', actorId: caller.id, detail: course.title });
     if (announce) announceCourse.enqueue(ctx, tx, { courseId, version, title: course.title, after: null });
@@ -72,11 +72,13 @@ export function publish(
 /** Takes a course away from learners. Their progress stays, for its report and for its return. */
 export function unpublish(ctx: Context, { courseId }: { courseId: string }, caller: User): Promise<void> {
   return ctx.db.runTransaction(async (tx) => {
-    const { published, version, title } = await requireOwnDraft(ctx, tx, courseId, caller);
-    if (!published) return;
+    await requireOwnDraft(ctx, tx, courseId, caller);
+    const course = await readPublication(ctx, courseId, tx);
+    if (!course?.published) return;
+    const { version, publishedTitle } = course;
     tx.delete(versionRef(ctx, courseId, version));
     tx.set(catalogueRef(ctx), { entries: { [courseId]: FieldValue.delete() } }, { merge: true });
-    tx.update(courseRef(ctx, courseId), { published: false });
-    audit(ctx, tx, { action: 'unpublishedCourse', actorId: caller.id, detail: title });
+    tx.update(courseRef(ctx, courseId), { published: false, publishedTitle });
+    audit(ctx, tx, { action: 'unpublishedCourse', actorId: caller.id, detail: publishedTitle });
   });
 }

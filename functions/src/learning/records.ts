@@ -1,11 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { partId, versionId } from '@domain/learning/course';
+import { courseVersion, partId, versionId, type Course } from '@domain/learning/course';
 import type { CourseState } from '@domain/learning/standing';
+import { Refusal } from '@domain/refusal';
 
 import type { Context } from '../core/context';
-import { parseDoc } from '../core/documents';
+import { parseDoc, parseDocs } from '../core/documents';
 
 export const courseRef = (ctx: Context, courseId: string) => ctx.db.collection('courses').doc(courseId);
 
@@ -18,27 +19,51 @@ export const keyRef = (ctx: Context, courseId: string, version: number) =>
 export const activeStaff = (ctx: Context) =>
   ctx.db.collection('directory').where('staff', '==', true).where('status', '==', 'active');
 
-/** The standings of active staff who are in one state of a course. */
+/** The standings of the active staff who have started a course. */
+export const activeStandings = (ctx: Context, courseId: string) =>
+  ctx.db.collection('courseStandings').where('courseId', '==', courseId).where('active', '==', true);
+
 export const standingsIn = (ctx: Context, courseId: string, state: CourseState) =>
-  ctx.db
-    .collection('courseStandings')
-    .where('courseId', '==', courseId)
-    .where('active', '==', true)
-    .where('state', '==', state);
+  activeStandings(ctx, courseId).where('state', '==', state);
+
+export const videoUrlsOf = ({ lessons }: Pick<Course, 'lessons'>) =>
+  lessons.flatMap(({ videoUrl }) => videoUrl ?? []);
+
+/** What a draft's document repeats of the version that was published last, so that few need to read that. */
+export const publishedFacts = (course: Course) => ({
+  publishedTitle: course.title,
+  publishedLessonIds: course.lessons.map(({ id }) => id),
+  publishedVideoUrls: videoUrlsOf(course),
+});
 
 const publication = z.object({
   title: z.string(),
   ownerId: z.string(),
   published: z.boolean(),
   version: z.int(),
+  publishedTitle: z.string().optional(),
   publishedLessonIds: z.array(partId).default([]),
+  publishedVideoUrls: z.array(z.string()).default([]),
 });
 
 /** How a course was last published, without the draft's content. Null if it never was. */
 export async function readPublication(ctx: Context, courseId: string, tx?: Transaction) {
-  const [snapshot] = await (tx ?? ctx.db).getAll(courseRef(ctx, courseId), {
+  const reader = tx ?? ctx.db;
+  const [snapshot] = await reader.getAll(courseRef(ctx, courseId), {
     fieldMask: Object.keys(publication.shape),
   });
   const course = snapshot && parseDoc(publication, snapshot);
-  return course?.version ? course : null;
+  if (!course?.version) return null;
+  const { title, publishedTitle, ...facts } = course;
+  if (publishedTitle !== undefined) return { ...facts, publishedTitle };
+
+  // A document in the first stored format repeats only the lessons.
+  const [version] = parseDocs(courseVersion, await reader.getAll(versionRef(ctx, courseId, facts.version)));
+  return { ...facts, publishedTitle: title, ...(version && publishedFacts(version)) };
+}
+
+export async function requirePublication(ctx: Context, courseId: string) {
+  const course = await readPublication(ctx, courseId);
+  if (!course) throw new Refusal('learning.refusals.notPublished');
+  return course;
 }

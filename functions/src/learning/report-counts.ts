@@ -9,23 +9,16 @@ import {
   type StateCounts,
 } from '@domain/learning/report';
 import type { CourseState } from '@domain/learning/standing';
-import { Refusal } from '@domain/refusal';
 import { NO_PLACE } from '@domain/reports/progress';
 
 import type { Context } from '../core/context';
 import { parseDoc } from '../core/documents';
 import { allLocations } from '../people/locations';
 import { atPlace, count } from '../reports/records';
-import { activeStaff, keyRef, readPublication, standingsIn } from './records';
+import { activeStaff, keyRef, requirePublication, standingsIn } from './records';
 
 const LOCATIONS_A_PAGE = 15;
 const MOST_MISSED = 10;
-
-export async function requirePublication(ctx: Context, courseId: string) {
-  const course = await readPublication(ctx, courseId);
-  if (!course) throw new Refusal('learning.refusals.notPublished');
-  return course;
-}
 
 async function questionsOf(ctx: Context, courseId: string, version: number) {
   const key = parseDoc(courseContent.pick({ questions: true }), await keyRef(ctx, courseId, version).get());
@@ -45,7 +38,7 @@ async function countStates(ctx: Context, courseId: string, locationId?: string):
 }
 
 export async function summary(ctx: Context, { courseId }: { courseId: string }): Promise<CourseSummary> {
-  const { title, version } = await requirePublication(ctx, courseId);
+  const { publishedTitle: title, version } = await requirePublication(ctx, courseId);
   const [questions, counts] = await Promise.all([
     questionsOf(ctx, courseId, version),
     countStates(ctx, courseId),

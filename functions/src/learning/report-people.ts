@@ -2,7 +2,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { instant } from '@domain/common/fields';
-import { matchesSearch, searchKeyOf } from '@domain/common/text';
+import { fold, matchesSearch, searchKeyOf } from '@domain/common/text';
 import type { LearnerCursor, learnerFilter } from '@domain/learning/commands';
 import type { LearnerRow, ReportPage } from '@domain/learning/report';
 import { courseStanding, standingId, type CourseState } from '@domain/learning/standing';
@@ -11,14 +11,17 @@ import { directoryEntry, type User } from '@domain/people/user';
 import { audit } from '../core/audit';
 import type { Context } from '../core/context';
 import { parseDocs, readMany, stamp } from '../core/documents';
-import { atPlace } from '../reports/records';
-import { activeStaff, standingsIn } from './records';
-import { requirePublication } from './report-counts';
+import { atOneInstant, atPlace } from '../reports/records';
+import { activeStaff, requirePublication, standingsIn } from './records';
+import { unstarted } from './report-unstarted';
 
 type Filter = z.output<typeof learnerFilter>;
 
 /** How many people one request looks at. A page that is sifted for a state is longer. */
 const LOOKED_AT = { plain: 25, sifted: 100, export: 1000 };
+
+/** Where fewer than one in this many have not started, a sifted page would hardly fill a screen. */
+const RARE = 8;
 
 async function pageByName(ctx: Context, { courseId, search, locationId, after }: Filter, size: number) {
   const key = searchKeyOf(search);
@@ -53,22 +56,35 @@ async function pageByState(ctx: Context, { courseId, after }: Filter, state: Cou
   return { people, standings, next: last ? { key: last.updatedAt, id: last.userId } : null };
 }
 
-/**
- * A page of active staff, each with their standing. It goes by name, except that one state across the whole franchise
- * goes by its standings, latest first: sifting everyone for a rare state would read them all. Those who have not
- * started have no standing, so they are always sifted.
- */
+/** Null while sifting by name finds enough of them. */
+const pageOfRareUnstarted = (ctx: Context, { courseId, after }: Filter) =>
+  atOneInstant(ctx, async (tx) => {
+    const { staff, started, first } = await unstarted(ctx, tx, courseId, after?.id);
+    if (!after && (staff < LOOKED_AT.sifted || (staff - started) * RARE >= staff)) return null;
+    const people = await first(LOOKED_AT.plain);
+    const last = staff - started > people.length && people.at(-1);
+    people.sort((a, b) => fold(a.displayName).localeCompare(fold(b.displayName)));
+    return { people, standings: [], next: last ? { key: null, id: last.id } : null };
+  });
+
+/** A list goes by name, except for one state across the whole franchise: sifting for a rare one would read everyone. */
+async function findPage(ctx: Context, filter: Filter, size: number) {
+  const { search, locationId, state, after } = filter;
+  if (!state || search.trim() || locationId || typeof after?.key === 'string')
+    return pageByName(ctx, filter, size);
+  if (state !== 'notStarted') return pageByState(ctx, filter, state);
+  return (await pageOfRareUnstarted(ctx, filter)) ?? pageByName(ctx, filter, size);
+}
+
+/** A page of active staff, each with their standing. */
 export async function learnerPage(
   ctx: Context,
   filter: Filter,
   size = filter.state ? LOOKED_AT.sifted : LOOKED_AT.plain,
 ): Promise<ReportPage<LearnerRow, LearnerCursor>> {
-  const { courseId, search, locationId, state } = filter;
+  const { courseId, state } = filter;
   const { publishedLessonIds } = await requirePublication(ctx, courseId);
-  const { people, standings, next } =
-    state && state !== 'notStarted' && !search.trim() && !locationId
-      ? await pageByState(ctx, filter, state)
-      : await pageByName(ctx, filter, size);
+  const { people, standings, next } = await findPage(ctx, filter, size);
   const standingOf = new Map(standings.map((standing) => [standing.userId, standing]));
 
   const rows = people.map((person): LearnerRow => {
@@ -95,9 +111,9 @@ export async function exportPage(
   caller: User,
 ) {
   if (!input.after) {
-    const { title } = await requirePublication(ctx, input.courseId);
+    const { publishedTitle } = await requirePublication(ctx, input.courseId);
     const batch = ctx.db.batch();
-    audit(ctx, batch, { action: 'exportedCourseReport', actorId: caller.id, detail: title });
+    audit(ctx, batch, { action: 'exportedCourseReport', actorId: caller.id, detail: publishedTitle });
     await batch.commit();
   }
   return learnerPage(ctx, { ...input, search: '' }, LOOKED_AT.export);

@@ -1,27 +1,25 @@
-import { courseDraft, courseVersion, type CourseContent, type CourseDraft } from '@domain/learning/course';
+import { courseDraft, type CourseDraft } from '@domain/learning/course';
 import { hasAccess } from '@domain/people/roles';
 import { Refusal } from '@domain/refusal';
 
 import type { Context, FileScopeRules } from '../core/context';
 import { parseDoc } from '../core/documents';
 import { findFile } from '../files/records';
-import { courseRef, readPublication, versionRef } from './records';
-
-const lists = (course: Pick<CourseContent, 'lessons'> | null, url: string) =>
-  course?.lessons.some(({ videoUrl }) => videoUrl === url) ?? false;
+import { courseRef, readPublication, videoUrlsOf } from './records';
 
 const readDraft = async (ctx: Context, courseId: string) =>
   parseDoc(courseDraft, await courseRef(ctx, courseId).get());
 
 async function isPublishedWith(ctx: Context, courseId: string, url: string): Promise<boolean> {
   const course = await readPublication(ctx, courseId);
-  return (
-    !!course && lists(parseDoc(courseVersion, await versionRef(ctx, courseId, course.version).get()), url)
-  );
+  return !!course?.published && course.publishedVideoUrls.includes(url);
 }
 
-const isListed: FileScopeRules['isListed'] = async (ctx, { id }, url) =>
-  lists(await readDraft(ctx, id), url) || isPublishedWith(ctx, id, url);
+const isListed: FileScopeRules['isListed'] = async (ctx, { id }, url) => {
+  if (await isPublishedWith(ctx, id, url)) return true;
+  const draft = await readDraft(ctx, id);
+  return !!draft && videoUrlsOf(draft).includes(url);
+};
 
 /** Staff watch the published version's videos, and editors the draft's too. */
 export const courseVideos: FileScopeRules = {

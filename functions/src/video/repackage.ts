@@ -7,6 +7,9 @@ import { originalReader, READ_MAX } from './source';
 /** There is one rendition, so a player starts at its playlist and saves the request for the master. */
 export const PLAYLIST = 'playlist-1.m3u8';
 
+/** What a player fetches, one after the other, before it shows the first frame. */
+export const OPENING = [PLAYLIST, 'init-1.m4s', 'segment-1-1.m4s'];
+
 /** Cuts an uploaded MP4 or MOV into an HLS stream, without transcoding and holding one segment at a time. */
 export async function repackage(store: ByteStore, size: number) {
   const media = await import('mediabunny');

@@ -4,6 +4,7 @@ import { CHUNK } from '@domain/files/file';
 import { MB } from '@domain/files/scope';
 
 import { ORIGINAL, type ByteStore } from '../files/byte-store';
+import { recentValues } from './recent';
 
 /** Picture and sound are read at different places, so a few chunks stay at hand. */
 const CHUNKS_HELD = 8;
@@ -13,15 +14,10 @@ export const READ_MAX = 32 * MB;
 
 /** Reads an upload at any place, fetching each chunk about once. */
 export function originalReader(store: ByteStore, size: number) {
-  const held = new Map<number, Promise<Buffer>>();
-
-  function chunkAt(offset: number): Promise<Buffer> {
-    const chunk = held.get(offset) ?? buffer(store.read(ORIGINAL, offset, Math.min(offset + CHUNK, size)));
-    held.delete(offset);
-    held.set(offset, chunk);
-    for (const oldest of [...held.keys()].slice(0, -CHUNKS_HELD)) held.delete(oldest);
-    return chunk;
-  }
+  const held = recentValues<number, Promise<Buffer>>(CHUNKS_HELD);
+  const chunkAt = (offset: number) =>
+    held.get(offset) ??
+    held.set(offset, buffer(store.read(ORIGINAL, offset, Math.min(offset + CHUNK, size))));
 
   return async (start: number, end: number): Promise<Uint8Array> => {
     const bytes = new Uint8Array(end - start);
