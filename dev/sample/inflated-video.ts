@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import * as media from 'mediabunny';
+import type { EncodedPacket, EncodedPacketSink } from 'mediabunny';
 
 import { SAMPLE_VIDEO } from './video';
 
@@ -13,22 +13,26 @@ function filler(size: number): Buffer {
   return unit;
 }
 
-async function packetsOf(track: media.InputTrack): Promise<media.EncodedPacket[]> {
+async function packetsOf(sink: EncodedPacketSink): Promise<EncodedPacket[]> {
   const packets = [];
-  for await (const packet of new media.EncodedPacketSink(track).packets()) packets.push(packet);
+  for await (const packet of sink.packets()) packets.push(packet);
   return packets;
 }
 
 /** A playable MP4 of about `size` bytes, for tests and benchmarks: the sample video, repeated and padded. */
 export async function inflatedVideo(size: number, repeats: number): Promise<Buffer<ArrayBuffer>> {
+  // Loaded as the server loads it. Under tsx a static import would add the library's CommonJS build as a second copy.
+  const media = await import('mediabunny');
   const sample = await readFile(SAMPLE_VIDEO);
   const input = new media.Input({ formats: [media.MP4], source: new media.BufferSource(sample) });
   const [picture, sound] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
   const [pictureConfig, soundConfig] = [await picture?.getDecoderConfig(), await sound?.getDecoderConfig()];
   if (!picture || !sound || !pictureConfig || !soundConfig) throw new Error('The sample video lacks a track');
   const seconds = await picture.computeDuration();
-  const frames = await packetsOf(picture);
-  const tones = (await packetsOf(sound)).filter(({ timestamp }) => timestamp >= 0 && timestamp < seconds);
+  const frames = await packetsOf(new media.EncodedPacketSink(picture));
+  const tones = (await packetsOf(new media.EncodedPacketSink(sound))).filter(
+    ({ timestamp }) => timestamp >= 0 && timestamp < seconds,
+  );
   const padding = filler(Math.round((size / repeats - sample.length) / frames.length));
 
   const target = new media.BufferTarget();
