@@ -1,4 +1,4 @@
-import type { CourseState } from './standing';
+import { COURSE_STATES, type CourseState } from './standing';
 
 export type StateCounts = Record<CourseState, number>;
 
@@ -44,6 +44,10 @@ export const headCount = (counts: StateCounts) =>
   Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 export const finishedCount = (counts: StateCounts) => counts.complete + counts.passed;
+
+/** The states that a course's report speaks of. Without a test, only those who passed an earlier one have passed. */
+export const statesOf = ({ hasTest, counts }: CourseSummary) =>
+  COURSE_STATES.filter((state) => state !== 'passed' || hasTest || counts.passed > 0);
 
 /** How often an open report is counted again, in milliseconds. */
 export const REPORT_REFRESH = 30_000;

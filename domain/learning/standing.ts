@@ -45,6 +45,6 @@ export function stateOf(lessonIds: readonly string[], doneLessonIds: readonly st
   return { complete, state: passed ? 'passed' : complete ? 'complete' : 'underWay' } as const;
 }
 
-/** Whether the test was taken and never passed, which is when repeating its missed lessons is advised. */
-export const hasFailedSoFar = (standing: CourseStanding | undefined) =>
-  !!standing?.attempts && !standing.passed;
+/** Those of a course's lessons that the last attempt showed gaps in, for as long as the test is not passed. */
+export const lessonsToRepeat = (lessonIds: string[], standing: CourseStanding | undefined) =>
+  lessonIds.filter((lessonId) => !standing?.passed && standing?.repeatLessonIds.includes(lessonId));

@@ -5,6 +5,7 @@ import { catalogueEntryOf } from '@domain/learning/catalogue';
 import { versionOf } from '@domain/learning/course';
 
 import { saveCourseDraft, saveProgress } from '@/api-client/learning';
+import { useConnection } from '@/stores/connection';
 
 import { cleanHands, hygiene } from '../../dev/sample/course-texts';
 import { callCommand } from './fake-server';
@@ -46,24 +47,64 @@ const records = {
 };
 const editor = samplePerson({ roles: ['editor'], claimedRoles: ['editor'] });
 
+afterEach(() => act(() => useConnection.setState({ hasNetwork: true })));
+
 async function press(name, role = 'button') {
   const target = await screen.findByRole(role, { name });
   await waitFor(() => expect(target).not.toHaveStyle({ pointerEvents: 'none' }));
   await act(async () => fireEvent.press(target));
 }
 
-test('a deck ticks under the thumb, completes, and leads on to the video', async () => {
-  await renderApp('/knowledge?section=learning', { records });
-  await press(/Hygiene at the counter/);
-  await press('Start the course');
+async function knowEveryCard() {
   for (const { front } of cleanHands.cards) {
     await press(`Question: ${front}`);
     await press('Known');
   }
+}
+
+test('a deck ticks under the thumb, completes, and leads on to the video', async () => {
+  await renderApp('/knowledge?section=learning', { records });
+  await press(/Hygiene at the counter/);
+  await press('Start the course');
+  await knowEveryCard();
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(6);
   await waitFor(() => expect(saveProgress.mock.lastCall[1]).toMatchObject({ completed: true }));
   await press('Next lesson');
   expect(await screen.findByText('0% watched')).toBeOnTheScreen();
+});
+
+const whose = { userId: 'me', courseId: 'hygiene', updatedAt: 1 };
+
+test('a passed course that gained a lesson is in progress again, and leads to no finished lesson or test', async () => {
+  const watched = { completed: true, watchedPct: 100, knownCardIds: [], played: [] };
+  const progress = [{ ...whose, ...watched, id: 'hygiene_film_me', lessonId: 'film' }];
+  const passed = {
+    state: 'passed',
+    passed: true,
+    attempts: 1,
+    bestScore: 100,
+    lastAttemptAt: 1,
+    repeatLessonIds: [],
+  };
+  const place = { locationId: null, active: true, complete: false, doneLessonIds: ['film'] };
+  const courseStandings = [{ ...whose, ...passed, ...place, id: 'hygiene_me' }];
+  await renderApp('/', { records: { ...records, progress, courseStandings } });
+  await press(/Hygiene at the counter/);
+  await press('Continue');
+  await knowEveryCard();
+  await press('Done');
+  expect(await screen.findByText('2 of 2 lessons done')).toBeOnTheScreen();
+});
+
+test('an upright video gets a tall stage, and without a connection leads on to the cards', async () => {
+  const answers = { 'files.grantVideo': () => ({ path: '/stream', shape: 9 / 16 }) };
+  await renderApp('/courses/hygiene/lessons/film', { records, answers });
+  await screen.findByTestId('video');
+  expect(screen.getByLabelText(film.title)).toHaveStyle({ aspectRatio: 3 / 4 });
+  expect(screen.queryByRole('button', { name: 'Next lesson' })).toBeNull();
+  act(() => useConnection.setState({ hasNetwork: false }));
+  await press('Next lesson');
+  expect(await screen.findByText('0 of 3 cards known')).toBeOnTheScreen();
 });
 
 test('a submission that failed is sent again under the same id', async () => {
@@ -79,7 +120,7 @@ test('a submission that failed is sent again under the same id', async () => {
 });
 
 test('My progress leads to the cards that are due', async () => {
-  const mine = { id: 'hygiene_hands_me', userId: 'me', courseId: 'hygiene', lessonId: 'hands', updatedAt: 1 };
+  const mine = { ...whose, id: 'hygiene_hands_me', lessonId: 'hands' };
   const progress = [{ ...mine, completed: true, watchedPct: 0, knownCardIds: [], played: [] }];
   const reviews = [
     { ...mine, cards: { handsc2: { stability: 2, difficulty: 2, reviewedAt: 1, dueAt: 2, attempts: 0 } } },
@@ -103,7 +144,7 @@ test('the builder saves by itself, and the preview shows what was just typed', a
   );
 });
 
-test('a location in the report opens its people', async () => {
+test('the report leads to those who have not started, and a location to its people', async () => {
   const counts = { notStarted: 1, underWay: 0, complete: 0, passed: 2 };
   const answers = {
     'learning.summary': () => ({ title: content.title, hasTest: false, counts }),
@@ -112,6 +153,12 @@ test('a location in the report opens its people', async () => {
   };
   await renderApp('/courses/hygiene/report', { user: editor, records, answers });
   await screen.findByText('2 of 3 finished');
+  await press('See who has not started');
+  await screen.findByText('Mia');
+  expect(callCommand).toHaveBeenCalledWith(
+    'learning.byPerson',
+    expect.objectContaining({ state: 'notStarted' }),
+  );
   await press('Locations', 'tab');
   await press(/North/);
   await screen.findByText('Mia');

@@ -54,6 +54,12 @@ test('a video uploaded in the builder completes at 90% really played, not by see
   await field(office, 'Option 1').fill('5 seconds');
   await field(office, 'Option 2').fill('20 seconds');
   await office.getByRole('checkbox', { name: 'Option 2 is correct' }).click();
+  await button(office, 'Add an option').click();
+  await field(office, 'Option 3').fill('Until the water has run warm. '.repeat(6));
+  expect(await field(office, 'Option 3').evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+  await button(office, 'Delete: Option 3').click();
+  await agree(office, 'Delete');
+  await expect(field(office, 'Option 3')).toBeHidden();
   await inspect(office, 'learning-builder-test');
 
   await step(office, 'Publish');
@@ -77,6 +83,8 @@ test('a video uploaded in the builder completes at 90% really played, not by see
   await button(office, 'Publish the course').click();
   await agree(office, 'Publish the course');
   await expect(text(office, 'The course is published')).toBeVisible();
+  await button(office, 'Done').click();
+  await expect(row(office, 'Hand hygiene')).toContainText('Published');
   expect((await backend.db.collection('attempts').get()).size).toBe(0);
 
   const page = await device(member, { path: '/inbox' });

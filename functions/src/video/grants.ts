@@ -24,11 +24,11 @@ const grantRef = (ctx: Context, secret: string) => grants(ctx).doc(hashOf(secret
 /** A player cannot send the person's token, so it gets a path with a secret that stands for them, for this video only. */
 export async function grantVideo(ctx: Context, { url }: { url: string }, caller: User) {
   const { id: fileId, info } = await openFile(ctx, url, caller);
-  if (!info.durationSec) throw new Refusal('common.refusals.notFound');
+  if (!info.durationSec || !info.width || !info.height) throw new Refusal('common.refusals.notFound');
   const secret = newSecret();
   const expiresAt = stamp(ctx.now() + info.durationSec * 1000 + GRANT_MARGIN);
   await grantRef(ctx, secret).set({ fileId, userId: caller.id, roles: caller.roles, expiresAt });
-  return { path: `/stream/${secret}/${PLAYLIST}` };
+  return { path: `/stream/${secret}/${PLAYLIST}`, shape: info.width / info.height };
 }
 
 export const findGrant = async (ctx: Context, secret: string) =>

@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { Card } from '../ui/card';
 import { IconTile } from '../ui/icon';
-import { Row } from '../ui/stack';
+import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { LessonsDone } from './lessons-done';
 import { StateBadge } from './state-badge';
@@ -17,10 +17,12 @@ export function CourseCard({ course, children }: { course: MyCourse; children?: 
     <Card onPress={() => navigation.navigate('Course', { courseId: course.id })}>
       <Row gap="snug">
         <IconTile icon={IconSchool} />
-        <Text kind="heading" numberOfLines={3} grow>
-          {course.title}
-        </Text>
-        {course.state !== 'notStarted' && <StateBadge state={course.state} />}
+        <Stack gap="xs" grow>
+          <Text kind="heading" numberOfLines={3}>
+            {course.title}
+          </Text>
+          {course.state !== 'notStarted' && <StateBadge state={course.state} />}
+        </Stack>
       </Row>
       <LessonsDone done={course.lessonsDone} total={course.lessonIds.length} />
       {children}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Course, Lesson } from '@domain/learning/course';
 import type { Achievement } from '@domain/learning/progress';
-import { hasFailedSoFar, type CourseStanding } from '@domain/learning/standing';
+import { lessonsToRepeat, type CourseStanding } from '@domain/learning/standing';
 
 import { LeadCard } from '../templates/detail-screen';
 import { Badge } from '../ui/badge';
@@ -72,10 +72,11 @@ export function CourseOverview({ course, progressOf, standing, note, onLesson, o
   const { lessons, questions, passMark } = course;
   const open = lessons.filter(({ id }) => !progressOf(id).completed);
   const [next] = open;
-  const begun = lessons
-    .map(({ id }) => progressOf(id))
+  const lessonIds = lessons.map(({ id }) => id);
+  const begun = lessonIds
+    .map(progressOf)
     .some(({ watchedPct, knownCardIds }) => watchedPct + knownCardIds.length > 0);
-  const toRepeat = hasFailedSoFar(standing) ? standing?.repeatLessonIds : undefined;
+  const toRepeat = lessonsToRepeat(lessonIds, standing);
   return (
     <>
       <LeadCard
@@ -101,7 +102,7 @@ export function CourseOverview({ course, progressOf, standing, note, onLesson, o
             <LessonRow
               lesson={lesson}
               progress={progressOf(lesson.id)}
-              repeat={!!toRepeat?.includes(lesson.id)}
+              repeat={toRepeat.includes(lesson.id)}
               onPress={() => onLesson(lesson.id)}
             />
           </Fragment>
@@ -120,7 +121,7 @@ export function CourseOverview({ course, progressOf, standing, note, onLesson, o
           <TestFigures standing={standing} />
           <Button
             kind={next || standing?.passed ? 'secondary' : 'primary'}
-            label={t(standing?.attempts ? 'learning.test.again' : 'learning.test.start')}
+            label={t(standing?.attempts ? 'learning.test.retake' : 'learning.test.start')}
             onPress={onTest}
           />
         </Section>

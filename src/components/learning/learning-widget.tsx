@@ -1,7 +1,7 @@
 import IconSchool from '@tabler/icons-react-native/IconSchool';
 import { useTranslation } from 'react-i18next';
 
-import { hasFailedSoFar } from '@domain/learning/standing';
+import { lessonsToRepeat } from '@domain/learning/standing';
 
 import { useDueCards } from '@/hooks/learning/use-due-cards';
 import { useMyCourses, type MyCourse } from '@/hooks/learning/use-my-courses';
@@ -16,10 +16,11 @@ function CourseRow({ course }: { course: MyCourse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const testWaits = course.state === 'complete' ? t('learning.home.testWaits') : undefined;
+  const repeat = lessonsToRepeat(course.lessonIds, course.standing).length > 0;
   return (
     <ListRow
       title={course.title}
-      subtitle={hasFailedSoFar(course.standing) ? t('learning.repeatAdvised') : testWaits}
+      subtitle={repeat ? t('learning.repeatAdvised') : testWaits}
       onPress={() => navigation.navigate('Course', { courseId: course.id })}
     >
       <LessonsDone done={course.lessonsDone} total={course.lessonIds.length} />
@@ -32,9 +33,7 @@ export function LearningWidget() {
   const navigation = useAppNavigation();
   const courses = useMyCourses();
   const due = useDueCards().data?.length ?? 0;
-  const open = courses.data?.filter(
-    ({ state, hasTest }) => state === 'underWay' || (state === 'complete' && hasTest),
-  );
+  const open = courses.data?.filter(({ inProgress }) => inProgress);
   return (
     <Widget<MyCourse | { id: string }>
       title={t('learning.home.title')}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius } from '@/constants/tokens';
-import { useStreamAddress } from '@/hooks/video/use-stream-address';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { useStream } from '@/hooks/video/use-stream';
 import { describeError } from '@/lib/errors';
 import type { PlaybackEvents } from '@/services/playback';
 import { useOnline } from '@/stores/connection';
@@ -15,6 +16,9 @@ import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { Spinner } from '../ui/spinner';
 import { StreamView } from './stream-view';
+
+/** On a phone the stage follows a video that was filmed upright, as far as leaves room for what is beneath. */
+const [WIDE, TALL] = [16 / 9, 3 / 4];
 
 interface Props extends PlaybackEvents {
   /** A lesson's `videoUrl`. */
@@ -31,7 +35,8 @@ type AttemptProps = Omit<Props, 'startAt'> &
 /** One try at playing, with a grant of its own. */
 function Attempt({ url, label, onRetry, ...playback }: AttemptProps) {
   const { t } = useTranslation();
-  const { data: address, error } = useStreamAddress(url);
+  const { tablet } = useLayout();
+  const { data: stream, error } = useStream(url);
   const [broken, setBroken] = useState(false);
 
   if (error || broken) {
@@ -48,10 +53,11 @@ function Attempt({ url, label, onRetry, ...playback }: AttemptProps) {
       </Card>
     );
   }
+  const aspectRatio = stream && !tablet && stream.shape < WIDE ? Math.max(stream.shape, TALL) : WIDE;
   return (
-    <View role="group" aria-label={label} style={styles.stage}>
-      {address ? (
-        <StreamView {...playback} address={address} onFailed={() => setBroken(true)} />
+    <View role="group" aria-label={label} style={[styles.stage, { aspectRatio }]}>
+      {stream ? (
+        <StreamView {...playback} address={stream.address} onFailed={() => setBroken(true)} />
       ) : (
         <Spinner ink="onSolid" large />
       )}
@@ -83,7 +89,6 @@ export const VideoPlayer = (props: Props) => <Viewing key={props.url} {...props}
 const styles = StyleSheet.create({
   stage: {
     width: '100%',
-    aspectRatio: 16 / 9,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,

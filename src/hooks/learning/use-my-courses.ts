@@ -13,6 +13,8 @@ import { useCourse, useCourseOutlines } from './use-courses';
 
 export interface MyCourse extends CourseOutline {
   state: CourseState;
+  /** Begun, with a lesson or the test still open. A passed course is again so once it gains a lesson. */
+  inProgress: boolean;
   lessonsDone: number;
   standing: CourseStanding | undefined;
   lastActiveAt: number;
@@ -32,19 +34,21 @@ function withProgress(course: CourseOutline, userId: string, records: LearnerRec
     (lessonId) => records.progress?.[learnerLessonId({ ...whose, lessonId })] ?? [],
   );
   const done = started.filter(({ completed }) => completed).map(({ lessonId }) => lessonId);
-  const { state } = stateOf(course.lessonIds, done, standing?.passed ?? false);
+  const { state, complete } = stateOf(course.lessonIds, done, standing?.passed ?? false);
+  const begun = !!standing || started.length > 0;
   return {
     ...course,
-    state: standing || started.length > 0 ? state : 'notStarted',
+    state: begun ? state : 'notStarted',
+    inProgress: begun && (!complete || (course.hasTest && state !== 'passed')),
     lessonsDone: done.length,
     standing,
     lastActiveAt: Math.max(standing?.updatedAt ?? 0, ...started.map(({ updatedAt }) => updatedAt)),
   };
 }
 
-const RANK: Record<CourseState, number> = { underWay: 0, notStarted: 1, complete: 2, passed: 3 };
+const rankOf = ({ inProgress, state }: MyCourse) => (inProgress ? 0 : state === 'notStarted' ? 1 : 2);
 
-/** The published courses with how far the person is: those under way first, the finished ones last. */
+/** The published courses with how far the person is: those in progress first, the finished ones last. */
 export function useMyCourses(): Loading<MyCourse[]> {
   const userId = useMe().id;
   const records = useLearner((learner) => learner.records);
@@ -53,7 +57,7 @@ export function useMyCourses(): Loading<MyCourse[]> {
     () =>
       outlines
         ?.map((course) => withProgress(course, userId, records))
-        .sort((a, b) => RANK[a.state] - RANK[b.state] || b.lastActiveAt - a.lastActiveAt),
+        .sort((a, b) => rankOf(a) - rankOf(b) || b.lastActiveAt - a.lastActiveAt),
     [outlines, records, userId],
   );
   return { ...request, data };

@@ -2,8 +2,8 @@ import IconDownload from '@tabler/icons-react-native/IconDownload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { REPORT_REFRESH } from '@domain/learning/report';
-import { COURSE_STATES, type CourseState } from '@domain/learning/standing';
+import { REPORT_REFRESH, statesOf } from '@domain/learning/report';
+import type { CourseState } from '@domain/learning/standing';
 import { NO_PLACE } from '@domain/reports/progress';
 
 import { ReportOverview } from '@/components/learning/report/report-overview';
@@ -34,6 +34,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
   const [typed, setTyped] = useState({ locations: '', people: '' });
   const search = useSettled(typed);
   const title = summary.data?.title;
+  const states = summary.data ? statesOf(summary.data) : [];
 
   const searchBox = (of: keyof typeof typed) => ({
     label: t(`learning.report.search.${of}`),
@@ -56,7 +57,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
           filters={{
             state: {
               label: t('learning.report.columns.state'),
-              options: COURSE_STATES.map((value) => ({ value, label: t(`learning.states.${value}`) })),
+              options: states.map((value) => ({ value, label: t(`learning.states.${value}`) })),
             },
             locationId: {
               label: t('learning.report.columns.location'),
@@ -68,8 +69,8 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
     </>
   );
 
-  function showPeopleAt(locationId: string) {
-    setFilters({ locationId });
+  function showPeople(which: typeof filters) {
+    setFilters(which);
     setTyped({ ...typed, people: '' });
     setView('people');
   }
@@ -94,9 +95,20 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
       <Loaded query={summary}>
         {(data) => (
           <>
-            {view === 'overview' && <ReportOverview courseId={courseId} summary={data} />}
+            {view === 'overview' && (
+              <ReportOverview
+                courseId={courseId}
+                summary={data}
+                onUnstarted={() => showPeople({ state: 'notStarted' })}
+              />
+            )}
             {view === 'locations' && (
-              <LocationsTable courseId={courseId} search={search.locations} onOpen={showPeopleAt} />
+              <LocationsTable
+                courseId={courseId}
+                search={search.locations}
+                states={states}
+                onOpen={(locationId) => showPeople({ locationId })}
+              />
             )}
             {view === 'people' && <PeopleTable courseId={courseId} search={search.people} {...filters} />}
           </>

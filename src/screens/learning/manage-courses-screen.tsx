@@ -33,7 +33,7 @@ export function ManageCoursesScreen({ navigation }: RouteProps<'ManageCourses'>)
         columns={[
           {
             title: t('learning.course.title'),
-            flex: 3,
+            flex: 5,
             cell: ({ title }) => (
               <Text kind="strong" numberOfLines={2}>
                 {title || t('learning.untitled')}
@@ -42,7 +42,7 @@ export function ManageCoursesScreen({ navigation }: RouteProps<'ManageCourses'>)
           },
           {
             title: t('learning.report.columns.state'),
-            flex: 2,
+            width: 120,
             cell: (draft) => <DraftBadges draft={draft} />,
           },
           {

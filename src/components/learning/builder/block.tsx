@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/tokens';
-import { confirm } from '@/stores/confirm';
 
 import { IconButton } from '../../ui/button';
 import { Card, Divider } from '../../ui/card';
@@ -16,6 +15,7 @@ import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { confirmDelete } from './confirm-delete';
 
 interface ToolsProps {
   /** Such as "Lesson 2". */
@@ -31,11 +31,6 @@ interface ToolsProps {
 /** Up, down and delete. */
 export function BlockTools({ name, first, last, blank, onMove, onDelete }: ToolsProps) {
   const { t } = useTranslation();
-  const question = {
-    title: t('learning.builder.deletePart', { name }),
-    action: t('common.delete'),
-    destructive: true,
-  };
   return (
     <Row gap="none">
       <IconButton
@@ -56,7 +51,7 @@ export function BlockTools({ name, first, last, blank, onMove, onDelete }: Tools
         icon={IconTrash}
         ink="danger"
         label={t('learning.builder.delete', { name })}
-        onPress={async () => (blank || (await confirm(question))) && onDelete()}
+        onPress={async () => (blank || (await confirmDelete(name))) && onDelete()}
       />
     </Row>
   );

@@ -49,6 +49,7 @@ export function DraftLinks({ courseId, stored }: OpenCourse) {
 
 export function CourseBuilder(course: OpenCourse) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { courseId, editor, stored } = course;
   const { content, dirty, atRisk, error } = useStore(editor.store);
   const [current, setCurrent] = useState(0);
@@ -77,14 +78,19 @@ export function CourseBuilder(course: OpenCourse) {
     current,
     onSelect: setCurrent,
   };
-  const upToDate = !dirty && !!stored?.published && stored.revision === stored.publishedRevision;
+  const upToDate =
+    !dirty && !anyUploading && !!stored?.published && stored.revision === stored.publishedRevision;
   const stuck = atRisk ? 'unsaved' : 'onDevice';
+  const atRest = upToDate ? 'published' : 'saved';
+  const finish = upToDate
+    ? { label: t('common.done'), onPress: () => navigation.goBack() }
+    : { label: publishLabel, onPress: publish };
   return (
     <FormScreen
       title={content.title || t('learning.manage.create')}
       subtitle={
         dirty || stored
-          ? t(`learning.builder.status.${!dirty ? 'saved' : error ? stuck : 'saving'}`)
+          ? t(`learning.builder.status.${!dirty ? atRest : error ? stuck : 'saving'}`)
           : undefined
       }
       actions={<DraftLinks {...course} />}
@@ -94,13 +100,7 @@ export function CourseBuilder(course: OpenCourse) {
         current > 0 ? [{ label: t('learning.builder.previous'), onPress: () => setCurrent(current - 1) }] : []
       }
       submit={
-        step === 'publish'
-          ? {
-              label: publishLabel,
-              disabled: upToDate,
-              onPress: publish,
-            }
-          : { label: t('common.next'), onPress: () => setCurrent(current + 1) }
+        step === 'publish' ? finish : { label: t('common.next'), onPress: () => setCurrent(current + 1) }
       }
     >
       <SaveNotice {...course} />
@@ -118,6 +118,7 @@ export function CourseBuilder(course: OpenCourse) {
         <PublishStep
           {...course}
           content={content}
+          upToDate={upToDate}
           announce={announce}
           onAnnounce={setAnnounce}
           onGap={(gap) => {

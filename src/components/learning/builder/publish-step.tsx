@@ -13,6 +13,7 @@ import { confirm } from '@/stores/confirm';
 
 import { LeadCard } from '../../templates/detail-screen';
 import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
 import { Section } from '../../ui/card';
 import { Figures } from '../../ui/figures';
 import { Icon, IconTile } from '../../ui/icon';
@@ -23,12 +24,23 @@ import { DraftBadges } from './draft-badges';
 
 interface Props extends OpenCourse {
   content: CourseContent;
+  /** Whether learners have the draft as it is. */
+  upToDate: boolean;
   announce: boolean;
   onAnnounce: (announce: boolean) => void;
   onGap: (gap: Gap) => void;
 }
 
-export function PublishStep({ courseId, editor, stored, content, announce, onAnnounce, onGap }: Props) {
+export function PublishStep({
+  courseId,
+  editor,
+  stored,
+  content,
+  upToDate,
+  announce,
+  onAnnounce,
+  onGap,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title, lessons, questions, passMark } = content;
@@ -87,15 +99,21 @@ export function PublishStep({ courseId, editor, stored, content, announce, onAnn
             },
           ]}
         />
-        <Text kind="small" ink="muted">
-          {t(stored?.published ? 'learning.publish.againHint' : 'learning.publish.firstHint')}
-        </Text>
-        <SwitchRow
-          label={t('learning.publish.announce')}
-          hint={t('learning.publish.announceHint')}
-          value={announce}
-          onChange={onAnnounce}
-        />
+        {upToDate ? (
+          <Callout accent="brand" message={t('learning.publish.upToDate')} />
+        ) : (
+          <>
+            <Text kind="small" ink="muted">
+              {t(stored?.published ? 'learning.publish.againHint' : 'learning.publish.firstHint')}
+            </Text>
+            <SwitchRow
+              label={t('learning.publish.announce')}
+              hint={t('learning.publish.announceHint')}
+              value={announce}
+              onChange={onAnnounce}
+            />
+          </>
+        )}
       </LeadCard>
 
       {stored?.published && (

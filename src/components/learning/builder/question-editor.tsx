@@ -15,11 +15,14 @@ import {
 } from '@domain/learning/course';
 import { withoutOption } from '@domain/learning/editing';
 
+import { TOUCH } from '@/constants/tokens';
+
 import { Button, IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Picker } from '../../ui/picker';
 import { Row, Stack } from '../../ui/stack';
 import { BuilderText, LimitedText } from './builder-text';
+import { confirmDelete } from './confirm-delete';
 import type { Change } from './step-props';
 
 interface Props {
@@ -31,6 +34,8 @@ function OptionRow({ question: { options, correctIdx }, change, index }: Props &
   const { t } = useTranslation();
   const name = t('learning.builder.option', { number: index + 1 });
   const correct = correctIdx.includes(index);
+  const type = (text: string) =>
+    change((one) => ({ ...one, options: one.options.map((old, at) => (at === index ? text : old)) }));
   return (
     <Row gap="none" align="flex-start">
       <IconButton
@@ -43,14 +48,14 @@ function OptionRow({ question: { options, correctIdx }, change, index }: Props &
       />
       <Stack grow>
         <LimitedText
+          multiline
           autoFocus={index >= OPTIONS_MIN && !options[index]}
           label={name}
           placeholder={name}
           maxLength={OPTION_TEXT_MAX}
           value={options[index]}
-          onChangeText={(text) =>
-            change((one) => ({ ...one, options: one.options.map((old, at) => (at === index ? text : old)) }))
-          }
+          onChangeText={(text) => type(text.replaceAll('\n', ' '))}
+          style={{ minHeight: TOUCH }}
         />
       </Stack>
       {options.length > OPTIONS_MIN && (
@@ -58,7 +63,9 @@ function OptionRow({ question: { options, correctIdx }, change, index }: Props &
           icon={IconX}
           ink="muted"
           label={t('learning.builder.delete', { name })}
-          onPress={() => change((one) => withoutOption(one, index))}
+          onPress={async () =>
+            (!options[index] || (await confirmDelete(name))) && change((one) => withoutOption(one, index))
+          }
         />
       )}
     </Row>

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { Flashcard } from '@domain/learning/course';
 import { afterAnswer } from '@domain/learning/review';
@@ -49,6 +49,10 @@ export function Deck<Card extends Flashcard>({
   // iOS would take a swipe to the right, from anywhere, for "back".
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
+  // Each side starts at the top, also after a long one was scrolled.
+  const page = useRef<ScrollView>(null);
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [turn, flips]);
+
   function flip() {
     if (!card) return;
     tick();
@@ -72,7 +76,7 @@ export function Deck<Card extends Flashcard>({
       {...screen}
       footer={card && <DeckButtons revealed={revealed} onReveal={flip} onAnswer={answer} />}
     >
-      <Page contentContainerStyle={styles.fill}>
+      <Page ref={page} contentContainerStyle={styles.fill}>
         {card ? (
           <>
             <Tally share={known / total} label={t('learning.cardsKnown', { known, count: total })} />

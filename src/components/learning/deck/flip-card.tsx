@@ -10,8 +10,11 @@ import { themedStyles } from '@/lib/theme';
 import { Badge } from '../../ui/badge';
 import { Text } from '../../ui/text';
 
-/** Short texts are set large, so that a card reads at arm's length. */
-const sizeFor = ({ length }: string) => (length <= 90 ? 'display' : length <= 240 ? 'title' : 'body');
+/** Short texts are set large, so that a card reads at arm's length, unless a long word would then break on a phone. */
+function sizeFor(text: string) {
+  if (text.length <= 90 && !/[^\s-]{21}/.test(text)) return 'display';
+  return text.length <= 240 && !/[^\s-]{28}/.test(text) ? 'title' : 'body';
+}
 
 interface Props {
   card: Flashcard;
@@ -39,7 +42,7 @@ export function FlipCard({ card, source, flipped, onFlip, onSwipe }: Props) {
         onPress={onFlip}
         style={styles.faces}
       >
-        <Animated.View aria-hidden={flipped} style={[styles.face, motion.front]}>
+        <Animated.View aria-hidden={flipped} style={[styles.face, flipped && styles.behind, motion.front]}>
           <Text kind="overline" ink="muted" center>
             {source ?? t('learning.deck.front')}
           </Text>
@@ -47,7 +50,10 @@ export function FlipCard({ card, source, flipped, onFlip, onSwipe }: Props) {
             {card.front}
           </Text>
         </Animated.View>
-        <Animated.View aria-hidden={!flipped} style={[styles.face, styles.back, motion.back]}>
+        <Animated.View
+          aria-hidden={!flipped}
+          style={[styles.face, styles.back, !flipped && styles.behind, motion.back]}
+        >
           <Text kind="small" ink="muted" numberOfLines={3} center>
             {card.front}
           </Text>
@@ -71,13 +77,13 @@ export function FlipCard({ card, source, flipped, onFlip, onSwipe }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1, minHeight: 240 },
-  // The faces share one place in a row, so the longer text decides the height of both.
-  faces: { flexGrow: 1, flexDirection: 'row', borderRadius: radius.sheet, userSelect: 'none' },
+  faces: { flexGrow: 1, borderRadius: radius.sheet, userSelect: 'none' },
   face: {
-    width: '100%',
+    flexGrow: 1,
     justifyContent: 'center',
     gap: space.md,
-    padding: space.lg,
+    paddingHorizontal: space.md,
+    paddingVertical: space.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.sheet,
@@ -85,7 +91,9 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: elevation.overlay,
     backfaceVisibility: 'hidden',
   },
-  back: { marginLeft: '-100%', borderColor: colors.brand },
+  // Only the face in view sets the height, or a long answer would push its question off the screen.
+  behind: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
+  back: { borderColor: colors.brand },
   rule: { alignSelf: 'center', width: space.xl, height: 2, backgroundColor: colors.brand },
   verdicts: {
     position: 'absolute',

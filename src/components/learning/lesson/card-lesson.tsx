@@ -8,7 +8,8 @@ import { recordAnswer } from '@/services/learning/record';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Deck } from '../deck/deck';
-import { OnwardButton, type LessonProps } from './onward-button';
+import type { LessonProps } from './lesson-props';
+import { OnwardButton } from './onward-button';
 
 /** Carries on with the cards that are not known yet. Once all are, it goes through the whole deck. */
 export function CardLesson({ progress, ...props }: LessonProps) {

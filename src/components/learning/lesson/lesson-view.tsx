@@ -1,5 +1,5 @@
 import { CardLesson } from './card-lesson';
-import type { LessonProps } from './onward-button';
+import type { LessonProps } from './lesson-props';
 import { VideoLesson } from './video-lesson';
 
 const views = { cards: CardLesson, video: VideoLesson };

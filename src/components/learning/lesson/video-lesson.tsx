@@ -5,6 +5,7 @@ import { COMPLETE_AT_PCT, resumeAt } from '@domain/learning/progress';
 import { useMe } from '@/hooks/auth/use-me';
 import { useWatching } from '@/hooks/learning/use-watching';
 import { recordProgress } from '@/services/learning/record';
+import { useOnline } from '@/stores/connection';
 
 import { Page } from '../../templates/page';
 import { Screen } from '../../templates/screen';
@@ -13,7 +14,8 @@ import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { VideoPlayer } from '../../video/video-player';
 import { Tally } from '../tally';
-import { OnwardButton, type LessonProps } from './onward-button';
+import type { LessonProps } from './lesson-props';
+import { OnwardButton } from './onward-button';
 
 export function VideoLesson({ progress: saved, ...props }: LessonProps) {
   const { t } = useTranslation();
@@ -25,11 +27,14 @@ export function VideoLesson({ progress: saved, ...props }: LessonProps) {
     duration,
     forReal ? (watched) => recordProgress(userId, course, lesson, watched) : undefined,
   );
+  // Cards work offline, so a video that cannot play need not hold the learner up.
+  const decks = useOnline() ? [] : (props.ahead ?? []).filter(({ kind }) => kind === 'cards');
+  const ahead = decks.length > 0 ? decks : props.ahead;
   return (
     <Screen
       title={lesson.title}
       subtitle={forReal ? course.title : t('learning.preview.title')}
-      footer={progress.completed && <OnwardButton {...props} grow />}
+      footer={(progress.completed || decks.length > 0) && <OnwardButton {...props} ahead={ahead} grow />}
     >
       <Page>
         {lesson.videoUrl ? (

@@ -6,18 +6,19 @@ import {
   finishedCount,
   headCount,
   REPORT_REFRESH,
+  statesOf,
   type CourseSummary,
   type StateCounts,
 } from '@domain/learning/report';
-import { COURSE_STATES } from '@domain/learning/standing';
 
 import { useAsked } from '@/hooks/data/use-asked';
 
 import { Loaded } from '../../templates/loaded';
 import { Page } from '../../templates/page';
+import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Figures } from '../../ui/figures';
-import { Stack } from '../../ui/stack';
+import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Tally } from '../tally';
 
@@ -55,24 +56,30 @@ function MissedQuestions({ courseId }: { courseId: string }) {
   );
 }
 
-export function ReportOverview({
-  courseId,
-  summary: { counts, hasTest },
-}: {
+interface Props {
   courseId: string;
   summary: CourseSummary;
-}) {
+  onUnstarted: () => void;
+}
+
+export function ReportOverview({ courseId, summary, onUnstarted }: Props) {
   const { t } = useTranslation();
+  const { counts, hasTest } = summary;
   return (
     <Page width="table">
       <Section title={t('learning.report.allStaff')} icon={IconUsers}>
         <Figures
-          items={COURSE_STATES.map((state) => ({
+          items={statesOf(summary).map((state) => ({
             label: t(`learning.states.${state}`),
             value: counts[state],
           }))}
         />
         <Finished counts={counts} />
+        {counts.notStarted > 0 && (
+          <Row>
+            <Button kind="secondary" label={t('learning.report.showUnstarted')} onPress={onUnstarted} />
+          </Row>
+        )}
       </Section>
       {hasTest && <MissedQuestions courseId={courseId} />}
     </Page>

@@ -5,23 +5,31 @@ import { useTranslation } from 'react-i18next';
 import type { CommandInput } from '@domain/commands';
 import type { LearnerCursor } from '@domain/learning/commands';
 import { REPORT_REFRESH, type LocationRow } from '@domain/learning/report';
-import { COURSE_STATES } from '@domain/learning/standing';
+import type { CourseState } from '@domain/learning/standing';
 
 import { callCommand } from '@/api-client/commands';
 import { useAskedPages } from '@/hooks/data/use-asked-pages';
 import { useLocationName } from '@/hooks/people/use-locations';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { formatDate, formatNumber } from '@/lib/format';
 
 import { RecordTable } from '../../templates/record-table';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { StateBadge } from '../state-badge';
 import { Finished } from './report-overview';
 
-export function LocationsTable({
-  onOpen,
-  ...filter
-}: CommandInput<'learning.byLocation'> & { onOpen: (locationId: string) => void }) {
+/** Room for the longest word of each heading, in either language. */
+const STATE_WIDTHS: Record<CourseState, number> = { notStarted: 88, underWay: 80, complete: 116, passed: 84 };
+
+type LocationsProps = CommandInput<'learning.byLocation'> & {
+  states: CourseState[];
+  onOpen: (locationId: string) => void;
+};
+
+export function LocationsTable({ states, onOpen, ...filter }: LocationsProps) {
   const { t } = useTranslation();
+  const { wide } = useLayout();
   const rows = useAskedPages(
     ['learning.byLocation', filter],
     (after?: number) => callCommand('learning.byLocation', { ...filter, after }),
@@ -36,11 +44,20 @@ export function LocationsTable({
         {
           title: t('learning.report.columns.location'),
           flex: 2,
-          cell: ({ name }) => <Text kind="strong">{name || t('learning.report.noLocation')}</Text>,
+          cell: ({ name, counts }) => (
+            <>
+              <Text kind="strong">{name || t('learning.report.noLocation')}</Text>
+              {!wide && counts.notStarted > 0 && (
+                <Text kind="caption" ink="muted">
+                  {t('learning.report.unstarted', { people: counts.notStarted })}
+                </Text>
+              )}
+            </>
+          ),
         },
-        ...COURSE_STATES.map((state) => ({
+        ...(wide ? states : []).map((state) => ({
           title: t(`learning.states.${state}`),
-          roomy: true,
+          width: STATE_WIDTHS[state],
           cell: ({ counts }: LocationRow) => formatNumber(counts[state]),
         })),
         {
@@ -55,6 +72,7 @@ export function LocationsTable({
 
 export function PeopleTable(filter: CommandInput<'learning.byPerson'>) {
   const { t } = useTranslation();
+  const { tablet } = useLayout();
   const locationName = useLocationName();
   const rows = useAskedPages(
     ['learning.byPerson', filter],
@@ -81,7 +99,18 @@ export function PeopleTable(filter: CommandInput<'learning.byPerson'>) {
         {
           title: t('learning.report.columns.state'),
           width: 120,
-          cell: ({ state }) => <StateBadge state={state} />,
+          cell: ({ state, lessonsDone, lessons, bestScore }) => (
+            <Stack gap="xxs">
+              <StateBadge state={state} />
+              {!tablet && state !== 'notStarted' && (
+                <Text kind="caption" ink="muted">
+                  {bestScore === null
+                    ? t('learning.report.lessonsOf', { done: lessonsDone, count: lessons })
+                    : t('learning.report.scored', { value: bestScore })}
+                </Text>
+              )}
+            </Stack>
+          ),
         },
         {
           title: t('learning.lessons'),

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { Course } from '@domain/learning/course';
 import type { TestResult } from '@domain/learning/grading';
 
+import { useLayout } from '@/hooks/ui/use-layout';
+
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
@@ -24,6 +26,7 @@ interface Props {
 
 export function TestOutcome({ course: { lessons, questions, passMark }, result, onRepeat }: Props) {
   const { t } = useTranslation();
+  const { tablet } = useLayout();
   const { passed, scorePct, wrongQuestionIds, repeatLessonIds } = result;
   const wrong = questions.filter(({ id }) => wrongQuestionIds.includes(id));
   const toRepeat = lessons.filter(({ id }) => repeatLessonIds.includes(id));
@@ -60,7 +63,7 @@ export function TestOutcome({ course: { lessons, questions, passMark }, result, 
             <ListRow
               key={id}
               title={title}
-              leading={<IconTile icon={lessonIcons[kind]} accent="warning" />}
+              leading={tablet && <IconTile icon={lessonIcons[kind]} accent="warning" />}
               trailing={
                 <Button
                   kind="secondary"
