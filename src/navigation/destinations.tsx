@@ -37,3 +37,13 @@ export const screens: ScreenEntry[] = [
 ];
 
 export const tabOf = (screenName: string | undefined) => screens.find(({ name }) => name === screenName)?.tab;
+
+/** The address of the management screen that a screen is, or lies under. */
+export function shortcutOf(screenName: string | undefined): string | undefined {
+  const screen = screens.find(({ name }) => name === screenName);
+  return shortcuts
+    .filter(({ path, access }) => access === screen?.access && `/${screen.path}/`.startsWith(`${path}/`))
+    .map(({ path }) => path)
+    .sort()
+    .at(-1);
+}

@@ -11,7 +11,7 @@ import { MeContext } from '@/hooks/auth/use-me';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { useConfirmation } from '@/stores/confirm';
 
-import { tabOf } from './destinations';
+import { shortcutOf, tabOf } from './destinations';
 import { SideRail } from './tab-links';
 
 interface Props {
@@ -30,10 +30,7 @@ export function Frame({ state, navigation, children }: Props) {
   return (
     <View style={styles.frame}>
       {wide && use(MeContext) && (
-        <SideRail
-          current={current}
-          onOpen={(screen) => navigation.navigate('Tabs', { screen, merge: true }, { pop: true })}
-        />
+        <SideRail current={shortcutOf(top?.name) ?? current} navigation={navigation} />
       )}
       <View role="main" style={styles.main}>
         {children}

@@ -1,3 +1,5 @@
+import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +9,6 @@ import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Tabs } from '@/constants/routes';
 import { radius, space } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
 import { MAIN_NAVIGATION } from '@/hooks/ui/use-focus';
@@ -19,8 +20,16 @@ import { tabs } from './destinations';
 import { RailShortcuts } from './rail-shortcuts';
 
 interface Props {
+  /** A tab's name, or a management screen's address. */
   current: string | undefined;
-  onOpen: (name: keyof Tabs) => void;
+  /** The tabs' own for the bar, and the stack's for the rail. */
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
+}
+
+interface LinkProps extends Pick<Props, 'navigation'> {
+  tab: TabEntry;
+  selected: boolean;
+  inRail?: boolean;
 }
 
 /** The platforms' own tab bars hardly grow with the text size either. */
@@ -29,19 +38,22 @@ const RAIL_WIDTH = 220;
 
 const noBadge = () => 0;
 
-function TabLink({ tab, inRail, current, onOpen }: Props & { tab: TabEntry; inRail?: boolean }) {
+const TabLink = memo(function TabLink({ tab, selected, inRail, navigation }: LinkProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, title, icon, useBadge = noBadge } = tab;
   const badge = useBadge();
-  const selected = name === current;
+  const open = () =>
+    inRail
+      ? navigation.navigate('Tabs', { screen: name, merge: true })
+      : navigation.navigate(name, undefined, { merge: true });
   const ink = selected ? 'brand' : inRail ? 'text' : 'muted';
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-label={badge ? t('common.tabWithBadge', { name: t(title), badge }) : t(title)}
-      onPress={() => onOpen(name)}
+      onPress={open}
       style={inRail ? [styles.railLink, selected && styles.selected] : styles.barLink}
     >
       <Icon icon={icon} size={24} ink={ink} />
@@ -58,10 +70,12 @@ function TabLink({ tab, inRail, current, onOpen }: Props & { tab: TabEntry; inRa
       <CountBubble count={badge} onIcon={!inRail} style={!inRail && styles.barBadge} />
     </Touchable>
   );
-}
+});
 
-function TabLinks(props: Props & { inRail?: boolean }) {
-  return allowed(tabs, useMe().roles).map((tab) => <TabLink key={tab.name} tab={tab} {...props} />);
+function TabLinks({ current, ...props }: Props & { inRail?: boolean }) {
+  return allowed(tabs, useMe().roles).map((tab) => (
+    <TabLink key={tab.name} tab={tab} selected={tab.name === current} {...props} />
+  ));
 }
 
 export function TabBar(props: Props) {
@@ -95,7 +109,7 @@ export function SideRail(props: Props) {
         <View role="tablist" style={styles.railLinks}>
           <TabLinks {...props} inRail />
         </View>
-        <RailShortcuts />
+        <RailShortcuts current={props.current} />
       </ScrollView>
     </View>
   );

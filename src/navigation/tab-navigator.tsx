@@ -30,13 +30,7 @@ export function TabNavigator() {
         </TabScene>
       )}
       tabBar={({ state, navigation }) =>
-        !wide &&
-        !typing && (
-          <TabBar
-            current={state.routes[state.index]?.name}
-            onOpen={(name) => navigation.navigate(name, undefined, { merge: true })}
-          />
-        )
+        !wide && !typing && <TabBar current={state.routes[state.index]?.name} navigation={navigation} />
       }
     >
       {allowed(tabs, roles).map(({ name, title, component }) => (

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/tokens';
 import { useFileInfo } from '@/hooks/files/use-file';
 import { useZoom, ZOOM_MAX } from '@/hooks/files/use-zoom';
+import { useKeys } from '@/hooks/ui/use-keys';
 import { themedStyles } from '@/lib/theme';
 import { downloadFile } from '@/services/files/download';
 
@@ -38,7 +39,7 @@ export function ImagePreview({ urls, first = '', onClose }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [index, setIndex] = useState(Math.max(urls.indexOf(first), 0));
-  const { scale, zoomBy, handlers, transform } = useZoom();
+  const { scale, zoomBy, pan, handlers, transform } = useZoom();
   const url = urls[index] ?? first;
   const name = useFileInfo(url).data?.name ?? t('files.photo');
 
@@ -46,6 +47,14 @@ export function ImagePreview({ urls, first = '', onClose }: Props) {
     zoomBy(0);
     setIndex((index + by + urls.length) % urls.length);
   }
+
+  const sideways = (by: number) => (scale > 1 ? pan(by, 0) : turn(by));
+  useKeys({
+    ArrowLeft: () => sideways(-1),
+    ArrowRight: () => sideways(1),
+    ArrowUp: () => pan(0, -1),
+    ArrowDown: () => pan(0, 1),
+  });
 
   return (
     <Overlay label={name} onClose={onClose}>

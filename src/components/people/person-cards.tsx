@@ -8,6 +8,7 @@ import type { User } from '@domain/people/user';
 
 import { useLocationName } from '@/hooks/people/use-locations';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { formatDate } from '@/lib/format';
 
 import { LeadCard } from '../templates/detail-screen';
@@ -48,6 +49,7 @@ export function PersonLead({ person }: { person: User }) {
 export function PersonFacts({ person }: { person: User }) {
   const { t } = useTranslation();
   const locationName = useLocationName();
+  const flexBasis = useLayout().cramped ? '100%' : '40%';
   const facts = [
     [t('people.fields.locationId'), locationName(person.locationId) || t('people.fields.noLocation')],
     [t('people.fields.locale'), t(`common.languages.${person.locale}`)],
@@ -61,7 +63,7 @@ export function PersonFacts({ person }: { person: User }) {
     <Section title={t('people.person.details')} icon={IconId}>
       <Row wrap gap="md" align="flex-start">
         {facts.map(([label, value]) => (
-          <Stack key={label} style={{ flexGrow: 1, flexBasis: '40%' }}>
+          <Stack key={label} style={{ flexGrow: 1, flexBasis }}>
             <Fact label={label}>{value}</Fact>
           </Stack>
         ))}

@@ -14,7 +14,7 @@ import { ShareBar } from './share-bar';
 
 export function useOverviewColumns(): Column<OverviewRow>[] {
   const { t } = useTranslation();
-  const { tablet } = useLayout();
+  const { tablet, wide } = useLayout();
   const placeName = usePlaceName();
   return [
     {
@@ -39,7 +39,7 @@ export function useOverviewColumns(): Column<OverviewRow>[] {
       cell: ({ people }) => formatNumber(people),
     },
     ...OVERVIEW_MEASURES.map((measure) => {
-      const title = t(`reports.overview.${tablet ? 'measures' : 'shortMeasures'}.${measure}`);
+      const title = t(`reports.overview.${wide ? 'measures' : 'shortMeasures'}.${measure}`);
       return {
         title,
         cell: (row: OverviewRow) =>

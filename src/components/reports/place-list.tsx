@@ -40,7 +40,7 @@ function PlaceRow({ place, report }: { place: PlaceProgress; report: ReadReport 
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { tablet } = useLayout();
+  const { tablet, scale } = useLayout();
   const { id: placeId, name, confirmed, asked } = place;
   const open = outstandingOf(place);
   const state = open === 0 ? 'complete' : report.overdue ? 'overdue' : confirmed === 0 ? 'silent' : 'open';
@@ -59,7 +59,7 @@ function PlaceRow({ place, report }: { place: PlaceProgress; report: ReadReport 
       }
       trailing={
         <Row>
-          <View style={{ width: tablet ? 168 : 96 }}>
+          <View style={{ width: (tablet ? 168 : 96) * scale }}>
             <ShareBar done={confirmed} all={asked} label={name} />
           </View>
           <Icon icon={IconChevronRight} ink="muted" />

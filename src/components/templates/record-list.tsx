@@ -23,6 +23,9 @@ const REFRESH_SHOWN = 500;
 /** Room under the last row for the floating button. */
 const END_ROOM = 88;
 
+/** FlashList would fill a screen two rows at a time, laying it out anew after each pair. */
+const FIRST_DRAWING = { initialDrawBatchSize: 12 };
+
 export const refresh = (query: Pick<Loading<unknown>, 'refetch'>) =>
   Promise.all([query.refetch(), new Promise((resolve) => setTimeout(resolve, REFRESH_SHOWN))]);
 
@@ -70,6 +73,7 @@ export function RecordList<Row extends { id: string }>({
       data={query.data}
       // A search draws all its rows anew at each keystroke, so it draws few beyond those in view.
       drawDistance={topWith === undefined ? DRAW_DISTANCE : 50}
+      overrideProps={FIRST_DRAWING}
       keyExtractor={({ id }, index) => (reorders ? String(index) : id)}
       renderItem={({ item, index }) => (
         <View style={cell}>

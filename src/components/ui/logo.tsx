@@ -12,7 +12,7 @@ export function Logo({ large }: { large?: boolean }) {
   const { colors } = useTheme();
   const size = large ? 44 : 32;
   return (
-    <Row>
+    <Row accessible role="img" aria-label="Branchline">
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="-4 -4 32 32">
           <Rect x={-4} y={-4} width={32} height={32} rx={7} fill={solid.green} />
@@ -26,7 +26,9 @@ export function Logo({ large }: { large?: boolean }) {
           />
         </Svg>
       </View>
-      <Text kind={large ? 'display' : 'title'}>Branchline</Text>
+      <Text kind={large ? 'display' : 'title'} allowFontScaling={false}>
+        Branchline
+      </Text>
     </Row>
   );
 }

@@ -29,6 +29,10 @@ export function useZoom() {
       return { scale: next, x: shift('x', width / 2), y: shift('y', height / 2) };
     });
 
+  /** Shows what lies that many tenths of the window to the right and below. */
+  const pan = (right: number, down: number) =>
+    zoomBy(1, { x: (right * width) / 10, y: (down * height) / 10 }, { x: 0, y: 0 });
+
   const regrip = (event: GestureResponderEvent) => void (grip.current = gripOf(event));
   const handlers: ViewProps = {
     onStartShouldSetResponder: () => true,
@@ -41,5 +45,5 @@ export function useZoom() {
     },
   };
 
-  return { scale, zoomBy, handlers, transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  return { scale, zoomBy, pan, handlers, transform: [{ translateX: x }, { translateY: y }, { scale }] };
 }

@@ -15,15 +15,20 @@ export const confirmDiscard = () =>
     destructive: true,
   });
 
+/** A screen and its sheet may each have a guard. Only the first deals with an attempt to leave. */
+const dealtWith = new WeakSet<object>();
+
 /** Asks before unsaved changes are left behind. Returns a wrapper for work that saves them and may then navigate. */
 export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void) {
   const navigation = useAppNavigation();
   const saving = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
+    if (dealtWith.has(data.action)) return;
+    dealtWith.add(data.action);
     if (!saving.current) {
       // After a reload, the navigator cannot undo the browser's Back. Any change brings this screen's address back.
-      if (!(await confirmDiscard())) return navigation.setParams({});
+      if (!(await confirmDiscard())) return navigation.isFocused() && navigation.setParams({});
       onDiscard?.();
     }
     navigation.dispatch(data.action);

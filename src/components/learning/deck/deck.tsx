@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View, type ScrollView } from '
 import type { Flashcard } from '@domain/learning/course';
 import { afterAnswer } from '@domain/learning/review';
 
-import { useKeys } from '@/hooks/learning/use-keys';
+import { useKeys } from '@/hooks/ui/use-keys';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { showError, tick } from '@/lib/feedback';
