@@ -119,6 +119,12 @@ test('a submission that failed is sent again under the same id', async () => {
   expect(submit.mock.calls[1]).toEqual(submit.mock.calls[0]);
 });
 
+test('an empty My progress leads to the courses', async () => {
+  await renderApp('/my-progress', { records });
+  await press('See the courses');
+  expect(await screen.findByRole('button', { name: /Hygiene at the counter/ })).toBeOnTheScreen();
+});
+
 test('My progress leads to the cards that are due', async () => {
   const mine = { ...whose, id: 'hygiene_hands_me', lessonId: 'hands' };
   const progress = [{ ...mine, completed: true, watchedPct: 0, knownCardIds: [], played: [] }];

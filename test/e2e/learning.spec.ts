@@ -112,11 +112,14 @@ test('flashcards work offline after a restart, and merge with another device’s
   device,
 }) => {
   const [editor, member] = [await backend.addPerson({ roles: ['editor'] }), await backend.addPerson()];
-  await publishCourse(backend, editor, 'hygiene', { ...hygiene, questions: [] });
-  const [first, second, third] = cleanHands.cards;
+  const title = 'Lebensmittelhygieneverordnungen';
+  const [opener, second, third] = cleanHands.cards;
+  const first = { ...opener, back: 'A long answer.\n'.repeat(40).trim() };
+  const lessons = [{ ...cleanHands, cards: [first, second, third] }, hygiene.lessons[1]];
+  await publishCourse(backend, editor, 'hygiene', { ...hygiene, title, lessons, questions: [] });
   const cold = hygiene.lessons[1].cards;
   const phone = await device(member, { path: LEARNING });
-  await expect(row(phone, hygiene.title)).toBeVisible();
+  await expect(row(phone, title)).toBeVisible();
   await phone.waitForFunction(() =>
     Object.keys(localStorage).some((key) => key.endsWith('courseVersions/hygiene_1')),
   );
@@ -125,8 +128,9 @@ test('flashcards work offline after a restart, and merge with another device’s
   await phone.reload();
   await expectOffline(phone);
 
-  await row(phone, hygiene.title).click();
+  await row(phone, title).click();
   await button(phone, 'Start the course').click();
+  await expect(text(phone, 'Tap the card')).toBeInViewport();
   await answer(phone, first, 'Known');
   await expect(text(phone, '1 of 3 cards known')).toBeVisible();
   await phone.reload();
@@ -164,4 +168,6 @@ test('flashcards work offline after a restart, and merge with another device’s
   await expect.poll(async () => (await stored('courseStandings/hygiene'))?.state).toBe('complete');
   await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('outbox:')));
   expect(lost).toEqual([200, 200]);
+  await phone.goto(LEARNING);
+  await expect(row(phone, title).getByText('Complete')).toBeInViewport({ ratio: 0.9 });
 });

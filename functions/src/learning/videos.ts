@@ -21,7 +21,10 @@ const isListed: FileScopeRules['isListed'] = async (ctx, { id }, url) => {
   return !!draft && videoUrlsOf(draft).includes(url);
 };
 
-/** Staff watch the published version's videos, and editors the draft's too. */
+/**
+ * Staff watch the published version's videos, and editors the draft's too. A running stream asks again only once the
+ * course's document has changed, so nothing else may decide.
+ */
 export const courseVideos: FileScopeRules = {
   mayUpload: async (ctx, { id }, caller) =>
     hasAccess(caller.roles, 'editor') && ((await readDraft(ctx, id))?.ownerId ?? caller.id) === caller.id,

@@ -31,8 +31,10 @@ export async function grantVideo(ctx: Context, { url }: { url: string }, caller:
   return { path: `/stream/${secret}/${PLAYLIST}`, shape: info.width / info.height };
 }
 
-export const findGrant = async (ctx: Context, secret: string) =>
-  parseDoc(grantRecord, await grantRef(ctx, secret).get());
+export async function readGrant(ctx: Context, secret: string) {
+  const snapshot = await grantRef(ctx, secret).get();
+  return { grant: parseDoc(grantRecord, snapshot), readTime: snapshot.readTime };
+}
 
 export const dropExpiredGrants = (ctx: Context) =>
   deletePage(grants(ctx).where('expiresAt', '<=', stamp(ctx.now())));

@@ -123,7 +123,7 @@ export const learning: typeof english = {
       details: 'Angaben',
       lessons: 'Lektionen',
       test: 'Test',
-      publish: 'Prüfen',
+      publish: 'Veröffentlichen',
     },
     previous: 'Zurück',
     status: {

@@ -15,7 +15,7 @@ import {
 } from '@domain/learning/course';
 import { withoutOption } from '@domain/learning/editing';
 
-import { TOUCH } from '@/constants/tokens';
+import { space, TOUCH } from '@/constants/tokens';
 
 import { Button, IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
@@ -55,7 +55,7 @@ function OptionRow({ question: { options, correctIdx }, change, index }: Props &
           maxLength={OPTION_TEXT_MAX}
           value={options[index]}
           onChangeText={(text) => type(text.replaceAll('\n', ' '))}
-          style={{ minHeight: TOUCH }}
+          style={{ minHeight: TOUCH, paddingVertical: space.snug }}
         />
       </Stack>
       {options.length > OPTIONS_MIN && (
