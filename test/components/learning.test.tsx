@@ -9,9 +9,14 @@ import { useConnection } from '@/stores/connection';
 
 import { cleanHands, hygiene } from '../../dev/sample/course-texts';
 import { callCommand } from './fake-server';
+import { players } from './fake-video';
 import { renderApp, samplePerson } from './render-app';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), selectionAsync: jest.fn() }));
+jest.mock('@/api-client/files', () => ({
+  ...jest.requireActual('@/api-client/files'),
+  addressOf: (url) => url,
+}));
 jest.mock('@/api-client/learning', () => ({
   ...jest.requireActual('@/api-client/learning'),
   saveProgress: jest.fn(async () => undefined),
@@ -100,6 +105,7 @@ test('an upright video gets a tall stage, and without a connection leads on to t
   const answers = { 'files.grantVideo': () => ({ path: '/stream', shape: 9 / 16 }) };
   await renderApp('/courses/hygiene/lessons/film', { records, answers });
   await screen.findByTestId('video');
+  expect(players.at(-1).source).toEqual({ uri: '/files/film/stream', contentType: 'hls' });
   expect(screen.getByLabelText(film.title)).toHaveStyle({ aspectRatio: 3 / 4 });
   expect(screen.queryByRole('button', { name: 'Next lesson' })).toBeNull();
   act(() => useConnection.setState({ hasNetwork: false }));
