@@ -1,20 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { z } from 'zod';
 
-import { answers } from '@domain/learning/grading';
+import { carriedOver, keptSheet, toKeep, type AnswerSheet } from '@domain/learning/answer-sheet';
+import type { Course } from '@domain/learning/course';
 
 import { drafts } from '@/services/drafts';
 
-const answerSheet = z.object({ version: z.int(), clientId: z.string(), answers });
-export type AnswerSheet = z.infer<typeof answerSheet>;
-
-/** A test's answers so far. Under a `draftName` they survive a closed app. */
-export function useAnswerSheet(version: number, draftName: string | undefined) {
+/** A test's answers so far. Under a `draftName` they survive a closed app, and a new version of the course. */
+export function useAnswerSheet(course: Course, draftName: string | undefined) {
+  const { version } = course;
   const blank = (): AnswerSheet => ({ version, clientId: randomUUID(), answers: {} });
   const [sheet, setSheet] = useState(() => {
-    const kept = draftName ? drafts.peek(draftName, answerSheet) : undefined;
-    return kept?.version === version ? kept : blank();
+    const kept = draftName ? drafts.peek(draftName, keptSheet) : undefined;
+    if (kept?.version === version) return { version, clientId: kept.clientId, answers: kept.answers };
+    return { ...blank(), answers: kept ? carriedOver(kept, course) : {} };
   });
   return {
     sheet,
@@ -22,7 +21,7 @@ export function useAnswerSheet(version: number, draftName: string | undefined) {
     choose(questionId: string, chosen: number[]) {
       const next = { ...blank(), answers: { ...sheet.answers, [questionId]: chosen } };
       setSheet(next);
-      if (draftName) drafts.write(draftName, next).catch(console.warn);
+      if (draftName) drafts.write(draftName, toKeep(next, course)).catch(console.warn);
     },
     clear() {
       setSheet(blank());

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { AnswerSheet } from '@domain/learning/answer-sheet';
 import type { Course } from '@domain/learning/course';
 import type { TestResult } from '@domain/learning/grading';
 
-import { useAnswerSheet, type AnswerSheet } from '@/hooks/learning/use-answer-sheet';
+import { useAnswerSheet } from '@/hooks/learning/use-answer-sheet';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { confirm } from '@/stores/confirm';
 import { useOnline } from '@/stores/connection';
@@ -31,7 +32,7 @@ function Attempt({ draftName, onSubmit, onRepeat, onAgain, ...props }: Props & {
   const online = useOnline();
   // An attempt keeps its questions, also if a new version is published meanwhile.
   const [course] = useState(props.course);
-  const { sheet, choose, clear } = useAnswerSheet(course.version, draftName);
+  const { sheet, choose, clear } = useAnswerSheet(course, draftName);
   const [result, setResult] = useState<TestResult>();
   const total = course.questions.length;
   const answered = course.questions.filter(({ id }) => sheet.answers[id]?.length).length;
