@@ -33,7 +33,71 @@ test('the first admin is led through setting up, by keyboard', async ({ backend,
 
   await page.setViewportSize(LAPTOP);
   await page.getByRole('link', { name: 'People' }).press('Enter');
-  await expect(heading(page, 'People')).toBeVisible();
+  await expect(heading(page, 'People')).toBeFocused();
+  await expect(page.getByRole('link', { name: 'People' })).toHaveAttribute('aria-current', 'page');
+
+  // More rows than a list draws at once, so that it reuses their elements.
+  const names = Array.from({ length: 40 }, (_, index) => `Shop ${index + 10}`);
+  const entries = Object.fromEntries(names.map((name, index) => [`shop${index}`, { name, region: '' }]));
+  await backend.db.doc('catalogue/locations').update({ entries });
+  await page.getByRole('link', { name: 'Locations', exact: true }).press('Enter');
+  await row(page, names[0]).focus();
+  for (const name of names.slice(1)) {
+    await expect(row(page, name)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(page, name)).toBeFocused();
+  }
+
+  await tab(page, 'Home').press('ArrowUp');
+  await page.keyboard.press('Enter');
+  await expect(heading(page, 'Profile')).toBeFocused();
+  await page.getByRole('radio', { name: 'Light' }).press('ArrowRight');
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
+
+test('Back and Forward retrace every step, and ask before a changed sheet is lost', async ({
+  backend,
+  device,
+}) => {
+  const page = await device(await backend.addPerson({ roles: ['agent', 'admin'] }), { viewport: LAPTOP });
+  const dialogs = page.getByRole('dialog');
+  async function expectAt([title, path]) {
+    await expect(page.getByRole('heading', { name: title, exact: true, level: 1 })).toBeVisible();
+    await expect(page).toHaveURL(path);
+  }
+  const places = [
+    ['Home', '/'],
+    ['Ticket queue', '/tickets', tab(page, 'Tickets')],
+    ['People', '/people', page.getByRole('link', { name: 'People' })],
+    ['Home', '/', tab(page, 'Home')],
+    ['Ticket queue', '/tickets', tab(page, 'Tickets')],
+  ];
+  for (const place of places.slice(1)) {
+    await place[2].click();
+    await expectAt(place);
+  }
+  await button(page, 'Filters').click();
+  await expect(dialogs).toBeVisible();
+  for (const place of places.toReversed().slice(1)) {
+    await page.goBack();
+    await expectAt(place);
+    await expect(dialogs).toHaveCount(0);
+  }
+  for (const place of places.slice(1)) {
+    await page.goForward();
+    await expectAt(place);
+  }
+
+  const locations = ['Locations', '/people/locations'];
+  await page.getByRole('link', { name: 'Locations', exact: true }).click();
+  await expectAt(locations);
+  await page.reload();
+  await button(page, 'Add location').click();
+  await field(dialogs, 'Name').fill('Altona');
+  await page.goBack();
+  await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();
+  await expectAt(locations);
+  await expect(field(dialogs, 'Name')).toHaveValue('Altona');
 });
 
 test('a double tap, the browser’s Back and a resized window lose nothing', async ({ backend, device }) => {
@@ -75,6 +139,13 @@ test('a double tap, the browser’s Back and a resized window lose nothing', asy
   await expect(page.getByRole('navigation')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/tickets\?open=/);
+  await row(page, /^Notifications/).click();
+  await page.setViewportSize(PHONE);
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/tickets\/[\w-]{36}$/);
+  await expect(field(page, 'Write a reply')).toBeVisible();
+  await page.goBack();
 
   await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();

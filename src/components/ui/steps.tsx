@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { solid } from '@/constants/palette';
 import { radius } from '@/constants/tokens';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/lib/theme';
 
 import { Row, Stack } from './stack';
@@ -24,8 +25,20 @@ export interface StepsProps {
 export function Steps({ labels, current, onSelect }: StepsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { cramped } = useLayout();
   const nameOf = (index: number) =>
     t('common.step', { step: index + 1, total: labels.length, name: labels[index] });
+
+  const caption = (index: number) => (
+    <Text
+      kind={index === current ? 'tag' : 'caption'}
+      ink={index === current ? 'brand' : 'muted'}
+      center
+      style={styles.caption}
+    >
+      {labels[index]}
+    </Text>
+  );
 
   const step = (index: number) => (
     <Stack gap="xs" align="center" style={styles.step}>
@@ -34,14 +47,12 @@ export function Steps({ labels, current, onSelect }: StepsProps) {
           {index + 1}
         </Text>
       </View>
-      <Text kind={index === current ? 'tag' : 'caption'} ink={index === current ? 'brand' : 'muted'} center>
-        {labels[index]}
-      </Text>
+      {!cramped && caption(index)}
     </Stack>
   );
 
   return (
-    <Row accessible={!onSelect} role="group" aria-label={nameOf(current)} align="flex-start">
+    <Row wrap={cramped} accessible={!onSelect} role="group" aria-label={nameOf(current)} align="flex-start">
       {labels.map((label, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={[styles.line, index <= current && styles.reached]} />}
@@ -54,12 +65,15 @@ export function Steps({ labels, current, onSelect }: StepsProps) {
           )}
         </Fragment>
       ))}
+      {cramped && <View style={styles.ownLine}>{caption(current)}</View>}
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   step: { flexShrink: 1, borderRadius: radius.control },
+  caption: { maxWidth: '100%' },
+  ownLine: { width: '100%' },
   disc: {
     minWidth: DISC,
     minHeight: DISC,

@@ -41,7 +41,11 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  center: { textAlign: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+});
 
 const useInks = themedStyles((colors) => ({
   text: { color: colors.text },
