@@ -13,7 +13,8 @@ const english = {
   repeatedEmail: 'This address is already in row {}.',
   noName: 'The name is missing.',
   tooLong: '“{}” is longer than 100 characters.',
-  garbled: '“{}” has lost some of its letters. Correct it, and save the file as .xlsx or “CSV UTF-8”.',
+  garbled:
+    '“{}” has lost some of its letters, as happens in a file that is not saved as Unicode. Check it, and save the file as .xlsx or “CSV UTF-8”.',
   cellError: 'A cell holds the spreadsheet error {}.',
   unknownRole: '“{}” is not a role. Use member, editor, agent, admin or guest.',
   guestAlone: 'A guest cannot hold another role.',
@@ -39,7 +40,7 @@ const german: typeof english = {
   noName: 'Der Name fehlt.',
   tooLong: '„{}“ ist länger als 100 Zeichen.',
   garbled:
-    'In „{}“ sind Buchstaben verloren gegangen. Korrigieren Sie das und speichern Sie als .xlsx oder „CSV UTF-8“.',
+    'In „{}“ sind Buchstaben verloren gegangen, wie es ohne Unicode geschieht. Prüfen Sie die Zelle und speichern Sie als .xlsx oder „CSV UTF-8“.',
   cellError: 'Eine Zelle enthält den Tabellenfehler {}.',
   unknownRole: '„{}“ ist keine Rolle. Verwenden Sie Mitglied, Redaktion, Support, Admin oder Gast.',
   guestAlone: 'Ein Gast kann keine weitere Rolle haben.',

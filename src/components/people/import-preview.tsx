@@ -19,6 +19,7 @@ import { Button } from '../ui/button';
 import { Callout } from '../ui/callout';
 import { Section } from '../ui/card';
 import { Figures } from '../ui/figures';
+import { Text } from '../ui/text';
 import { PreviewGroup } from './preview-group';
 import { roleNames } from './role-names';
 
@@ -44,10 +45,9 @@ function Summary({ name, preview }: { name: string; preview: Preview }) {
       {added.count > 0 && <Callout message={t('people.import.willInvite', { count: added.count })} />}
       {problems.length > 0 && <Callout accent="warning" message={t('people.import.faultsSkipped')} />}
       {namesToCheck.length > 0 && (
-        <Callout
-          accent="warning"
-          message={t('people.import.checkNames', { names: namesToCheck.join(', ') })}
-        />
+        <Callout accent="warning" message={t('people.import.checkNames.cause')}>
+          <Text kind="strong">{namesToCheck.join('\n')}</Text>
+        </Callout>
       )}
       {ignoredColumns.length > 0 && (
         <Callout message={t('people.import.ignored', { names: ignoredColumns.join(', ') })} />

@@ -11,6 +11,7 @@ import { Problem } from '@/lib/errors';
 import { runCommand } from '@/services/commands';
 import { pickDocuments } from '@/services/files/pick';
 import { localFiles } from '@/services/local-files';
+import { confirm } from '@/stores/confirm';
 
 import { useMe } from '../auth/use-me';
 import { useLiveDoc, useLiveList } from '../data/use-live';
@@ -38,6 +39,7 @@ interface Chosen {
 
 /** Choosing a file, its preview, and confirming it. */
 export function useImport() {
+  const { t } = useTranslation();
   const { locale } = useMe();
   const [chosen, setChosen] = useState<Chosen>();
   return {
@@ -53,7 +55,17 @@ export function useImport() {
       if (first?.row === WHOLE_FILE) throw new Problem(describeProblem(first, locale));
       setChosen({ importId: randomUUID(), name: picked.name, file, preview });
     },
-    start: ({ importId, file }: Chosen) => runCommand('people.startImport', { importId, file }, TIME_LIMIT),
+    /** Resolves to whether it began. Only a person can tell whether the letters that had to be assumed are right. */
+    async start({ importId, file, preview: { namesToCheck } }: Chosen) {
+      const question = {
+        title: t('people.import.checkNames.title'),
+        message: [t('people.import.checkNames.cause'), '', ...namesToCheck].join('\n'),
+        action: t('people.import.checkNames.action'),
+      };
+      if (namesToCheck.length > 0 && !(await confirm(question))) return false;
+      await runCommand('people.startImport', { importId, file }, TIME_LIMIT);
+      return true;
+    },
   };
 }
 

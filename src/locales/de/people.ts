@@ -145,8 +145,12 @@ export const people: typeof english = {
     willInvite_other: '{{count, number}} Personen werden per E-Mail eingeladen.',
     faultsSkipped:
       'Fehlerhafte Zeilen werden ausgelassen. Sie können sie korrigieren und dieselbe Datei erneut importieren.',
-    checkNames:
-      'Bitte prüfen Sie die Schreibweise von {{names}}. Stimmt ein Buchstabe nicht, speichern Sie die Datei als .xlsx oder „CSV UTF-8“ und wählen Sie sie erneut.',
+    checkNames: {
+      title: 'Sind diese Namen richtig geschrieben?',
+      cause:
+        'Die Datei gibt nicht an, wie ihre Umlaute und Akzente gespeichert sind, und wurde als westeuropäisch (Windows-1252) gelesen. Stimmt unten ein Buchstabe nicht, speichern Sie sie als .xlsx oder „CSV UTF-8“ und wählen Sie sie erneut.',
+      action: 'Ja, importieren',
+    },
     ignored: 'Diese Spalten werden nicht gelesen: {{names}}',
     running: 'Ein Import läuft',
     finished: 'Der Import ist abgeschlossen',

@@ -142,8 +142,12 @@ export const people = {
     willInvite_one: '{{count, number}} person will be invited by mail.',
     willInvite_other: '{{count, number}} people will be invited by mail.',
     faultsSkipped: 'Faulty rows are left out. You can correct them and import the same file again.',
-    checkNames:
-      'Please check the spelling of {{names}}. If a letter is wrong, save the file as .xlsx or “CSV UTF-8” and choose it again.',
+    checkNames: {
+      title: 'Are these names spelled right?',
+      cause:
+        'This file does not say how its accented letters are stored, so it was read as Western European (Windows-1252). If a letter below is wrong, save the file as .xlsx or “CSV UTF-8” and choose it again.',
+      action: 'Yes, import',
+    },
     ignored: 'These columns are not read: {{names}}',
     running: 'An import is running',
     finished: 'The import is complete',

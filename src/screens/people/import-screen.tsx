@@ -30,7 +30,9 @@ export function ImportScreen({ navigation }: RouteProps<'ImportPeople'>) {
   }
   const { importId, name, preview } = chosen;
   const count = preview.added.count + preview.changed.count;
-  const run = () => start(chosen).then(() => navigation.replace('ImportProgress', { importId }));
+  const run = async () => {
+    if (await start(chosen)) navigation.replace('ImportProgress', { importId });
+  };
   return (
     <FormScreen
       key="preview"
