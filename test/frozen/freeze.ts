@@ -34,7 +34,7 @@ async function workOffline(page, paths) {
   expectConsoleError(page, /net::ERR_/);
   await page.route(/Write\/channel/, (route) => route.abort());
   await follow(page, paths.unreadChat);
-  await expect.poll(() => unsentKinds(page)).toEqual(['chatRead']);
+  await expect.poll(() => unsentKinds(page)).toEqual(['chatRead', 'inboxRead']);
 
   await goOffline(page);
   await expectOffline(page);
@@ -62,8 +62,17 @@ async function workOffline(page, paths) {
   await button(page, 'Known').click();
 
   await expect
-    .poll(() => unsentKinds(page))
-    .toEqual(['chatRead', 'comment', 'learning.progress', 'learning.review', 'message', 'receipt', 'ticket']);
+    .poll(async () => [...new Set(await unsentKinds(page))])
+    .toEqual([
+      'chatRead',
+      'comment',
+      'inboxRead',
+      'learning.progress',
+      'learning.review',
+      'message',
+      'receipt',
+      'ticket',
+    ]);
 }
 
 test('freeze what this release stores', async ({ backend: { db }, device }) => {

@@ -10,7 +10,7 @@ export function Bell() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data = [], hasMore } = useUnreadEntries();
-  const unread = hasMore ? `${data.length}+` : data.length;
+  const unread = hasMore && data.length > 0 ? `${data.length}+` : data.length;
   return (
     <IconButton
       icon={IconBell}

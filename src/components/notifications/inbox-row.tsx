@@ -10,9 +10,9 @@ import type { InboxEntry } from '@domain/notifications/inbox';
 import { notices } from '@domain/notifications/notices';
 
 import { useMe } from '@/hooks/auth/use-me';
-import { markRead } from '@/hooks/notifications/use-inbox';
 import { usePerson } from '@/hooks/people/use-person';
 import { formatAgo } from '@/lib/format';
+import { markRead } from '@/services/notifications/read-marks';
 
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
@@ -20,7 +20,14 @@ import { IconTile } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
 
-const icons = { news: IconNews, chat: IconMessageCircle, tickets: IconTicket, learning: IconSchool };
+/** In the colours of the areas' cards on Home. */
+const tiles = {
+  news: { icon: IconNews, accent: 'brand' },
+  chat: { icon: IconMessageCircle, accent: 'info' },
+  tickets: { icon: IconTicket, accent: 'warning' },
+  learning: { icon: IconSchool, accent: 'brand' },
+  administration: { icon: IconShieldLock, accent: 'danger' },
+} as const;
 
 export function InboxRow({ entry }: { entry: InboxEntry }) {
   const { t } = useTranslation();
@@ -34,11 +41,10 @@ export function InboxRow({ entry }: { entry: InboxEntry }) {
       <ListRow
         title={title}
         subtitle={body}
-        highlighted={!entry.read}
-        leading={<IconTile icon={notice.toggle ? icons[notice.toggle] : IconShieldLock} round />}
+        leading={<IconTile {...tiles[notice.toggle ?? 'administration']} round />}
         trailing={entry.read ? undefined : <Badge color="green" label={t('notifications.new')} />}
         onPress={() => {
-          if (!entry.read) markRead([entry]);
+          if (!entry.read) markRead(entry);
           linkTo(entry.path);
         }}
       >

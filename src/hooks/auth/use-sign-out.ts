@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { queuedRead } from '@/services/chat/unread';
 import { countUnsavedCourses } from '@/services/learning/course-editor';
+import { queuedInboxRead } from '@/services/notifications/read-marks';
 import { signOut } from '@/services/session';
 import { confirm } from '@/stores/confirm';
 import { useOutbox } from '@/stores/outbox';
+
+/** These are nothing that the person wrote. */
+const READ_MARKS = [queuedRead.name, queuedInboxRead.name];
 
 /** Signs out, after saying what leaves the device. */
 export function useSignOut() {
   const { t } = useTranslation();
   return async () => {
-    // A chat's read mark is nothing that the person wrote.
-    const written = useOutbox.getState().items.filter(({ kind }) => kind !== queuedRead.name);
+    const written = useOutbox.getState().items.filter(({ kind }) => !READ_MARKS.includes(kind));
     const count = written.length + countUnsavedCourses();
     const unsent = count > 0 ? `${t('outbox.lostBySigningOut', { count })} ` : '';
     const question = {

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 
-import { markRead, useUnreadEntries } from './use-inbox';
+import { markRead } from '@/services/notifications/read-marks';
+
+import { useUnreadEntries } from './use-inbox';
 
 const showing = new Set<string>();
 
@@ -25,8 +27,15 @@ export function useShowing(path: string): void {
     return () => void showing.delete(path);
   }, [inView, path]);
 
+  // An entry whose mark fails comes back as unread, and must not be marked in a loop.
+  const tried = useRef(new Set<string>());
   useEffect(() => {
-    const seen = unread?.filter((entry) => entry.path === path) ?? [];
-    if (inView && seen.length > 0) markRead(seen);
+    if (!inView) return;
+    for (const entry of unread ?? []) {
+      const event = `${entry.id} ${entry.createdAt}`;
+      if (entry.path !== path || tried.current.has(event)) continue;
+      tried.current.add(event);
+      markRead(entry);
+    }
   }, [inView, path, unread]);
 }

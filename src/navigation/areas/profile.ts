@@ -1,5 +1,7 @@
 import IconUser from '@tabler/icons-react-native/IconUser';
 
+import { queuedInboxRead } from '@/services/notifications/read-marks';
+
 import type { AppArea } from '../area';
 import { lazyScreen } from '../lazy-screen';
 
@@ -21,4 +23,5 @@ export const profile: AppArea = {
       component: lazyScreen('InboxScreen'),
     },
   ],
+  outbox: [queuedInboxRead],
 };

@@ -6,24 +6,24 @@ import { InboxRow } from '@/components/notifications/inbox-row';
 import { ListScreen } from '@/components/templates/list-screen';
 import { RecordList } from '@/components/templates/record-list';
 import { Button } from '@/components/ui/button';
-import { useMe } from '@/hooks/auth/use-me';
-import { markAllRead, useInbox } from '@/hooks/notifications/use-inbox';
+import { useInbox } from '@/hooks/notifications/use-inbox';
+import { markAllRead } from '@/services/notifications/read-marks';
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const me = useMe();
   const inbox = useInbox();
-  const markAll = (
+  const newest = inbox.data?.find(({ read }) => !read);
+  const markAll = newest && (
     <Button
       grow
       kind="secondary"
       icon={IconChecks}
       label={t('notifications.markAll')}
-      onPress={() => markAllRead(me.id)}
+      onPress={() => markAllRead(newest)}
     />
   );
   return (
-    <ListScreen title={t('notifications.title')} footer={inbox.data?.some(({ read }) => !read) && markAll}>
+    <ListScreen title={t('notifications.title')} footer={markAll}>
       <RecordList
         query={inbox}
         renderRow={(entry) => <InboxRow entry={entry} />}
