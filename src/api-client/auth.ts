@@ -1,10 +1,15 @@
 import {
   confirmPasswordReset,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
   verifyPasswordResetCode,
 } from 'firebase/auth';
+
+import { Refusal } from '@domain/refusal';
 
 import { connection } from './firebase';
 
@@ -29,6 +34,13 @@ async function currentLogin() {
   return auth.currentUser;
 }
 
+export async function changePassword(current: string, next: string): Promise<void> {
+  const login = await currentLogin();
+  if (!login?.email) throw new Refusal('common.refusals.signedOut');
+  await reauthenticateWithCredential(login, EmailAuthProvider.credential(login.email, current));
+  await updatePassword(login, next);
+}
+
 export const idToken = async () => (await currentLogin())?.getIdToken();
 
 export async function refreshToken(): Promise<void> {
@@ -38,4 +50,10 @@ export async function refreshToken(): Promise<void> {
 /** The `claimsVersion` that the current token was issued for. */
 export async function tokenVersion(): Promise<number> {
   return Number((await (await currentLogin())?.getIdTokenResult())?.claims.version ?? 0);
+}
+
+/** How long ago the server issued the current token, by the device's clock. */
+export async function tokenAge(): Promise<number> {
+  const token = await (await currentLogin())?.getIdTokenResult();
+  return token ? Date.now() - Number(token.claims.iat) * 1000 : 0;
 }

@@ -7,8 +7,6 @@ import { user } from '@domain/people/user';
 
 import { docSource, listSource } from './sources';
 
-export const accountSource = (userId: string) => docSource('users', userId, user);
-
 export function peopleSource(filter: PeopleFilter, limit = 1) {
   const conditions = conditionsOf(filter);
   return listSource({

@@ -80,7 +80,7 @@ test('choosing Guest drops the other roles, and only what changed is sent', asyn
   expect(callCommand).toHaveBeenCalledWith('people.update', { userId: 'nora', roles: ['guest'] }, undefined);
 });
 
-test('a chosen file reaches the preview byte for byte', async () => {
+test('a chosen file reaches the preview byte for byte, and assumed letters must be confirmed', async () => {
   const bytes = Buffer.alloc(60_001, 'Jörg;');
   jest.spyOn(localFiles, 'open').mockResolvedValue({
     size: bytes.length,
@@ -94,6 +94,25 @@ test('a chosen file reaches the preview byte for byte', async () => {
     { file: bytes.toString('base64') },
     expect.any(Number),
   );
+
+  const starts = () => callCommand.mock.calls.filter(([name]) => name === 'people.startImport');
+  await press('Import 1 person');
+  await screen.findByText(/Windows-1252[^]*Jörg Müller/);
+  expect(starts()).toHaveLength(0);
+  await press('Yes, import');
+  await waitFor(() => expect(screen.queryByText('picked.csv')).toBeNull());
+  expect(starts()).toHaveLength(1);
+});
+
+test.each([
+  ['admin', 2],
+  ['editor', 0],
+])('Home tells an %s of %i things that wait for an admin', async (role, count) => {
+  const deletionRequests = [{ id: 'nora', userId: 'nora', status: 'pending', createdAt: 0 }];
+  await renderApp('/', { user: samplePerson({ roles: [role] }), records: { ...records, deletionRequests } });
+  await screen.findByText('There is nothing for you to confirm.');
+  const notices = () => screen.queryAllByText(/deletion request is waiting|invitations could not be sent/);
+  await waitFor(() => expect(notices()).toHaveLength(count));
 });
 
 test('a date and time is chosen with the platform’s own picker', async () => {

@@ -112,7 +112,7 @@ test('damaged items cost only themselves, and the offline copy mends itself', as
   await expectMirrored();
 });
 
-test('clocks a day fast and a day slow change neither order, unread counts nor proof', async ({
+test('clocks a day fast and a day slow change neither order, unread counts nor proof, and Home says so', async ({
   backend,
   device,
 }) => {
@@ -141,6 +141,8 @@ test('clocks a day fast and a day slow change neither order, unread counts nor p
     await expect.poll(() => shownTexts(page)).toEqual(await sent());
     await button(page, 'Back').click();
     await expect(tab(page, 'Chat$')).toBeVisible();
+    await tab(page, 'Home').click();
+    await expect(text(page, 'clock is wrong')).toBeVisible();
     await tab(page, 'News').click();
     await page.getByRole('button', { name: /Recall/ }).click();
     await button(page, 'Confirm read').click();
@@ -148,6 +150,13 @@ test('clocks a day fast and a day slow change neither order, unread counts nor p
   }
   const times = await fieldOf('receipts', 'readAt');
   expect(times.map((time) => time.toMillis() > began && time.toMillis() <= Date.now())).toEqual([true, true]);
+
+  await button(fast, 'Back').click();
+  await tab(fast, 'Home').click();
+  await expect(text(fast, 'clock is wrong')).toBeVisible();
+  await fast.clock.setSystemTime(Date.now());
+  await fast.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await expect(text(fast, 'clock is wrong')).toBeHidden();
 });
 
 test('two tabs send each message once, and one that slept through a change of person loses nothing', async ({

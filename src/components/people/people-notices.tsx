@@ -3,27 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { PeopleFilter } from '@domain/people/filter';
 
+import { useAdminTasks } from '@/hooks/home/use-admin-tasks';
 import { useRunningImport } from '@/hooks/people/use-import';
-import { useHasFailedInvites } from '@/hooks/people/use-people';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { showSuccess } from '@/lib/feedback';
 import { runCommand } from '@/services/commands';
 import { confirm } from '@/stores/confirm';
 
 import { Button } from '../ui/button';
-import { accentIcons } from '../ui/callout';
-import { Card } from '../ui/card';
-import { Icon } from '../ui/icon';
-import { ListRow } from '../ui/list-row';
+import { NoticeCard } from '../ui/notice-card';
 import { Row } from '../ui/stack';
-
-function Notice({ accent, ...row }: { accent: 'info' | 'danger'; title: string; onPress: () => void }) {
-  return (
-    <Card flush>
-      <ListRow {...row} leading={<Icon icon={accentIcons[accent]} ink={accent} />} />
-    </Card>
-  );
-}
 
 interface Props {
   filter: PeopleFilter;
@@ -37,7 +26,7 @@ export function PeopleNotices({ filter, total, onShowFailed }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const running = useRunningImport();
-  const someFailed = useHasFailedInvites();
+  const someFailed = useAdminTasks().failedInvites;
   const standing = filter.standing === 'invited' || filter.standing === 'failed' ? filter.standing : null;
   const label = total ? t('people.resend.some', { count: total }) : t('people.resend.all');
 
@@ -55,14 +44,14 @@ export function PeopleNotices({ filter, total, onShowFailed }: Props) {
   return (
     <>
       {running && (
-        <Notice
+        <NoticeCard
           accent="info"
           title={t('people.import.running')}
           onPress={() => navigation.navigate('ImportProgress', { importId: running.id })}
         />
       )}
       {someFailed && !standing && (
-        <Notice accent="danger" title={t('people.list.someFailed')} onPress={onShowFailed} />
+        <NoticeCard accent="danger" title={t('people.list.someFailed')} onPress={onShowFailed} />
       )}
       {standing && total !== 0 && (
         <Row wrap>

@@ -4,6 +4,8 @@ export const home: typeof english = {
   title: 'Start',
   manage: 'Verwalten',
   viewAll: 'Alle ansehen',
+  wrongClock:
+    'Die Uhr dieses Geräts geht falsch. Stellen Sie Datum, Uhrzeit und Zeitzone auf automatisch, damit Fristen und Wiederholungen stimmen.',
   firstSteps: {
     title: 'Erste Schritte',
     locations: {

@@ -46,6 +46,7 @@ export const privacy: typeof english = {
   admin: {
     title: 'Löschanträge',
     hint: 'Daten einer Person löschen oder den Antrag ablehnen',
+    waiting: 'Ein Löschantrag wartet auf eine Entscheidung',
     requestedOn: 'Beantragt am {{date}}',
     filedOn: 'Von einem Admin gestellt am {{date}}',
     decidedOn: 'Erledigt am {{date}}',

@@ -2,6 +2,8 @@ export const home = {
   title: 'Home',
   manage: 'Manage',
   viewAll: 'View all',
+  wrongClock:
+    'This device’s clock is wrong. Set its date, time and time zone to automatic, so that due dates and reviews are right.',
   firstSteps: {
     title: 'First steps',
     locations: {

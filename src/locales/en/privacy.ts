@@ -43,6 +43,7 @@ export const privacy = {
   admin: {
     title: 'Deletion requests',
     hint: 'Delete a person’s data, or reject the request',
+    waiting: 'A deletion request is waiting for a decision',
     requestedOn: 'Requested on {{date}}',
     filedOn: 'Filed by an admin on {{date}}',
     decidedOn: 'Settled on {{date}}',

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdminNotices } from '@/components/home/admin-notices';
+import { ClockNotice } from '@/components/home/clock-notice';
 import { FirstSteps } from '@/components/home/first-steps';
 import { Greeting } from '@/components/home/greeting';
 import { Shortcuts, type Shortcut } from '@/components/home/shortcuts';
@@ -21,6 +23,8 @@ export function HomeScreen({ widgets, shortcuts }: { widgets: ComponentType[]; s
         <Greeting>
           <SearchLink />
         </Greeting>
+        <ClockNotice />
+        <AdminNotices />
         <FirstSteps />
         <Row gap="md" align="flex-start">
           {columns.map((column, side) => (
