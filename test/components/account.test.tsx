@@ -13,10 +13,11 @@ test('a link opened while signed out leads to sign-in, which checks its fields',
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
 });
 
-test('a forgotten password is requested for the tidied address', async () => {
-  await renderApp('/forgot-password', { user: null });
+test('a forgotten password is requested for the tidied address that was typed at sign-in', async () => {
+  await renderApp('/sign-in', { user: null });
   fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Mia@Example.com ');
-  fireEvent.press(screen.getByRole('button', { name: 'Send the link' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Forgot your password?' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Send the link' }));
   await screen.findByText(/a link is on its way/);
   expect(callCommand).toHaveBeenCalledWith('auth.requestReset', { email: 'mia@example.com' }, undefined);
 });

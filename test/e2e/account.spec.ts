@@ -1,5 +1,6 @@
 import { notify } from '@server/notifications/notify';
 
+import { unsentKinds } from '../frozen/device';
 import { freshAddress, nthMail } from '../support/mailbox';
 import { inspect } from './support/inspect';
 import { expectOffline, goOffline, goOnline } from './support/network';
@@ -72,7 +73,10 @@ test('an invite survives mail scanners, works once, and ignores letter case', as
   await expect(text(page, /^Editor$/)).toBeVisible();
 });
 
-test('a forgotten password is replaced through the mailed link', async ({ backend, device }) => {
+test('a forgotten password is replaced through the mailed link, and changed again in Profile', async ({
+  backend,
+  device,
+}) => {
   const member = await backend.addPerson({ displayName: 'Mia Keller' });
   const page = await device();
   await button(page, 'Forgot your password?').click();
@@ -84,6 +88,21 @@ test('a forgotten password is replaced through the mailed link', async ({ backen
   await field(page, 'New password').fill('the second password');
   await button(page, 'Set password and sign in').click();
   await expect(text(page, /Good .*, Mia Keller/)).toBeVisible();
+
+  expectConsoleError(page, /status of 400.*signInWithPassword/);
+  await tab(page, 'Profile').click();
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(member.password);
+  await field(page, 'New password').fill('the third password');
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is not your current password.')).toBeVisible();
+  await inspect(page, 'profile-password');
+  await field(page, 'Current password').fill('the second password');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await signOut(page);
+  await signIn(page, { ...member, password: 'the third password' });
+  await expect(tab(page, 'Home')).toBeVisible();
 });
 
 test('a disabled person is signed out at once, in every tab, and the device keeps nothing', async ({
@@ -162,4 +181,38 @@ test('a notice arrives as a push and under the bell; with push refused, the bell
 
   await signOut(first);
   expect(await holders()).toEqual([]);
+
+  await test.step('what is read offline stays read, and what arrives meanwhile stays unread', async () => {
+    const tell = (key, threadEventAt = undefined) =>
+      notify(
+        backend.ctx,
+        { key, kind: 'news.published', subject: key, actorId: null, path: '/profile', threadEventAt },
+        [refusing.id],
+      );
+    const unread = async () =>
+      (await backend.db.collection('inbox').get()).docs
+        .filter((entry) => entry.get('userId') === refusing.id && !entry.get('read'))
+        .map((entry) => entry.get('subject'));
+    for (const key of ['Rota', 'Prices']) await tell(key);
+    await button(second, 'Notifications, 2 unread').click();
+    await second.waitForFunction(() => JSON.stringify(localStorage).includes('inbox/Prices'));
+    await goOffline(second);
+    await text(second, 'Prices').click();
+    await expect(button(second, 'Notifications, 1 unread')).toBeVisible();
+    await second.reload();
+    await button(second, 'Notifications, 1 unread').click();
+    await button(second, 'Mark all as read').click();
+    await expect(button(second, 'Mark all as read')).toBeHidden();
+    await second.reload();
+    await expect(text(second, 'Rota')).toBeVisible();
+    await expect(button(second, 'Mark all as read')).toBeHidden();
+
+    // Read on another device, and then unread again through a later event.
+    await backend.db.doc(`inbox/Prices_${refusing.id}`).update({ read: true });
+    await tell('Prices', Date.now());
+    await goOnline(second);
+    await expect.poll(() => unsentKinds(second)).toEqual([]);
+    expect(await unread()).toEqual(['Prices']);
+    await expect(button(second, 'Mark all as read')).toBeVisible();
+  });
 });

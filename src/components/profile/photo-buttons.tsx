@@ -24,9 +24,9 @@ export function PhotoButtons({ onPicked }: { onPicked: (files: PickedFile[]) => 
   return (
     <>
       <FileChooser title={label} takes="images" onPicked={onPicked}>
-        {(open) => <Button kind="secondary" icon={IconCamera} label={label} onPress={open} />}
+        {(open) => <Button grow kind="secondary" icon={IconCamera} label={label} onPress={open} />}
       </FileChooser>
-      {!!photoUrl && <Button kind="danger" label={t('files.portrait.remove')} onPress={remove} />}
+      {!!photoUrl && <Button grow kind="danger" label={t('files.portrait.remove')} onPress={remove} />}
     </>
   );
 }

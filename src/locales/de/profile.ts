@@ -4,6 +4,12 @@ export const profile: typeof english = {
   title: 'Profil',
   name: 'Name',
   changeName: 'Namen ändern',
+  password: {
+    change: 'Passwort ändern',
+    current: 'Bisheriges Passwort',
+    wrong: 'Das ist nicht Ihr bisheriges Passwort.',
+    changed: 'Ihr Passwort wurde geändert.',
+  },
   display: 'Sprache und Darstellung',
   theme: 'Design',
   themes: {

@@ -2,6 +2,12 @@ export const profile = {
   title: 'Profile',
   name: 'Name',
   changeName: 'Change name',
+  password: {
+    change: 'Change password',
+    current: 'Current password',
+    wrong: 'This is not your current password.',
+    changed: 'Your password has been changed.',
+  },
   display: 'Language and look',
   theme: 'Theme',
   themes: {

@@ -11,13 +11,14 @@ import type { RouteProps } from '@/constants/routes';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { useSubmit } from '@/hooks/ui/use-submit';
 import { runCommand } from '@/services/commands';
+import { useTypedAddress } from '@/stores/typed-address';
 
 const address = credentials.pick({ email: true });
 
 export function ForgotPasswordScreen({ navigation }: RouteProps<'ForgotPassword'>) {
   const { t } = useTranslation();
   const [sentTo, setSentTo] = useState<string>();
-  const form = useSchemaForm(address, { email: '' });
+  const form = useSchemaForm(address, { email: useTypedAddress() });
   const { submit, busy, failure } = useSubmit(
     form.handleSubmit(async ({ email }) => {
       await runCommand('auth.requestReset', { email });

@@ -15,6 +15,7 @@ import type { RouteProps } from '@/constants/routes';
 import { useSubmit } from '@/hooks/ui/use-submit';
 import { describeError } from '@/lib/errors';
 import { useSession } from '@/stores/session';
+import { useTypedAddress } from '@/stores/typed-address';
 
 /** The one form that loads before Home. It does without react-hook-form, which would lengthen every start. */
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
@@ -67,7 +68,10 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
       <Button
         kind="quiet"
         label={t('auth.forgot.link')}
-        onPress={() => navigation.navigate('ForgotPassword')}
+        onPress={() => {
+          useTypedAddress.setState(typed.email);
+          navigation.navigate('ForgotPassword');
+        }}
       />
     </AuthCard>
   );
