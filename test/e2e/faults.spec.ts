@@ -76,6 +76,7 @@ test('a full device still reads, says why it cannot send, and keeps what was typ
   await button(page, 'Confirm read').click();
   await expect(noRoom).toBeVisible();
   await page.evaluate(() => localStorage.removeItem('filler'));
+  await expect(button(page, 'Confirm read')).not.toHaveAttribute('aria-busy', 'true');
   await button(page, 'Confirm read').click();
   await expect(confirmed(page)).toBeVisible();
   expect(await fieldOf('receipts', 'userId')).toEqual([mia.id]);
