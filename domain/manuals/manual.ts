@@ -25,7 +25,13 @@ export const manualContent = z.object({
 export type ManualContent = z.infer<typeof manualContent>;
 
 /** What a list needs of a released manual. */
-export const manualHead = versionKey.extend({ title: z.string(), categoryId: id, releasedAt: instant });
+export const manualHead = versionKey.extend({
+  title: z.string(),
+  categoryId: id,
+  releasedAt: instant,
+  /** Its place in the document that it was imported from, which counts while it is in that document's category. */
+  chapter: z.object({ categoryId: id, position: z.number() }).nullable().default(null),
+});
 export type ManualHead = z.infer<typeof manualHead>;
 
 /** `manuals/{manualId}_{version}` */

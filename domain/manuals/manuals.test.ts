@@ -45,6 +45,25 @@ test('the tree counts through its levels, sorts by number, hides what is empty a
   ]);
 });
 
+test('imported chapters keep their order in their own category, and manuals written later find a place', () => {
+  const chapter = (title, position, categoryId = 'shop') => ({
+    ...head(title, 'shop'),
+    chapter: { categoryId, position },
+  });
+  const manuals = [
+    chapter('Welcome', 0),
+    chapter('1 Opening', 1),
+    head('1a Proofing', 'shop'),
+    chapter('2 Closing', 2),
+    chapter('Appendix', 3),
+    head('Allergens', 'shop'),
+    chapter('Moved here', 0, 'safety'),
+  ];
+  const shop = { id: 'shop', name: 'Shop', parentId: null, sort: 0 };
+  const rows = treeRows([shop], [...manuals].reverse(), () => true);
+  expect(rows.slice(1).map((row) => row.manual)).toEqual(manuals);
+});
+
 const draft = { status: 'draft', ownerId: 'me', saveId: 'a' };
 
 test.each([

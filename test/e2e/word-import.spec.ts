@@ -8,10 +8,8 @@ test('a Word file becomes a category of drafts, which are checked and released t
   backend,
   device,
 }) => {
-  const page = await device(await backend.addPerson({ roles: ['editor'] }), {
-    path: '/import-manuals',
-    viewport: LAPTOP,
-  });
+  const editor = await backend.addPerson({ roles: ['editor'] });
+  const page = await device(editor, { path: '/import-manuals', viewport: LAPTOP });
   const png = await sharp({ create: { width: 320, height: 120, channels: 3, background: 'tan' } })
     .png()
     .toBuffer();
@@ -57,4 +55,12 @@ test('a Word file becomes a category of drafts, which are checked and released t
   await expect(page.getByRole('button', { name: /^Operations/ })).toContainText('2');
   const { docs } = await backend.db.collection('manuals').get();
   expect(docs.map((manual) => manual.get('status'))).toEqual(['released', 'released']);
+
+  const manualId = docs.find((manual) => manual.get('title') === 'Opening the café').get('manualId');
+  await backend.call(editor, 'manuals.newVersion', { manualId });
+  await backend.call(editor, 'manuals.release', { manualId, version: 2 });
+  await expect(page.getByRole('button', { name: /the café/ })).toHaveText([
+    /^Opening the café.*Version 2/,
+    /^Closing the café/,
+  ]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { manual, type ManualContent, type VersionKey } from '@domain/manuals/manual';
+import { manual, type Manual, type ManualContent, type VersionKey } from '@domain/manuals/manual';
 import type { User } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
 
@@ -15,14 +15,15 @@ export const newManualId = (ctx: Context) => manuals(ctx).doc().id;
 export function writeDraft(
   ctx: Context,
   writer: Writer,
-  draft: ManualContent & { manualId: string; ownerId: string; version?: number },
+  draft: ManualContent & { manualId: string; ownerId: string } & Partial<Pick<Manual, 'version' | 'chapter'>>,
 ): VersionKey {
-  const { manualId, version = 1, title, categoryId, body, ownerId } = draft;
+  const { manualId, version = 1, chapter = null, title, categoryId, body, ownerId } = draft;
   const key = { manualId, version };
   writer.set(versionRef(ctx, key), {
     ...key,
     title,
     categoryId,
+    chapter,
     body,
     ownerId,
     status: 'draft',

@@ -91,7 +91,9 @@ async function writeDrafts(
     const goesOn = await advance(ctx, key, (record, tx) => {
       if (record.written !== index) return {};
       const body = placeImages(marked, (position) => urls.get(position));
-      writeDraft(ctx, tx, { manualId, title, body, categoryId: record.categoryId, ownerId: key.userId });
+      const { categoryId, choices } = record;
+      const chapter = choices.split ? { categoryId, position: index } : null;
+      writeDraft(ctx, tx, { manualId, title, body, categoryId, chapter, ownerId: key.userId });
       const status = written === chapters.length ? 'done' : 'writing';
       return { status, written, progress: written / chapters.length, losses: lost.losses };
     });
