@@ -37,6 +37,7 @@ test('the toolbar writes Markdown, and a body shows only what is safe', async ({
   await inspect(page, 'markdown-view');
   const price = page.getByRole('cell', { name: '14.20' });
   await expect(price).not.toBeInViewport();
+  await expect(text(page, 'Scroll sideways to see the whole table.')).toBeVisible();
   await price.scrollIntoViewIfNeeded();
   await expect(price).toBeInViewport();
   await page.getByRole('link', { name: 'notifications' }).press('Enter');

@@ -1,7 +1,8 @@
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 
 import type { MarkdownStyles } from './styles';
+import { TableFrame } from './table-frame';
 
 const COLUMN = { least: 72, most: 240, perLetter: 8, padding: 26 };
 const alignments: Record<string, 'flex-end' | 'center'> = {
@@ -27,7 +28,6 @@ function columnWidths(table: ASTNode): number[] {
   return widths;
 }
 
-/** A table fills the text's width, and scrolls sideways where that is too little. */
 export function tableRules(styles: MarkdownStyles): RenderRules {
   const cell: RenderFunction = (node, children, [, , table]) => {
     const width = table && columnWidths(table)[node.index];
@@ -44,18 +44,9 @@ export function tableRules(styles: MarkdownStyles): RenderRules {
   };
   return {
     table: (node, children) => (
-      <ScrollView
-        key={node.key}
-        horizontal
-        persistentScrollbar
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        style={styles.table_frame}
-        contentContainerStyle={styles.table}
-      >
-        <View role="table" style={[styles.table, { width: columnWidths(node).reduce((a, b) => a + b, 0) }]}>
-          {children}
-        </View>
-      </ScrollView>
+      <TableFrame key={node.key} width={columnWidths(node).reduce((a, b) => a + b, 0)}>
+        {children}
+      </TableFrame>
     ),
     tr: (node, children) => (
       <View key={node.key} role="row" style={styles.tr}>

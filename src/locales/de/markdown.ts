@@ -20,6 +20,7 @@ export const markdown: typeof english = {
   },
   image: 'Bild',
   foreignImage: '„{{name}}“ wird nicht angezeigt, weil es nicht in Branchline hochgeladen wurde.',
+  wideTable: 'Für die ganze Tabelle seitlich scrollen.',
   linkFailed: 'Dieser Link lässt sich nicht öffnen.',
   changes: {
     added: 'Neu',

@@ -18,6 +18,7 @@ export const markdown = {
   },
   image: 'Image',
   foreignImage: '“{{name}}” is not shown, because it was not uploaded to Branchline.',
+  wideTable: 'Scroll sideways to see the whole table.',
   linkFailed: 'This link cannot be opened.',
   changes: {
     added: 'New',
