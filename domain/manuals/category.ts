@@ -45,14 +45,18 @@ export function treeUnder(
 }
 
 /** Such as "Kitchen › Hygiene". */
-export const pathName = (all: Category[], categoryId: string) =>
+export const pathName = (all: Category[], categoryId: string | null) =>
   pathTo(all, categoryId)
     .map(({ name }) => name)
     .join(' › ');
 
-/** Every category in reading order, to choose from. */
+/** Every category in reading order, to choose from. Its own name leads, since a long path is cut off at its end. */
 export const categoryChoices = (all: Category[]) =>
-  treeUnder(all, null).map((category) => ({ value: category.id, label: pathName(all, category.id) }));
+  treeUnder(all, null).map(({ id: value, name, parentId }) => ({
+    value,
+    label: name,
+    hint: pathName(all, parentId),
+  }));
 
 /** Why a category, or a new one, cannot sit under this parent; null if it can. */
 export function placementProblem(all: Category[], categoryId: string | undefined, parentId: string | null) {

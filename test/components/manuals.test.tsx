@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { IDS_PER_QUERY } from '@/api-client/manuals';
 import { localFiles } from '@/services/local-files';
@@ -88,7 +88,9 @@ test('an editor releases the draft as it was read', async () => {
   await press(/The cold chain/);
   await press('Release');
   fireEvent.changeText(await screen.findByLabelText('Change note'), 'Colder');
-  await press('Release');
+  fireEvent.press(
+    within(screen.getByLabelText('Release version 2')).getByRole('button', { name: 'Release' }),
+  );
   await screen.findAllByText('Version 2 released');
   expect(callCommand).toHaveBeenCalledWith(
     'manuals.release',

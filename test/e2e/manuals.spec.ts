@@ -259,7 +259,8 @@ test('unsaved text survives a closed app, and a stale copy never saves over a ne
 
 test('an editor reorders, moves, renames and deletes categories', async ({ backend, device }) => {
   const editor = await backend.addPerson({ roles: ['editor'] });
-  for (const name of ['Shop', 'Oven', 'Safety']) await addCategory(backend, editor, name);
+  const long = 'Lebensmittelsicherheitsmanagement';
+  for (const name of [long, 'Shop', 'Oven', 'Safety']) await addCategory(backend, editor, name);
   const page = await device(editor, { path: '/knowledge' });
   expectConsoleError(page, /status of 400.*command/);
   const names = text(page, /^(Shop|Ovens?|Safety)$/);
@@ -273,6 +274,7 @@ test('an editor reorders, moves, renames and deletes categories', async ({ backe
   await button(page, 'Save').click();
   await button(page, 'Move Safety up').click();
   await expect(names).toHaveText(['Safety', 'Shop', 'Ovens']);
+  await expect(button(page, `Edit ${long}`)).toBeInViewport({ ratio: 1 });
   await inspect(page, 'manuals-categories');
 
   for (const name of ['Safety', 'Shop']) {

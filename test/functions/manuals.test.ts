@@ -154,7 +154,10 @@ test('asking for confirmation publishes a required post for staff, with the note
 
 test('categories are added, renamed, reordered, moved, and deleted only when empty', async () => {
   const { server, editor } = await office();
-  const tree = async () => categoryChoices(await allCategories(server.ctx)).map(({ label }) => label);
+  const tree = async () =>
+    categoryChoices(await allCategories(server.ctx)).map(({ label, hint }) =>
+      hint ? `${hint} › ${label}` : label,
+    );
   const save = (input) => server.call(editor, 'manuals.saveCategory', input);
   const remove = (id) => server.call(editor, 'manuals.deleteCategory', { id });
   const [shop, safety, ovens] = [

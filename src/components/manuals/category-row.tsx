@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { childrenOf, type Category } from '@domain/manuals/category';
 
 import { space } from '@/constants/tokens';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { runCommand } from '@/services/commands';
 
 import { IconButton } from '../ui/button';
 import { Card } from '../ui/card';
-import { Row } from '../ui/stack';
+import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 
 export function CategoryRow({ category: { id, name, parentId, depth }, all, onEdit }: Props) {
   const { t } = useTranslation();
+  const { tablet } = useLayout();
   const siblings = childrenOf(all, parentId);
   const at = siblings.findIndex((sibling) => sibling.id === id);
   const moveTo = (position: number) => ({
@@ -28,11 +30,11 @@ export function CategoryRow({ category: { id, name, parentId, depth }, all, onEd
     onPress: () => runCommand('manuals.placeCategory', { id, position }),
   });
   return (
-    <Card flush style={{ marginLeft: (depth - 1) * space.lg }}>
+    <Card flush style={{ marginLeft: (depth - 1) * (tablet ? space.lg : space.snug) }}>
       <Row gap="none" style={{ padding: space.xs, paddingLeft: space.md }}>
-        <Text kind="strong" grow>
-          {name}
-        </Text>
+        <Stack grow>
+          <Text kind="strong">{name}</Text>
+        </Stack>
         <IconButton icon={IconArrowUp} label={t('manuals.categories.up', { name })} {...moveTo(at - 1)} />
         <IconButton icon={IconArrowDown} label={t('manuals.categories.down', { name })} {...moveTo(at + 1)} />
         <IconButton

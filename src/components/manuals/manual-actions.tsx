@@ -1,5 +1,4 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Manual } from '@domain/manuals/manual';
@@ -11,9 +10,13 @@ import { useManualActions } from '@/hooks/manuals/use-manual-actions';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { Button, IconButton } from '../ui/button';
-import { ReleaseSheet } from './release-sheet';
 
-function DraftActions({ manual, onRelease }: { manual: Manual; onRelease: () => void }) {
+interface Props {
+  manual: Manual;
+  onRelease: () => void;
+}
+
+function DraftActions({ manual, onRelease }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { takeOver, discard } = useManualActions(manual);
@@ -64,18 +67,11 @@ function VersionActions({ manual }: { manual: Manual }) {
   );
 }
 
-/** An editor's buttons beneath a version. */
-export function ManualActions({ manual }: { manual: Manual }) {
-  // The draft as it was read: if its owner saves again meanwhile, the release is refused.
-  const [releasing, setReleasing] = useState<Manual>();
-  return (
-    <>
-      {manual.status === 'draft' ? (
-        <DraftActions manual={manual} onRelease={() => setReleasing(manual)} />
-      ) : (
-        <VersionActions manual={manual} />
-      )}
-      {releasing && <ReleaseSheet draft={releasing} onClose={() => setReleasing(undefined)} />}
-    </>
+/** An editor's buttons for a version. */
+export function ManualActions({ manual, onRelease }: Props) {
+  return manual.status === 'draft' ? (
+    <DraftActions manual={manual} onRelease={onRelease} />
+  ) : (
+    <VersionActions manual={manual} />
   );
 }

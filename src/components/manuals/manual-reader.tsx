@@ -28,6 +28,7 @@ import { Text } from '../ui/text';
 import { Contents } from './contents';
 import { ManualActions } from './manual-actions';
 import { ManualLead } from './manual-lead';
+import { ReleaseSheet } from './release-sheet';
 import { WhatChanged } from './what-changed';
 
 const PARTS_AT_ONCE = 12;
@@ -48,6 +49,8 @@ export function ManualReader({ manual, section, find }: Props) {
   const { wide } = useLayout();
   const editor = useCan('editor');
   const [choosing, setChoosing] = useState(false);
+  // The draft as it was read: if its owner saves again meanwhile, the release is refused.
+  const [releasing, setReleasing] = useState<Manual>();
   const sections = useMemo(() => splitSections(manual.body), [manual.body]);
   const terms = useMemo(() => (find ? new Set(find.split(' ')) : undefined), [find]);
   const renderText = useMemo(() => terms && marking(terms), [terms]);
@@ -70,6 +73,7 @@ export function ManualReader({ manual, section, find }: Props) {
   const contents = headings.length > 1 && <Contents headings={headings} onChoose={choose} />;
   const inSheet = contents &&
     !wide && { icon: IconList, label: t('manuals.contents'), onPress: () => setChoosing(true) };
+  const editing = editor && <ManualActions manual={manual} onRelease={() => setReleasing(manual)} />;
   const history = () => navigation.navigate('ManualHistory', { manualId: manual.manualId }, { pop: true });
 
   return (
@@ -77,11 +81,12 @@ export function ManualReader({ manual, section, find }: Props) {
       title={manual.title}
       actions={
         <>
+          {wide && editing && <Row style={styles.editing}>{editing}</Row>}
           {inSheet && <IconButton {...inSheet} />}
           {editor && <IconButton icon={IconHistory} label={t('manuals.history.title')} onPress={history} />}
         </>
       }
-      footer={editor && <ManualActions manual={manual} />}
+      footer={!wide && editing}
     >
       <Row grow gap="none" align="stretch">
         <Page {...pageProps} style={styles.page}>
@@ -113,11 +118,13 @@ export function ManualReader({ manual, section, find }: Props) {
           <ScrollView>{contents}</ScrollView>
         </Sheet>
       )}
+      {releasing && <ReleaseSheet draft={releasing} onClose={() => setReleasing(undefined)} />}
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  editing: { marginHorizontal: space.sm },
   page: { flex: 1 },
   cards: { gap: space.md },
   text: { gap: space.snug },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { releaseDetails } from '@domain/manuals/commands';
 import type { Manual } from '@domain/manuals/manual';
 
+import { useNow } from '@/hooks/ui/use-now';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showSuccess } from '@/lib/feedback';
 import { runCommand } from '@/services/commands';
@@ -22,6 +23,7 @@ export function ReleaseSheet({
 }) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useSchemaForm(releaseDetails, releaseDetails.parse({}));
+  const now = useNow();
   const asking = useWatch({ control, name: 'askToConfirm' });
   const release = handleSubmit(async (details) => {
     await runCommand('manuals.release', { manualId, version, saveId, ...details });
@@ -53,7 +55,13 @@ export function ReleaseSheet({
             hint={t('manuals.release.confirmHint')}
           />
           {asking && (
-            <FormDate mode="date" control={control} name="confirmBy" label={t('manuals.release.confirmBy')} />
+            <FormDate
+              mode="date"
+              min={now}
+              control={control}
+              name="confirmBy"
+              label={t('manuals.release.confirmBy')}
+            />
           )}
         </>
       )}
