@@ -55,7 +55,9 @@ export function PostView({ post }: { post: Post }) {
   return (
     <>
       {isEditor && <EditorPanel post={post} />}
-      {isEditor && post.requiresReceipt && post.revision > 0 && <ReadersLink postId={post.id} />}
+      {isEditor && post.requiresReceipt && post.revision > 0 && (
+        <ReadersLink postId={post.id} archived={post.status === 'archived'} />
+      )}
       <Article
         wording={post}
         badges={<PostBadges post={post} />}

@@ -9,7 +9,7 @@ import { IconTile } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 
 /** "Readers 3/8" on a published post that asks for confirmation. For editors only. */
-export function ReadersLink({ postId }: { postId: string }) {
+export function ReadersLink({ postId, archived }: { postId: string; archived: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data } = useReadProgress(postId);
@@ -19,7 +19,7 @@ export function ReadersLink({ postId }: { postId: string }) {
       <ListRow
         title={title}
         aria-label={title}
-        subtitle={t('reports.linkHint')}
+        subtitle={t(archived ? 'reports.archivedLinkHint' : 'reports.linkHint')}
         leading={<IconTile icon={IconUsers} />}
         onPress={() => navigation.navigate('ReadReport', { postId })}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NAME_MAX } from '@domain/people/user';
 import type { ReaderGroup } from '@domain/reports/reader';
-import type { ReadReport } from '@domain/reports/report';
+import { placesOf, type ReadReport } from '@domain/reports/report';
 
 import { useReaderGroups } from '@/hooks/reports/use-readers';
 import { useLayout } from '@/hooks/ui/use-layout';
@@ -18,6 +18,9 @@ import { ReaderList } from './reader-list';
 import { ReportLayout } from './report-layout';
 import { SummaryCard, type ReportSheet } from './summary-card';
 import { WordingsSheet } from './wordings-sheet';
+
+/** On a phone, a search would take more room than this many locations are worth. */
+const FEW_PLACES = 10;
 
 interface Props {
   report: ReadReport;
@@ -34,6 +37,7 @@ export function ReportBody({ report, stale, onMoment }: Props) {
   const close = () => setSheet(null);
   const views = [{ value: 'places', label: t('reports.locations') } as const, ...useReaderGroups(report)];
 
+  const searchable = wide || view !== 'places' || placesOf(report).length > FEW_PLACES || !!search;
   const controls = (
     <>
       <Segments
@@ -44,7 +48,7 @@ export function ReportBody({ report, stale, onMoment }: Props) {
           setSearch('');
         }}
       />
-      {(wide || view !== 'places') && (
+      {searchable && (
         <SearchBox
           label={t(view === 'places' ? 'reports.findLocation' : 'reports.findPerson')}
           maxLength={NAME_MAX}
@@ -56,7 +60,7 @@ export function ReportBody({ report, stale, onMoment }: Props) {
   );
   // On a phone the people come right under their tab, with no cards to scroll past.
   const summary =
-    wide || view === 'places' ? (
+    wide || (view === 'places' && !search) ? (
       <>
         <SummaryCard report={report} stale={stale} onOpen={setSheet} />
         <CurveCard report={report} />
@@ -70,7 +74,7 @@ export function ReportBody({ report, stale, onMoment }: Props) {
       <ReportLayout summary={summary} controls={controls}>
         {(header) =>
           view === 'places' ? (
-            <PlaceList report={report} search={wide ? search : ''} header={header} />
+            <PlaceList report={report} search={search} header={header} />
           ) : (
             <ReaderList key={view} report={report} group={view} search={search} header={header} />
           )

@@ -38,10 +38,12 @@ export function SummaryCard({ report, stale, onOpen }: Props) {
             value: outstandingOf(report),
             ink: overdue ? 'danger' : 'text',
           },
-          {
-            label: t('reports.locationsComplete'),
-            value: t('reports.someOf', { done: complete.length, all: locations.length }),
-          },
+          locations.length === 0
+            ? { label: t('reports.states.confirmed'), value: confirmed }
+            : {
+                label: t('reports.locationsComplete'),
+                value: t('reports.someOf', { done: complete.length, all: locations.length }),
+              },
         ]}
       />
       {wordings.length === 0 && <Callout message={t('reports.notYetPublished')} />}

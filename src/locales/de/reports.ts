@@ -4,6 +4,7 @@ export const reports: typeof english = {
   title: 'Lesebericht',
   link: 'Bestätigungen {{done, number}}/{{all, number}}',
   linkHint: 'Sehen, wer bestätigt hat, und die anderen erinnern',
+  archivedLinkHint: 'Sehen, wer wann bestätigt hat',
   score: '{{done, number}}/{{all, number}}',
   someOf: '{{done, number}} von {{all, number}}',
   percent: '{{percent}} %',

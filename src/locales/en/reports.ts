@@ -2,6 +2,7 @@ export const reports = {
   title: 'Readers',
   link: 'Readers {{done, number}}/{{all, number}}',
   linkHint: 'See who has confirmed, and remind the others',
+  archivedLinkHint: 'See who confirmed, and when',
   score: '{{done, number}}/{{all, number}}',
   someOf: '{{done, number}} of {{all, number}}',
   percent: '{{percent}}%',
