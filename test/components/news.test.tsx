@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ALL_STAFF } from '@domain/news/audience';
 import { blankRead } from '@domain/news/settle';
+
+import { drafts } from '@/services/drafts';
 
 import { callCommand } from './fake-server';
 import { renderApp, samplePerson } from './render-app';
@@ -43,7 +45,11 @@ const records = {
   ],
 };
 const editor = samplePerson({ roles: ['editor'] });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('an overdue post shows on Home and on the tab, and opens with what changed', async () => {
   await renderApp('/', { records });
@@ -71,6 +77,16 @@ test('a draft needs only a title', async () => {
   await renderApp('/news/new', { user: editor });
   await press('Save draft');
   expect(await screen.findAllByText('This is required.')).toHaveLength(1);
+});
+
+test('text left on this device does not replace a newer save of the draft unasked', async () => {
+  const draft = { ...recall, status: 'draft', revision: 0, confirmBy: null, updatedAt: 2 };
+  await renderApp('/news/recall', { user: editor, records: { news: [draft] } });
+  await drafts.write('post/recall', { postId: 'recall', basedOn: 1, values: { ...draft, askAgain: false } });
+  await press('Edit');
+  await press('Save draft');
+  expect(await screen.findByText('Replace the newer changes?')).toBeOnTheScreen();
+  await press('Cancel');
 });
 
 test('a small fix names the revision that it corrects', async () => {

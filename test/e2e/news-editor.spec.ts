@@ -110,8 +110,7 @@ test('an editor corrects a post, asks again and archives it', async ({ backend, 
   await button(page, 'Correct').click();
   await expect(field(page, 'Text')).toHaveValue('Remove batch 41.');
   await field(page, 'Text').fill('Remove batch 42.');
-  await next(page, 'Audience');
-  await next(page, 'Preview');
+  await button(page, 'Step 3 of 3: Preview').click();
   await button(page, 'Publish correction').click();
   await expect(text(page, 'Choose whether readers must confirm again.')).toBeVisible();
   await page.getByRole('radio', { name: 'Everyone confirms again' }).click();

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { id } from '@domain/common/fields';
 import { draftContent } from '@domain/news/content';
-import { EMPTY_FORM, formOf, postForm, type PostForm } from '@domain/news/form';
+import { EMPTY_FORM, formOf, postFormFor, type PostForm } from '@domain/news/form';
 import type { Post } from '@domain/news/post';
 
 import { useKeptDraft, type KeptDraft } from '../ui/use-kept-draft';
@@ -44,7 +44,8 @@ export function usePostForm(post: Post | null, { restored, keep, forget }: Unsav
     restored: !!restored,
   }));
   const saved = post ? formOf(post) : EMPTY_FORM;
-  const form = useSchemaForm(postForm, restored?.values ?? saved);
+  const schema = postFormFor(post);
+  const form = useSchemaForm(schema, restored?.values ?? saved);
   const [step, setStep] = useState(0);
 
   const { subscribe, getFieldState, trigger } = form;
@@ -79,10 +80,10 @@ export function usePostForm(post: Post | null, { restored, keep, forget }: Unsav
     step,
     unsaved: form.formState.isDirty || start.restored,
     forget,
-    back: () => setStep(step - 1),
-    next: async () => (await check((_, index) => index <= step)) && setStep(step + 1),
+    /** Opens a step, once those before it are in order. */
+    goTo: async (target: number) => (await check((_, index) => index < target)) && setStep(target),
     /** The values, if they can be published. */
-    finished: async () => ((await check(() => true)) ? postForm.parse(form.getValues()) : null),
+    finished: async () => ((await check(() => true)) ? schema.parse(form.getValues()) : null),
     /** The values, if they can be saved as a draft. */
     async unfinished() {
       const { data, error } = draftContent.safeParse(form.getValues());

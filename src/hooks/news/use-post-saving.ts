@@ -27,6 +27,9 @@ export function usePostSaving(post: Post | null, form: PostFormState) {
       destructive: action === 'overwrite',
     });
 
+  /** A colleague may have corrected the post meanwhile, or its author saved it on another device. */
+  const mayReplace = async () => !post || post.updatedAt === form.basedOn || ask('overwrite');
+
   async function publish({ askAgain, ...content }: PostForm) {
     const now = content.publishAt === null;
     if (now && !(await ask('publish'))) return null;
@@ -35,20 +38,20 @@ export function usePostSaving(post: Post | null, form: PostFormState) {
   }
 
   async function correct(current: Post, { askAgain, requiresReceipt, publishAt, ...content }: PostForm) {
-    if (current.updatedAt !== form.basedOn && !(await ask('overwrite'))) return null;
     await runCommand('news.correct', {
       ...content,
       postId,
       revision: current.revision,
       askAgain: current.requiresReceipt ? !!askAgain : requiresReceipt,
     });
-    return 'correct';
+    return 'correct' as const;
   }
 
   return {
     async finish() {
       const values = await form.finished();
-      const done = values && (await (post?.status === 'published' ? correct(post, values) : publish(values)));
+      if (!values || !(await mayReplace())) return;
+      const done = await (post?.status === 'published' ? correct(post, values) : publish(values));
       if (!done) return;
       form.forget();
       showSuccess(t(`news.${done}.done`));
@@ -56,7 +59,7 @@ export function usePostSaving(post: Post | null, form: PostFormState) {
     },
     async saveDraft() {
       const content = await form.unfinished();
-      if (!content) return;
+      if (!content || !(await mayReplace())) return;
       requireOnline();
       await writeDraft(postId, me.id, content);
       form.forget();

@@ -1,6 +1,8 @@
 import type { news as english } from '../en/news';
 
 const confirmByTooEarly = 'Die Frist zum Bestätigen muss nach der Veröffentlichung liegen.';
+const publishTimePassed =
+  'Der Zeitpunkt ist vorbei. Wählen Sie einen späteren, oder leeren Sie das Feld, um sofort zu veröffentlichen.';
 
 export const news: typeof english = {
   title: 'News',
@@ -147,6 +149,7 @@ export const news: typeof english = {
   problems: {
     noAudience: 'Wählen Sie mindestens eine Rolle oder einen Standort, oder lassen Sie Gäste zu.',
     chooseCorrection: 'Wählen Sie, ob erneut bestätigt werden muss.',
+    publishTimePassed,
     confirmByTooEarly,
   },
   refusals: {
@@ -157,8 +160,7 @@ export const news: typeof english = {
     alreadyPublished:
       'Dieser Beitrag wurde inzwischen veröffentlicht. Öffnen Sie ihn, um ihn zu korrigieren.',
     notPublished: 'Dieser Beitrag ist archiviert oder noch nicht veröffentlicht.',
-    publishTimePassed:
-      'Der Zeitpunkt ist vorbei. Wählen Sie einen späteren, oder leeren Sie das Feld, um sofort zu veröffentlichen.',
+    publishTimePassed,
     confirmByTooEarly,
     correctedMeanwhile:
       'Dieser Beitrag wurde gerade korrigiert. Prüfen Sie die neue Fassung und versuchen Sie es dann erneut.',

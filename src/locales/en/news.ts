@@ -1,4 +1,6 @@
 const confirmByTooEarly = 'The date to confirm by must be after the post goes out.';
+const publishTimePassed =
+  'The time for publishing has passed. Choose a later one, or clear it to publish now.';
 
 export const news = {
   title: 'News',
@@ -8,7 +10,7 @@ export const news = {
   empty: {
     title: 'No news yet',
     forReaders: 'Posts from your head office will appear here.',
-    forEditors: 'Write the first post. It reaches its readers as soon as you publish it.',
+    forEditors: 'Publish the first post, and its readers have it at once.',
   },
   owed: {
     widget: 'Required reading',
@@ -138,6 +140,7 @@ export const news = {
   problems: {
     noAudience: 'Choose at least one role or location, or let guests in.',
     chooseCorrection: 'Choose whether readers must confirm again.',
+    publishTimePassed,
     confirmByTooEarly,
   },
   refusals: {
@@ -146,7 +149,7 @@ export const news = {
     noLongerAsked: 'Your confirmation was not recorded: the post is archived, or no longer meant for you.',
     alreadyPublished: 'This post has been published in the meantime. Open it to make a correction.',
     notPublished: 'This post is archived or not yet published.',
-    publishTimePassed: 'The time for publishing has passed. Choose a later one, or clear it to publish now.',
+    publishTimePassed,
     confirmByTooEarly,
     correctedMeanwhile: 'This post has just been corrected. Check the new wording, then try again.',
   },

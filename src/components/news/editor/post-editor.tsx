@@ -32,13 +32,14 @@ export function PostEditor({ post, unsaved }: { post: Post | null; unsaved: Unsa
     if (uploading) throw new Problem(t('news.editor.stillUploading'));
     return work();
   };
+  const goTo = (target: number) => afterUploads(() => form.goTo(target))();
   const finishing = published
     ? 'news.correct.submit'
     : scheduling
       ? 'news.schedule.action'
       : 'news.publish.action';
   const others = [
-    ...(step > 0 ? [{ label: t('news.editor.previous'), onPress: form.back }] : []),
+    ...(step > 0 ? [{ label: t('news.editor.previous'), onPress: () => goTo(step - 1) }] : []),
     ...(!post || post.status === 'draft'
       ? [{ label: t('news.editor.saveDraft'), onPress: afterUploads(saveDraft) }]
       : []),
@@ -47,13 +48,17 @@ export function PostEditor({ post, unsaved }: { post: Post | null; unsaved: Unsa
   return (
     <FormScreen
       title={t(published ? 'news.correct.title' : post ? 'news.editor.edit' : 'news.editor.new')}
-      steps={{ labels: STEPS.map(({ name }) => t(`news.editor.steps.${name}`)), current: step }}
+      steps={{
+        labels: STEPS.map(({ name }) => t(`news.editor.steps.${name}`)),
+        current: step,
+        onSelect: goTo,
+      }}
       unsaved={form.unsaved || uploading}
       onDiscard={form.forget}
       others={others.length > 0 ? others : undefined}
       submit={
         step < STEPS.length - 1
-          ? { label: t('common.next'), onPress: afterUploads(form.next) }
+          ? { label: t('common.next'), onPress: () => goTo(step + 1) }
           : { label: t(finishing), onPress: finish }
       }
     >
