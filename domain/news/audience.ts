@@ -35,6 +35,13 @@ export function keysOfAudience({ roles, locationIds, guests }: Audience): string
 export const reaches = (audienceKeys: readonly string[], person: Placed) =>
   audienceKeysOf(person).some((key) => audienceKeys.includes(key));
 
+/** The keys that a person's feed asks for; null for editors, who get every published post. */
+export const feedKeysOf = (person: Placed) =>
+  person.roles.includes('editor') ? null : audienceKeysOf(person);
+
+export const isInFeedOf = ({ audienceKeys }: { audienceKeys: string[] }, person: Placed) =>
+  !feedKeysOf(person) || reaches(audienceKeys, person);
+
 /** The regions whose locations are all among the chosen ones. */
 export function wholeRegions(locations: Location[], locationIds: string[]): string[] {
   const chosen = new Set(locationIds);

@@ -1,17 +1,20 @@
 import { doc, orderBy, runTransaction, serverTimestamp, setDoc, Timestamp, where } from 'firebase/firestore';
 
-import { audienceKeysOf } from '@domain/news/audience';
+import { feedKeysOf } from '@domain/news/audience';
 import type { PostContent } from '@domain/news/content';
 import { post, type PostStatus } from '@domain/news/post';
 import { readId, receipt } from '@domain/news/receipt';
 import { requiredRead } from '@domain/news/required-read';
 import { postRevision, revisionId } from '@domain/news/revision';
-import { hasAccess } from '@domain/people/roles';
 import type { User } from '@domain/people/user';
 import { Refusal } from '@domain/refusal';
+import type { Period } from '@domain/search/catch-up';
 
 import { db } from './firebase';
+import { changedPostsSource } from './search';
 import { docSource, listSource } from './sources';
+
+const stamp = (time: number | null) => (time === null ? null : Timestamp.fromMillis(time));
 
 export const postSource = (postId: string) => docSource('news', postId, post);
 
@@ -21,20 +24,41 @@ export const revisionSource = (postId: string, revision: number) =>
 export const receiptSource = (postId: string, userId: string) =>
   docSource('receipts', readId(postId, userId), receipt);
 
+/** The most alternatives that one query may hold. */
+const DISJUNCTIONS_MAX = 30;
+
+const publishedFor = (keys: string[] | null) => [
+  where('status', '==', 'published'),
+  ...(keys ? [where('audienceKeys', 'array-contains-any', keys)] : []),
+];
+
 /** The published posts that reach a person, newest first. Editors get them all. */
 export function feedSource(reader: User, limit: number) {
-  const keys = hasAccess(reader.roles, 'editor') ? [] : audienceKeysOf(reader);
+  const keys = feedKeysOf(reader);
   return listSource({
     path: 'news',
-    key: ['feed', ...keys],
+    key: ['feed', ...(keys ?? [])],
     schema: post,
-    constraints: [
-      where('status', '==', 'published'),
-      ...(keys.length > 0 ? [where('audienceKeys', 'array-contains-any', keys)] : []),
-      orderBy('publishedAt', 'desc'),
-    ],
+    constraints: [...publishedFor(keys), orderBy('publishedAt', 'desc')],
     limit,
   });
+}
+
+/** Counts the posts of a person's feed by when they were last changed. */
+export function postCounter(reader: User) {
+  const keys = feedKeysOf(reader);
+  return {
+    within: (period: Period) => changedPostsSource(keys, period, 1).count(),
+    at: (times: number[]) =>
+      listSource({
+        path: 'news',
+        key: ['changedAt', keys?.join(), ...times],
+        schema: post,
+        constraints: [...publishedFor(keys), where('updatedAt', 'in', times.map(stamp))],
+        limit: times.length,
+      }).count(),
+    timesAtOnce: Math.floor(DISJUNCTIONS_MAX / (keys?.length ?? 1)),
+  };
 }
 
 export const postsInStatusSource = (status: PostStatus, limit: number) =>
@@ -69,8 +93,6 @@ export const writeReceipt = (postId: string, userId: string, revision: number) =
     { postId, userId, revision, readAt: serverTimestamp(), confirmations: { [revision]: serverTimestamp() } },
     { merge: true },
   );
-
-const stamp = (time: number | null) => (time === null ? null : Timestamp.fromMillis(time));
 
 /** Saves the author's draft, or with null deletes it. As a transaction it fails without a connection instead of waiting. */
 export const writeDraft = (postId: string, authorId: string, content: PostContent | null) =>

@@ -11,6 +11,16 @@ import { button, expect, field, tab, test, text } from './support/test';
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
+/** A list draws only the rows in view, so this scrolls until it has drawn the one with these words. */
+async function scrollTo(page, words) {
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(text(page, words)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  return text(page, words);
+}
+
 test('a required post is pushed, and counts as read only once confirmed @check-2 @check-3', async ({
   backend,
   device,
@@ -143,6 +153,43 @@ test('news is read and confirmed offline, across restarts, and leaves the device
   await backend.call(editor, 'news.archive', { postId });
   await expect(text(page, 'No news yet')).toBeVisible();
   await expect.poll(() => stored(page)).not.toContain('cold room');
+
+  await test.step('every owed post is there, however many, and so is one that was scrolled to', async () => {
+    await goOffline(page);
+    const hours = await publish(backend, editor, { title: 'Hours', body: 'We open at six.' });
+    const menu = await publish(backend, editor, { title: 'Menu', body: 'Rye is back.' });
+    await publish(backend, editor, { title: 'Oldest rule', body: wording(7), requiresReceipt: true });
+    for (let count = 0; count < 12; count++) await publish(backend, editor, { requiresReceipt: true });
+    await fannedOut(backend);
+    await goOnline(page);
+    await expect.poll(() => stored(page)).toContain('Remove batch 7');
+    expect(await stored(page)).not.toContain('We open at six.');
+    await scrollTo(page, 'We open at six.');
+    await expect.poll(() => stored(page)).toContain('We open at six.');
+
+    await goOffline(page);
+    await page.reload();
+    await page.getByRole('tab', { name: 'To confirm (13)' }).click();
+    await (await scrollTo(page, 'Oldest rule')).click();
+    await expect(text(page, 'Remove batch 7 today.')).toBeVisible();
+    await button(page, 'Confirm read').click();
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', { name: 'To confirm (12)' })).toBeVisible();
+    await tab(page, 'All').click();
+    await scrollTo(page, 'We open at six.');
+
+    await page.goto('/profile');
+    await backend.call(editor, 'news.archive', { postId: menu });
+    await backend.call(editor, 'news.correct', {
+      postId: hours,
+      revision: 1,
+      body: 'At five.',
+      askAgain: false,
+    });
+    await goOnline(page);
+    await expect.poll(() => stored(page)).toContain('At five.');
+    await expect.poll(() => stored(page)).not.toContain('Rye is back.');
+  });
 });
 
 test('the sample members see what changed in the recall, whether or not they had confirmed it', async ({

@@ -6,7 +6,7 @@ import { imagesOf } from '@domain/news/content';
 import type { Post } from '@domain/news/post';
 
 import { radius } from '@/constants/tokens';
-import { usePost } from '@/hooks/news/use-post';
+import { useListedPost } from '@/hooks/news/use-post';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { FileImage } from '../files/file-image';
@@ -49,7 +49,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
 
 /** The card of a post of which only the id is at hand. */
 export function PostCardById({ postId }: { postId: string }) {
-  const { data: post } = usePost(postId);
+  const post = useListedPost(postId);
   if (post === undefined) {
     return (
       <Card style={styles.loading}>

@@ -2,7 +2,7 @@ import IconNews from '@tabler/icons-react-native/IconNews';
 import { useTranslation } from 'react-i18next';
 
 import { useOwedReads } from '@/hooks/news/use-feed';
-import { usePost } from '@/hooks/news/use-post';
+import { useListedPost } from '@/hooks/news/use-post';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { Widget } from '../home/widget';
@@ -12,7 +12,7 @@ import { PostBadges } from './post-badges';
 function OwedRow({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: post } = usePost(postId);
+  const post = useListedPost(postId);
   if (post === null) return null;
   return (
     <ListRow

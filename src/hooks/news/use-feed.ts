@@ -1,36 +1,75 @@
-import { useEffect } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
+import type { Page } from '@domain/news/copies';
 import type { PostStatus } from '@domain/news/post';
 
 import { feedSource, owedReadsSource, postsInStatusSource } from '@/api-client/news';
-import { keepNewsOffline } from '@/services/news/offline';
+import {
+  mirroredOwedReads,
+  mirroredPosts,
+  noteScrolled,
+  postsBeyond,
+  readsBeyond,
+} from '@/services/news/held';
 import { receiptKind, useSentReceipts } from '@/services/news/receipts';
 import { useOnline } from '@/stores/connection';
 
 import { useMe } from '../auth/use-me';
-import { usePagedList } from '../data/use-paged-list';
+import { usePagedList, type Paged } from '../data/use-paged-list';
 import { useWaiting } from '../outbox/use-waiting';
 
-/** Both first pages are read at every start, and are what the device keeps for offline reading. */
+/** Both first pages are read at every start. */
 const FEED_PAGE = 12;
 const OWED_PAGE = 10;
 
-export function useFeed() {
+export function useLiveFeed() {
   const me = useMe();
   return usePagedList((limit) => feedSource(me, limit), { mirrored: true, pageSize: FEED_PAGE });
+}
+
+export function useLiveOwedReads() {
+  const me = useMe();
+  return usePagedList((limit) => owedReadsSource(me.id, limit), { mirrored: true, pageSize: OWED_PAGE });
+}
+
+/** Without a connection, a list goes on with the rows that the device holds. */
+function useContinued<Row>(
+  name: string,
+  live: Paged<Row>,
+  load: (userId: string) => Promise<Row[]>,
+  following: (page: Page<Row>, held: Row[]) => Row[],
+): Paged<Row> {
+  const [{ id }, online] = [useMe(), useOnline()];
+  const { data: held } = useQuery({
+    queryKey: ['held-news', name, id, online],
+    queryFn: online ? skipToken : () => load(id),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  const { data, hasMore } = live;
+  const all = useMemo(
+    () => data && held && [...data, ...following({ data, hasMore }, held)],
+    [data, hasMore, held, following],
+  );
+  return all ? { ...live, data: all, hasMore: false } : live;
+}
+
+export function useFeed() {
+  const live = useLiveFeed();
+  const scrolled = live.confirmed && (live.data?.length ?? 0) > FEED_PAGE && live.data;
+  useEffect(() => {
+    if (scrolled) noteScrolled(scrolled.slice(FEED_PAGE)).catch(console.warn);
+  }, [scrolled]);
+  return useContinued('feed', live, mirroredPosts, postsBeyond);
 }
 
 export const usePostsInStatus = (status: PostStatus) =>
   usePagedList((limit) => postsInStatusSource(status, limit));
 
-function useOwedOnServer() {
-  const me = useMe();
-  return usePagedList((limit) => owedReadsSource(me.id, limit), { mirrored: true, pageSize: OWED_PAGE });
-}
-
 /** The required reads that the person has yet to confirm, newest first, and their number for a badge. */
 export function useOwedReads() {
-  const owed = useOwedOnServer();
+  const owed = useContinued('owed', useLiveOwedReads(), mirroredOwedReads, readsBeyond);
   const { sent } = useSentReceipts();
   const given = [...sent, ...useWaiting(receiptKind).map(({ payload }) => payload)];
   const data = owed.data?.filter(
@@ -41,14 +80,3 @@ export function useOwedReads() {
 }
 
 export const useNewsBadge = () => useOwedReads().count;
-
-export function useOfflineNews(): void {
-  const [feed, owed, online] = [useFeed(), useOwedOnServer(), useOnline()];
-  const current = online && feed.confirmed && owed.confirmed;
-  useEffect(() => {
-    if (!current || !feed.data || !owed.data) return;
-    const run = new AbortController();
-    keepNewsOffline(feed.data, owed.data, run.signal).catch(console.warn);
-    return () => run.abort();
-  }, [current, feed.data, owed.data]);
-}

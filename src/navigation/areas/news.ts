@@ -1,7 +1,8 @@
 import IconNews from '@tabler/icons-react-native/IconNews';
 
 import { NewsWidgets } from '@/components/news/news-widgets';
-import { useNewsBadge, useOfflineNews } from '@/hooks/news/use-feed';
+import { useNewsBadge } from '@/hooks/news/use-feed';
+import { useOfflineNews } from '@/hooks/news/use-offline-news';
 import { receiptKind } from '@/services/news/receipts';
 
 import type { AppArea } from '../area';

@@ -8,14 +8,14 @@ import { PostView } from '@/components/news/post-view';
 import { DetailScreen } from '@/components/templates/detail-screen';
 import type { RouteProps } from '@/constants/routes';
 import { useMe } from '@/hooks/auth/use-me';
-import { useWholePost } from '@/hooks/news/use-post';
+import { useOpenedPost } from '@/hooks/news/use-post';
 import { useShowing } from '@/hooks/notifications/use-showing';
 
 export function PostScreen({ route }: RouteProps<'Post'>) {
   const { t } = useTranslation();
   const { postId } = route.params;
   const me = useMe();
-  const query = useWholePost(postId);
+  const query = useOpenedPost(postId);
   useShowing(postPath(postId));
   return (
     <DetailScreen

@@ -9,6 +9,7 @@ import { Refusal } from '@domain/refusal';
 import { receiptSource, writeReceipt } from '@/api-client/news';
 import { isRefusal } from '@/lib/refusals';
 
+import { mirror } from '../mirror';
 import type { OutboxKind } from '../outbox/kind';
 import { enqueue } from '../outbox/outbox';
 import { onTeardown } from '../teardown';
@@ -30,6 +31,12 @@ export const receiptKind: OutboxKind<ConfirmedWording> = {
       throw isRefusal(error) ? new Refusal('news.refusals.noLongerAsked') : error;
     }
     useSentReceipts.setState(({ sent }) => ({ sent: [...sent, payload] }));
+    // No screen may be showing this post, and after a restart offline it must not seem owed again.
+    const source = receiptSource(payload.postId, userId);
+    source
+      .read()
+      .then((stored) => mirror.writeDoc(source, stored))
+      .catch(console.warn);
   },
   async arrived({ userId, payload }) {
     const stored = await receiptSource(payload.postId, userId).read();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { audienceKeysOf, reaches } from '@domain/news/audience';
+import { feedKeysOf, isInFeedOf } from '@domain/news/audience';
 import { post, type Post } from '@domain/news/post';
 import type { User } from '@domain/people/user';
 import { catchUp } from '@domain/search/catch-up';
@@ -10,17 +10,15 @@ import { changedPostsSource } from '@/api-client/search';
 
 import { createShelf } from '../shelf';
 import { mirror } from '../mirror';
+import { mirroredPosts } from '../news/held';
 
 const shelf = createShelf('search', 0);
 const posts = z.array(post);
 
 type Reader = Pick<User, 'roles' | 'locationId'>;
 
-/** Null for editors, who see every post. */
-const keysOf = (reader: Reader) => (reader.roles.includes('editor') ? null : audienceKeysOf(reader));
-
 /** A copy is of use only to someone with the same audience keys. */
-export const postCopyName = (reader: Reader) => `posts/${keysOf(reader)?.join() ?? 'all'}`;
+export const postCopyName = (reader: Reader) => `posts/${feedKeysOf(reader)?.join() ?? 'all'}`;
 
 export const dropOtherPostCopies = (name: string) =>
   shelf.remove(shelf.names().filter((other) => other !== name));
@@ -28,12 +26,8 @@ export const dropOtherPostCopies = (name: string) =>
 /** The posts on this device: the search's own copy, and those that the News tab and Home have brought since. */
 export async function heldPosts(reader: Reader): Promise<Post[]> {
   const copy = (await shelf.read(postCopyName(reader), posts)) ?? [];
-  const mirrored = await Promise.all(mirror.heldIds('news').map((id) => mirror.readDoc(postSource(id))));
-  const later = mirrored.filter(
-    (one): one is Post =>
-      one?.status === 'published' &&
-      one.updatedAt > (copy[0]?.updatedAt ?? 0) &&
-      (!keysOf(reader) || reaches(one.audienceKeys, reader)),
+  const later = (await mirroredPosts()).filter(
+    (one) => one.updatedAt > (copy[0]?.updatedAt ?? 0) && isInFeedOf(one, reader),
   );
   return [...later, ...copy.filter(({ id }) => !later.some((one) => one.id === id))];
 }
@@ -50,7 +44,7 @@ export async function updatePostCopy(
   show: (posts: Post[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  const [name, keys] = [postCopyName(reader), keysOf(reader)];
+  const [name, keys] = [postCopyName(reader), feedKeysOf(reader)];
   let copy = (await shelf.read(name, posts)) ?? [];
   await catchUp(
     copy,
