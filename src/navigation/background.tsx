@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useMe } from '@/hooks/auth/use-me';
@@ -33,6 +33,8 @@ export function Background({ pushGateway }: { pushGateway: PushGateway }) {
   const { id, roles } = useMe();
   // Before the screens' effects, which may queue something.
   useLayoutEffect(() => openOutbox(id, outboxKinds), [id]);
+  const homeIsDrawn = useDeferredValue(true, false);
+  if (!homeIsDrawn) return null;
   // Losing a role empties the mirror, so the work starts afresh when roles change.
   return allowed(work, roles).map(({ useWork }, index) => (
     <Work key={`${roles.join()}${index}`} useWork={useWork} />

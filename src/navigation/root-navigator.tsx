@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Ground } from '@/components/templates/page';
@@ -14,11 +14,22 @@ import { Background } from './background';
 import { linking, stateAfterSignIn } from './linking';
 import { RootStack } from './root-stack';
 
+const screens = <RootStack />;
+
 function Navigation({ pushGateway }: { pushGateway: PushGateway }) {
   const { scheme, colors } = useTheme();
   const user = useSession((session) => session.user);
   const container = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
+  // Every navigator is drawn again when this changes.
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+    }),
+    [scheme, colors],
+  );
 
   const userId = user?.id;
   const shownTo = useRef(userId);
@@ -34,14 +45,10 @@ function Navigation({ pushGateway }: { pushGateway: PushGateway }) {
         ref={container}
         linking={linking}
         onReady={() => setReady(true)}
-        theme={{
-          ...DefaultTheme,
-          dark: scheme === 'dark',
-          colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
-        }}
+        theme={theme}
         documentTitle={{ formatter: (options) => [options?.title, 'Branchline'].filter(Boolean).join(' · ') }}
       >
-        <RootStack />
+        {screens}
         {user && ready && <Background pushGateway={pushGateway} />}
       </NavigationContainer>
     </MeContext>

@@ -41,6 +41,7 @@ export function keepListening<T>(
     );
   }
 
-  restart();
+  // Subscribing is work for the same thread, so the screen that asked is drawn first.
+  timer = setTimeout(restart);
   return { restart, stop };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { queryClient } from '@/lib/query-client';
 
 import { accountStorage } from './account-storage';
-import { listFeed, liveKey, rewatchAll, watch } from './live';
+import { listFeed, liveKey, liveQuery, rewatchAll, watch } from './live';
 import { tearDown } from './teardown';
 
 const mockFiles = new Map();
@@ -29,10 +29,13 @@ async function openList() {
   };
   await accountStorage.open('mia');
   const schema = z.object({ id: z.string(), body: z.string() });
-  const stop = watch(listFeed({ key: 'news?all', path: 'news', schema, limit: 25, listen }, true));
+  const feed = listFeed({ key: 'news?all', path: 'news', schema, limit: 25, listen }, true);
+  const firstFrame = liveQuery(feed).initialData()?.data;
+  const stop = watch(feed);
   await settle();
   return {
     subscriptions,
+    firstFrame,
     shown: () => queryClient.getQueryData(liveKey('news?all'))?.data,
     send(data, fromCache = false) {
       subscriptions.at(-1).next({ data, full: false, metadata: { fromCache, hasPendingWrites: false } });
@@ -60,6 +63,17 @@ test('the mirror follows removals, and an empty offline snapshot never replaces 
   await offline.send([], true);
   expect(offline.shown()).toEqual([post('a')]);
   expect((await offline.restart()).shown()).toEqual([post('a')]);
+});
+
+test('the first frame has the whole copy or none of it', async () => {
+  const list = await openList();
+  await list.send([post('a')]);
+  const second = await list.restart();
+  expect([list.firstFrame, second.firstFrame]).toEqual([undefined, [post('a')]]);
+
+  await second.send([post('a'), post('in a file', 'x'.repeat(200_000))]);
+  const third = await second.restart();
+  expect([third.firstFrame, third.shown().length]).toEqual([undefined, 2]);
 });
 
 test('a failed listener keeps its data and subscribes again, each time later', async () => {

@@ -1,3 +1,5 @@
+import { queryOptions, skipToken } from '@tanstack/react-query';
+
 import type { DocSource, Identified, ListSource } from '@/api-client/sources';
 import { codeOf } from '@/lib/errors';
 import { queryClient } from '@/lib/query-client';
@@ -21,7 +23,10 @@ export interface LiveState<T> {
 /** A source, and how it is kept for offline use. */
 export interface Feed<T> extends Listenable<T> {
   key: string;
-  restore: () => Promise<LiveState<T>>;
+  limit?: number;
+  /** The copy, if it can be read without waiting. */
+  peek: () => T | undefined;
+  restore: () => Promise<T | undefined>;
   keep: (data: T) => Promise<void>;
   /** Removes the copy. */
   drop: () => Promise<void>;
@@ -34,7 +39,8 @@ export function docFeed<Row>(source: DocSource<Row>, mirrored: boolean): Feed<Ro
     ...source,
     refused: null,
     // A record that came with a mirrored list opens offline too, and leaves the mirror when it is gone.
-    restore: async () => ({ data: await mirror.readDoc(source) }),
+    peek: () => mirror.peekDoc(source),
+    restore: () => mirror.readDoc(source),
     keep: async (row) => (mirrored || !row ? mirror.writeDoc(source, row) : undefined),
     drop: () => mirror.writeDoc(source, null),
   };
@@ -43,16 +49,25 @@ export function docFeed<Row>(source: DocSource<Row>, mirrored: boolean): Feed<Ro
 export function listFeed<Row extends Identified>(source: ListSource<Row>, mirrored: boolean): Feed<Row[]> {
   return {
     ...source,
-    async restore() {
-      const data = await mirror.readList(source);
-      return { data, full: data?.length === source.limit };
-    },
+    peek: () => mirror.peekList(source),
+    restore: () => mirror.readList(source),
     keep: async (rows) => (mirrored ? mirror.writeList(source, rows) : undefined),
     drop: () => mirror.dropList(source),
   };
 }
 
 export const liveKey = (key: string | undefined) => ['live', key] as const;
+
+const stateOfCopy = <T>({ limit }: Feed<T>, data: T | undefined): LiveState<T> | undefined =>
+  data === undefined ? undefined : { data, full: Array.isArray(data) && data.length === limit };
+
+/** The query that `watch` feeds. It starts from the copy, so a screen has its data in its first frame. */
+export const liveQuery = <T>(feed: Feed<T> | null) =>
+  queryOptions<LiveState<T>>({
+    queryKey: liveKey(feed?.key),
+    queryFn: skipToken,
+    initialData: () => (feed ? stateOfCopy(feed, feed.peek()) : undefined),
+  });
 
 const watched = new Map<
   string,
@@ -82,10 +97,12 @@ function start<T>(feed: Feed<T>): Listener {
       );
     },
   );
-  void feed.restore().then((stored) => {
-    if (stored.data === undefined || watched.get(feed.key)?.listener !== listener) return;
-    update((state) => (state.data === undefined ? { ...state, ...stored } : state));
-  });
+  const isWanted = () => queryClient.getQueryData<LiveState<T>>(liveKey(feed.key))?.data === undefined;
+  if (isWanted())
+    void feed.restore().then((copy) => {
+      if (copy !== undefined && isWanted() && watched.get(feed.key)?.listener === listener)
+        update((state) => ({ ...state, ...stateOfCopy(feed, copy) }));
+    });
   return listener;
 }
 

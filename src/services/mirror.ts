@@ -28,6 +28,13 @@ export const mirror = {
   writeDoc: <Row>({ key }: DocSource<Row>, row: Row | null) =>
     row ? shelf.write(key, row) : shelf.remove([key]),
 
+  /** Undefined also if one of its rows is in a file, which takes `readList`. */
+  peekList<Row>({ key, path, schema }: ListSource<Row>): Row[] | undefined {
+    const names = shelf.peek(key, ids)?.map((id) => rowName(path, id));
+    if (!names || names.some(shelf.isInFile)) return undefined;
+    return names.map((name) => shelf.peek(name, schema)).filter((row) => row !== undefined);
+  },
+
   async readList<Row>({ key, path, schema }: ListSource<Row>): Promise<Row[] | undefined> {
     const listed = await shelf.read(key, ids);
     const rows = listed && (await Promise.all(listed.map((id) => shelf.read(rowName(path, id), schema))));

@@ -20,6 +20,8 @@ export function createShelf(group: string, budget: number) {
   return {
     names: (start = '') => accountStorage.list(root + start).map(([name]) => name.slice(root.length)),
 
+    isInFile: (name: string) => accountStorage.get(root + name) === IN_FILE,
+
     /** Reads without waiting, which finds every item but those in files. */
     peek: <T>(name: string, schema: z.ZodType<T>) => parseStored(schema, accountStorage.get(root + name)),
 

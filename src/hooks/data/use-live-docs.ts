@@ -1,12 +1,13 @@
-import { skipToken, useQueries } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { DocSource } from '@/api-client/sources';
-import { docFeed, liveKey, watch, type LiveState } from '@/services/live';
+import { docFeed, liveQuery, watch } from '@/services/live';
 
 /** `useLiveDoc`'s data for a changing number of mirrored records. One that stays in the list is not read again. */
 export function useLiveDocs<Row>(sources: DocSource<Row>[]): (Row | null | undefined)[] {
-  const subscribe = useEffectEvent(() => sources.map((source) => watch(docFeed(source, true))));
+  const feeds = sources.map((source) => docFeed(source, true));
+  const subscribe = useEffectEvent(() => feeds.map(watch));
   const keys = sources.map(({ key }) => key).join();
   useEffect(() => {
     const stops = subscribe();
@@ -14,7 +15,7 @@ export function useLiveDocs<Row>(sources: DocSource<Row>[]): (Row | null | undef
   }, [keys]);
 
   return useQueries({
-    queries: sources.map(({ key }) => ({ queryKey: liveKey(key), queryFn: skipToken })),
-    combine: (results) => results.map(({ data }) => (data as LiveState<Row | null> | undefined)?.data),
+    queries: feeds.map(liveQuery),
+    combine: (results) => results.map(({ data }) => data?.data),
   });
 }

@@ -1,8 +1,8 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import type { DocSource, Identified, ListSource } from '@/api-client/sources';
-import { docFeed, listFeed, liveKey, rewatch, watch, type Feed, type LiveState } from '@/services/live';
+import { docFeed, listFeed, liveQuery, rewatch, watch, type Feed } from '@/services/live';
 
 /** What the templates need of any request. A react-query result fits too. */
 export interface Loading<T> {
@@ -25,7 +25,7 @@ export interface LiveOptions {
 
 function useFeed<T>(feed: Feed<T> | null): Live<T> {
   const key = feed?.key;
-  const { data: state } = useQuery<LiveState<T>>({ queryKey: liveKey(key), queryFn: skipToken });
+  const { data: state } = useQuery(liveQuery(feed));
   const subscribe = useEffectEvent(() => (feed ? watch(feed) : undefined));
   useEffect(() => subscribe(), [key]);
   const refetch = useCallback(() => key && rewatch(key), [key]);
