@@ -6,6 +6,7 @@ import {
   initializeFirestore,
   setLogLevel,
   terminate,
+  waitForPendingWrites,
   type Firestore,
 } from 'firebase/firestore';
 
@@ -47,6 +48,8 @@ export async function closeDatabase(): Promise<void> {
   firestore = undefined;
   if (closing) await terminate(closing);
 }
+
+export const writesAnswered = () => waitForPendingWrites(db());
 
 /** Makes Firestore try at once, instead of waiting out its backoff. */
 export async function reconnectDatabase(): Promise<void> {

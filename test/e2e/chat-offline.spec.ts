@@ -4,7 +4,7 @@ import { publish } from '../../dev/news';
 import { addPair, chatRow, clocks, deleteFromMenu, messages, say, shownTexts } from './support/chat';
 import { inspect } from './support/inspect';
 import { expectOffline, goOffline, goOnline } from './support/network';
-import { button, expect, signIn, tab, test, text } from './support/test';
+import { button, expect, expectConsoleError, signIn, tab, test, text } from './support/test';
 
 const outboxOf = (page) =>
   page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes(':outbox:')));
@@ -39,6 +39,8 @@ test('@check-6 messages written offline survive a restart, and arrive once and i
   for (const page of [hers, his]) await expect.poll(() => shownTexts(page)).toEqual(all);
   expect((await stored()).map((message) => message.get('text'))).toEqual(all);
   expect(failures).toBeGreaterThan(1);
+  await expect.poll(() => outboxOf(hers)).toEqual([]);
+  await expect(hers.getByRole('alert')).toHaveCount(0);
 });
 
 test('a chat that was read offline stays read after a restart', async ({ backend, device }) => {
@@ -105,6 +107,16 @@ test('a resend after a lost acknowledgement changes nothing, and revives no dele
   await expectResendToChangeNothing();
   expect(await shownTexts(hers)).toEqual(['This message was deleted']);
   await expect(chatRow(his, 'Mia Keller')).toHaveAccessibleName(/This message was deleted [\d:]+$/);
+
+  // The connection seems fine, so Firestore is handed the write, and holds on to it.
+  expectConsoleError(hers, /net::ERR_FAILED/);
+  await hers.route(/Write\/channel/, (route) => route.abort());
+  await say(hers, 'The code is 1234');
+  await button(hers, 'Message options').click();
+  await deleteFromMenu(hers);
+  await expect(messages(hers)).toHaveCount(1);
+  await hers.unrouteAll();
+  await expect.poll(async () => (await stored()).map((message) => message.get('text'))).toEqual(['', '']);
 });
 
 test('after signing out with an unsent message, a guest finds nothing on the phone and sends nothing', async ({

@@ -61,7 +61,7 @@ export function outboxWorld() {
   }
 
   /** Starts the app. With a stale token, the server refuses everything until the token is refreshed. */
-  function open({ staleToken = false } = {}) {
+  function open({ staleToken = false, undoes = false, opensThread = false } = {}) {
     let alive = true;
     const wait = (millis) => new Promise((resolve) => after(millis, () => alive && resolve()));
 
@@ -92,6 +92,11 @@ export function outboxWorld() {
           return 'created';
         }),
       arrived: (item) => request(() => holds(item)),
+      opensThread,
+      recall: undoes && {
+        send: ({ id }) => request(() => (world.records = world.records.filter((record) => record.id !== id))),
+        arrived: (item) => request(() => !holds(item)),
+      },
       scope: ({ id }) => ({ kind: 'ticket', id }),
       async rescue(item) {
         await wait(2);
@@ -152,6 +157,7 @@ export function outboxWorld() {
       isOnline: () => world.online,
       isInUse: () => world.inUse === tab,
       refreshToken: () => request(() => void (staleToken = false)),
+      writesAnswered: () => wait(60),
       upload: (_, { url, onProgress }) =>
         Promise.race([
           request(() => world.uploaded.add(url)).then(() => onProgress(1)),
@@ -160,6 +166,7 @@ export function outboxWorld() {
       release: async ({ attachments }) => world.released.push(...attachments.map(({ id }) => id)),
       onChange: (items) => (tab.items = items),
       onDamaged: () => world.errors.push('damaged'),
+      onTooLate: () => world.errors.push('tooLate'),
       onRefused: () => world.errors.push('refused'),
     });
     world.tabs.add(tab);

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Ink } from '@/constants/palette';
 import { describeError } from '@/lib/errors';
+import { TimedOut } from '@/services/outbox/delivery';
 import type { Waiting } from '@/services/outbox/kind';
-import { discardItem, retryItem } from '@/services/outbox/outbox';
+import { canDiscard, discardItem, retryItem } from '@/services/outbox/outbox';
 import { confirm } from '@/stores/confirm';
 
 import { RetryNotice } from '../files/retry-notice';
@@ -31,12 +32,10 @@ export function SendStatus({ item, compact, ink = 'muted' }: Props) {
   }
 
   if (item.failure) {
+    const reason = item.failure instanceof TimedOut ? t('outbox.noAnswer') : describeError(item.failure);
     return (
-      <RetryNotice
-        message={t('outbox.failed', { reason: describeError(item.failure) })}
-        onRetry={() => retryItem(item)}
-      >
-        <Button kind="danger" label={t('common.delete')} onPress={discard} />
+      <RetryNotice message={t('outbox.failed', { reason })} onRetry={() => retryItem(item)}>
+        {canDiscard(item) && <Button kind="danger" label={t('common.delete')} onPress={discard} />}
       </RetryNotice>
     );
   }

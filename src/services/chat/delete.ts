@@ -8,11 +8,7 @@ import { queuedMessage } from './send';
 
 export async function deleteMessage(message: Message): Promise<void> {
   const unsent = waitingOf(queuedMessage).find(({ id }) => id === message.id);
-  if (!unsent) {
-    requireOnline();
-    return retractMessage(message);
-  }
-  await discardItem(unsent);
-  // Firestore cannot call back a write that it already has, but it sends this one after it. Otherwise it is refused.
-  retractMessage(message).catch(() => undefined);
+  if (unsent) return discardItem(unsent);
+  requireOnline();
+  return retractMessage(message);
 }

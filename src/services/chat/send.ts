@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { message, type Message } from '@domain/chat/message';
 
-import { createMessage, messageSource } from '@/api-client/chat';
+import { createMessage, messageSource, retractMessage } from '@/api-client/chat';
 
 import {
   changeDraft,
@@ -39,11 +39,18 @@ export const asMessage = ({
   deletedAt: null,
 });
 
+const storedAs = ({ id, payload }: OutboxItem<Typed>) => messageSource(payload.conversationId, id).read();
+
 export const queuedMessage: OutboxKind<Typed> = {
   name: 'message',
   payload: message.pick({ conversationId: true, text: true }),
   send: (item) => createMessage(asMessage(item)),
-  arrived: async ({ id, payload }) => (await messageSource(payload.conversationId, id).read()) !== null,
+  arrived: async (item) => (await storedAs(item)) !== null,
+  // Firestore sends this after a write that it still holds. Where there is no message, it is refused.
+  recall: {
+    send: (item) => retractMessage(asMessage(item)),
+    arrived: async (item) => (await storedAs(item))?.deletedAt !== null,
+  },
   scope: ({ id, payload }) => ({ kind: 'message', id, parentId: payload.conversationId }),
   rescue: ({ payload: { conversationId, text }, attachments }) =>
     returnToDraft(chatDraftName(conversationId), { text, attachments }),

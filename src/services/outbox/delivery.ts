@@ -8,6 +8,9 @@ import type { OutboxItem, OutboxKind } from './kind';
 /** Without a connection a Firestore write neither succeeds nor fails. */
 const TIME_LIMIT = 20_000;
 
+/** Firestore keeps a write that has timed out, and sends it as soon as it can. */
+export class TimedOut extends Error {}
+
 export interface DeliverySetup {
   /** Calls back after a while, and returns the way to cancel. */
   after(millis: number, run: () => void): () => void;
@@ -38,7 +41,7 @@ export async function deliver(
     new Promise<T>((resolve, reject) => {
       if (signal.aborted) return reject(new Error('Stopped'));
       const work = start();
-      const cancel = after(TIME_LIMIT, () => reject(new Error('Timed out')));
+      const cancel = after(TIME_LIMIT, () => reject(new TimedOut()));
       work.then(resolve, reject).finally(cancel);
     });
 

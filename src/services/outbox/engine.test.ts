@@ -124,10 +124,66 @@ test('a failed upload holds up only its own thread, until it is retried or delet
 
   const [retried, deleted] = tab.items;
   tab.outbox.retry(retried.key);
-  void tab.outbox.discard(deleted.key);
+  void tab.outbox.discard(deleted);
   await world.pass(1000);
   expect(idsOf(world.records)).toEqual(['elsewhere', 'behind', 'retried']);
   expect(world.released).toEqual(['file-deleted', 'file-retried']);
+  expect([world.errors, world.disk.size]).toEqual([[], 0]);
+});
+
+test.each([
+  ['is undone', true, [], []],
+  ['is reported where it cannot be undone', false, ['regretted'], ['tooLate']],
+])('a deleted item that had arrived unnoticed %s, also after a restart', async (_, undoes, left, errors) => {
+  const world = outboxWorld();
+  const tab = world.open({ undoes });
+  world.faults.push('lostAnswer');
+  void tab.send('regretted');
+  await world.pass(1000);
+  world.setOnline(false);
+  void tab.outbox.discard(tab.items[0]);
+  await world.pass(1000);
+  tab.kill();
+
+  world.open({ undoes });
+  world.setOnline(true);
+  await world.pass(MINUTE);
+  expect([idsOf(world.records), world.errors, world.disk.size]).toEqual([left, errors, 0]);
+});
+
+test('an item that goes out while the person is asked whether to delete it is undone too', async () => {
+  const world = outboxWorld();
+  const tab = world.open({ undoes: true });
+  void tab.send('regretted');
+  const [item] = tab.items;
+  await world.pass(1000);
+  expect([idsOf(world.records), tab.items]).toEqual([['regretted'], []]);
+  void tab.outbox.discard(item);
+  await world.pass(1000);
+  expect(world.records).toEqual([]);
+});
+
+test.each([true, false])('a timed-out write can be deleted only if it can be undone: %s', async (undoes) => {
+  const world = outboxWorld();
+  const tab = world.open({ undoes });
+  world.faults.push(...Array(9).fill('silence'));
+  void tab.send('slow');
+  await world.pass(2 * MINUTE);
+  expect(tab.items.filter(({ failure }) => failure).map(tab.outbox.canDiscard)).toEqual([undoes]);
+});
+
+test('deleting the item that opens a thread takes those behind it along', async () => {
+  const world = outboxWorld();
+  const tab = world.open({ opensThread: true });
+  world.setOnline(false);
+  void tab.send('ticket');
+  void tab.send('comment', { attached: true });
+  void tab.send('elsewhere', { thread: 'other' });
+  await world.pass(1000);
+  void tab.outbox.discard(tab.items[0]);
+  world.setOnline(true);
+  await world.pass(MINUTE);
+  expect([idsOf(world.records), world.released, world.errors]).toEqual([['elsewhere'], ['file-comment'], []]);
 });
 
 test('a true refusal is reported once, and becomes a draft with its attachment', async () => {

@@ -1,8 +1,9 @@
 import { fileUrlOf } from '@domain/files/url';
 
-import { deliver, type DeliverySetup, type Outcome } from './delivery';
+import { deliver, TimedOut, type DeliverySetup, type Outcome } from './delivery';
 import { createEntries, OUTBOX_PREFIX, type EntriesSetup, type Entry } from './entries';
-import type { NewItem, OutboxItem, OutboxKind } from './kind';
+import type { NewItem, OutboxItem, OutboxKind, Waiting } from './kind';
+import { recallKind, type RecallSetup } from './recall';
 
 /** A write shows as failed after this many tries in a row. */
 const PATIENCE = 3;
@@ -10,7 +11,7 @@ const PATIENCE = 3;
 /** An upload costs data, so it shows as failed at once and is tried again only after the longest pause. */
 const UPLOAD_PENALTY = 6;
 
-export interface OutboxSetup extends EntriesSetup, DeliverySetup {
+export interface OutboxSetup extends EntriesSetup, DeliverySetup, RecallSetup {
   userId: string;
   now(): number;
   newId(): string;
@@ -25,7 +26,13 @@ export interface OutboxSetup extends EntriesSetup, DeliverySetup {
 
 /** One person's outbox in one running app. It saves first and then sends, each thread in order and on its own. */
 export function createOutbox(setup: OutboxSetup) {
-  const entries = createEntries({ ...setup, onChange: (items) => void (stopped || setup.onChange(items)) });
+  const kinds = setup.kinds.flatMap((kind) => [kind, recallKind(kind, setup)]);
+  const kindNamed = (name: string) => kinds.find((kind) => kind.name === name);
+  const entries = createEntries({
+    ...setup,
+    kinds,
+    onChange: (items) => void (stopped || setup.onChange(items)),
+  });
   /** For each thread that is sending or pausing: which entry, and how to break off. */
   const busy = new Map<string, { key: string; pausing: boolean; cancel(): void }>();
   const failures = new Map<string, number>();
@@ -39,12 +46,16 @@ export function createOutbox(setup: OutboxSetup) {
     if (!keepFiles) await setup.release(entry).catch(console.warn);
   }
 
+  const withDependents = (kind: OutboxKind, entry: Entry) =>
+    kind.opensThread ? entries.all().filter(({ thread }) => thread === entry.thread) : [entry];
+
   async function giveUp(kind: OutboxKind, entry: Entry, error: unknown): Promise<void> {
     // Another tab may have dealt with it, or a merged item taken its place.
     await entries.reload();
     if (stopped || !entries.all().some(({ key }) => key === entry.key)) return;
+    const leaving = withDependents(kind, entry);
     await kind.rescue?.(entry);
-    await remove(entry, !!kind.rescue);
+    await Promise.all(leaving.map((each) => remove(each, !!kind.rescue)));
     setup.onRefused(error, !!kind.rescue);
   }
 
@@ -89,8 +100,9 @@ export function createOutbox(setup: OutboxSetup) {
     const seen = new Set<string>();
     for (const entry of entries.all()) {
       if (refusals.has(entry.key) && !setup.isInUse()) continue;
-      const kind = setup.kinds.find(({ name }) => name === entry.kind);
-      if (kind && entry.saved && !seen.has(entry.thread) && !busy.has(entry.thread)) void send(kind, entry);
+      const kind = kindNamed(entry.kind);
+      if (kind && entries.isSaved(entry) && !seen.has(entry.thread) && !busy.has(entry.thread))
+        void send(kind, entry);
       seen.add(entry.thread);
     }
   }
@@ -101,31 +113,33 @@ export function createOutbox(setup: OutboxSetup) {
     advance();
   }
 
+  async function enqueue<Payload>(kind: OutboxKind<Payload>, item: NewItem<Payload>): Promise<void> {
+    if (!kindNamed(kind.name)) throw new Error(`No area lists ${kind.name}`);
+    const { id, thread = `${kind.name}/${id}`, attachments = [] } = item;
+    const earlier = entries.all().findLast((entry) => entry.kind === kind.name && entry.id === id);
+    if (earlier && !kind.merge) return;
+    const later = kind.payload.parse(item.payload);
+    const entry = {
+      key: OUTBOX_PREFIX + setup.newId(),
+      kind: kind.name,
+      id,
+      thread,
+      // The clock orders the items of two tabs; in one tab they stay in order even if it is set back.
+      order: Math.max(setup.now(), (entries.all().at(-1)?.order ?? 0) + 1),
+      payload: earlier && kind.merge ? kind.merge(kind.payload.parse(earlier.payload), later) : later,
+      attachments,
+      attachmentUrls: attachments.map(() => fileUrlOf(setup.newId())),
+      userId: setup.userId,
+      createdAt: setup.now(),
+    };
+    await entries.add({ ...entry, failure: null, progress: {} }, earlier).finally(advance);
+  }
+
   entries.restore();
   advance();
 
   return {
-    async enqueue<Payload>(kind: OutboxKind<Payload>, item: NewItem<Payload>): Promise<void> {
-      if (!setup.kinds.some(({ name }) => name === kind.name)) throw new Error(`No area lists ${kind.name}`);
-      const { id, thread = `${kind.name}/${id}`, attachments = [] } = item;
-      const earlier = entries.all().findLast((entry) => entry.kind === kind.name && entry.id === id);
-      if (earlier && !kind.merge) return;
-      const later = kind.payload.parse(item.payload);
-      const entry = {
-        key: OUTBOX_PREFIX + setup.newId(),
-        kind: kind.name,
-        id,
-        thread,
-        // The clock orders the items of two tabs; in one tab they stay in order even if it is set back.
-        order: Math.max(setup.now(), (entries.all().at(-1)?.order ?? 0) + 1),
-        payload: earlier && kind.merge ? kind.merge(kind.payload.parse(earlier.payload), later) : later,
-        attachments,
-        attachmentUrls: attachments.map(() => fileUrlOf(setup.newId())),
-        userId: setup.userId,
-        createdAt: setup.now(),
-      };
-      await entries.add({ ...entry, saved: false, failure: null, progress: {} }, earlier).finally(advance);
-    },
+    enqueue,
 
     /** Tries a failed item again now. */
     retry(key: string): void {
@@ -133,12 +147,18 @@ export function createOutbox(setup: OutboxSetup) {
       for (const [thread, work] of [...busy]) if (work.key === key && work.pausing) free(thread);
     },
 
-    async discard(key: string): Promise<void> {
+    /** False for a write that is on its way and cannot be undone. */
+    canDiscard: ({ kind, failure }: Waiting) => !(failure instanceof TimedOut) || !!kindNamed(kind)?.recall,
+
+    /** Also takes an item that has gone out while the person was asked. */
+    async discard(item: Waiting): Promise<void> {
+      const { key, thread, id, payload } = item;
+      const kind = kindNamed(item.kind);
+      if (!kind) return;
       const entry = entries.all().find((other) => other.key === key);
-      if (!entry) return;
-      const removal = remove(entry);
-      if (busy.get(entry.thread)?.key === key) free(entry.thread);
-      await removal;
+      const removals = entry ? withDependents(kind, entry).map((each) => remove(each)) : [];
+      if (busy.get(thread)?.key === key) free(thread);
+      await Promise.all([...removals, enqueue(recallKind(kind, setup), { id, payload })]);
     },
 
     /** Ends every pause, for when the connection or the person is back. */

@@ -30,7 +30,6 @@ const storedItem = z.object({
 
 export interface Entry extends Waiting {
   order: number;
-  saved: boolean;
 }
 
 export interface EntriesSetup {
@@ -48,6 +47,9 @@ export interface EntriesSetup {
 export function createEntries({ storage, kinds, onChange, onDamaged }: EntriesSetup) {
   let entries: Entry[] = [];
   const dropped = new Set<string>();
+  /** Kept apart from the entries, so that saving one draws no screen again. */
+  const saving = new Set<string>();
+  const isSaved = ({ key }: Entry) => !saving.has(key);
 
   function publish(next: Entry[]): void {
     entries = next.sort((a, b) => a.order - b.order || (a.key < b.key ? -1 : 1));
@@ -72,7 +74,7 @@ export function createEntries({ storage, kinds, onChange, onDamaged }: EntriesSe
     if (item && !kind) return [];
     const payload = kind?.payload.safeParse(item?.payload);
     if (item && payload?.success) {
-      return [{ ...item, payload: payload.data, key, saved: true, failure: null, progress: {} }];
+      return [{ ...item, payload: payload.data, key, failure: null, progress: {} }];
     }
     void drop(key);
     onDamaged();
@@ -81,6 +83,7 @@ export function createEntries({ storage, kinds, onChange, onDamaged }: EntriesSe
 
   return {
     all: () => entries,
+    isSaved,
     patch,
     drop,
 
@@ -88,7 +91,7 @@ export function createEntries({ storage, kinds, onChange, onDamaged }: EntriesSe
 
     /** Takes in what another tab added, and lets go of what it sent or deleted. */
     async reload(): Promise<void> {
-      const gone = new Set(entries.filter(({ saved }) => saved).map(({ key }) => key));
+      const gone = new Set(entries.filter(isSaved).map(({ key }) => key));
       const stored = await storage.load(OUTBOX_PREFIX);
       for (const [key] of stored) gone.delete(key);
       const added = stored.flatMap(revive);
@@ -99,15 +102,17 @@ export function createEntries({ storage, kinds, onChange, onDamaged }: EntriesSe
     async add(entry: Entry, replaced?: Entry): Promise<void> {
       const without = (key?: string) => entries.filter((other) => other.key !== key);
       if (replaced) dropped.add(replaced.key);
+      saving.add(entry.key);
       publish([...without(replaced?.key), entry]);
       try {
         await storage.set(entry.key, JSON.stringify(storedItem.parse(entry)));
       } catch (error) {
         if (replaced) dropped.delete(replaced.key);
-        publish([...without(entry.key), ...(replaced ? [{ ...replaced, saved: true }] : [])]);
+        publish([...without(entry.key), ...(replaced ? [replaced] : [])]);
         throw error;
+      } finally {
+        saving.delete(entry.key);
       }
-      patch(entry.key, () => ({ saved: true }));
       if (replaced) await drop(replaced.key);
     },
   };

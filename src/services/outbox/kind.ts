@@ -53,9 +53,16 @@ export interface OutboxKind<Payload = unknown> {
    * stay on the device and can be sent again. The outbox then shows the error and drops the item.
    */
   rescue?(item: OutboxItem<Payload>): Promise<unknown>;
+  /** Undoes the write of an item that the person deleted, in case it has left. `arrived` says whether nothing of it remains. */
+  recall?: Pick<OutboxKind<Payload>, 'send' | 'arrived'>;
+  /** The items behind it in its thread need it, so they go when it is refused or deleted. `rescue` saves their text too. */
+  opensThread?: boolean;
   /** Combines a waiting item with a later one of the same id. Without it, the later one is ignored. */
   merge?(waiting: Payload, later: Payload): Payload;
 }
+
+/** Enough of a kind to find its items. */
+export type NamedKind<Payload> = Pick<OutboxKind<Payload>, 'name' | 'payload'>;
 
 /** What `enqueue` takes. Without a thread, an item waits for no other. */
 export type NewItem<Payload> = Pick<OutboxItem<Payload>, 'id' | 'payload'> &

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
 import { refreshToken } from '@/api-client/auth';
+import { writesAnswered } from '@/api-client/firebase';
 import { backoff } from '@/lib/backoff';
 import { describeError, Problem } from '@/lib/errors';
 import { showError } from '@/lib/feedback';
@@ -12,7 +13,7 @@ import { accountStorage } from '../account-storage';
 import { discardAttachments, uploadAttachment } from '../files/attachments';
 import { onTeardown } from '../teardown';
 import { createOutbox, type Outbox } from './engine';
-import type { NewItem, OutboxKind, Waiting } from './kind';
+import type { NamedKind, NewItem, OutboxKind, Waiting } from './kind';
 import { isInUse, watchSurroundings } from './surroundings';
 
 let open: { outbox: Outbox; stops: (() => void)[] } | undefined;
@@ -40,10 +41,12 @@ export function openOutbox(userId: string, kinds: readonly OutboxKind[]): void {
     isOnline,
     isInUse,
     refreshToken,
+    writesAnswered,
     upload: uploadAttachment,
     release: ({ attachments }) => discardAttachments(attachments),
     onChange: (items) => useOutbox.setState({ items }),
     onDamaged: () => showError(new Problem(t('outbox.damaged'))),
+    onTooLate: () => showError(new Problem(t('outbox.tooLate'))),
     onRefused: (error, rescued) =>
       showError(
         new Problem(t(rescued ? 'outbox.rescued' : 'outbox.refused', { reason: describeError(error) })),
@@ -63,7 +66,7 @@ export async function enqueue<Payload>(kind: OutboxKind<Payload>, item: NewItem<
 
 /** A kind's waiting items, oldest first; with a thread, only those in it. Screens use `useWaiting`. */
 export function waitingOf<Payload>(
-  kind: OutboxKind<Payload>,
+  kind: NamedKind<Payload>,
   thread?: string,
   items = useOutbox.getState().items,
 ): Waiting<Payload>[] {
@@ -74,7 +77,9 @@ export function waitingOf<Payload>(
 
 export const retryItem = ({ key }: Waiting) => open?.outbox.retry(key);
 
-export const discardItem = async ({ key }: Waiting) => open?.outbox.discard(key);
+export const canDiscard = (item: Waiting) => open?.outbox.canDiscard(item) ?? false;
+
+export const discardItem = async (item: Waiting) => open?.outbox.discard(item);
 
 onTeardown(() => {
   open?.stops.forEach((stop) => stop());

@@ -21,6 +21,7 @@ export const queuedTicket: OutboxKind<TicketDetails> = {
   send: createTicket,
   arrived: async ({ id, userId }) => (await ticketSource(id).read())?.creatorId === userId,
   scope: ({ id }) => ({ kind: 'ticket', id }),
+  opensThread: true,
   rescue({ id, payload, attachments }) {
     // The comments behind it will have no ticket to return to, so they join its description.
     const all = joinDrafts([
