@@ -15,6 +15,8 @@ export const message = z.object({
   attachmentUrl: z.string().nullable(),
   createdAt: instant,
   deletedAt: instant.nullable(),
+  /** Never stored: the SDK's copy of a write that is under way, whose times are the device's. */
+  echo: z.boolean().optional(),
 });
 export type Message = z.infer<typeof message>;
 

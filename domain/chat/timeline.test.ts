@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { DAY, MINUTE } from '../common/fields';
 import { previewOf } from './message';
-import { timeline } from './timeline';
+import { readUpTo, timeline } from './timeline';
 
 const NOON = new Date(2027, 0, 7, 12).getTime();
 const said = (id, senderId, after, fields = {}) => ({
@@ -52,4 +52,9 @@ test('the unread line stands before the first message that the reader has yet to
 test('a preview is one short line that splits no emoji', () => {
   const { text } = previewOf(said('a', 'mia', 0, { text: `ab\n\n${'🥐'.repeat(200)}` }));
   expect(text).toBe(`ab ${'🥐'.repeat(117)}`);
+});
+
+test('a read mark takes no time from the device, whose clock may be ahead', () => {
+  const stored = [said('answered', 'mia', DAY, { echo: true }), said('theirs', 'jonas', 0)];
+  expect(readUpTo(timeline(stored, [said('unsent', 'mia', DAY)]))).toBe(NOON);
 });

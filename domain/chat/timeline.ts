@@ -52,3 +52,7 @@ export function timeline(
     };
   });
 }
+
+/** How far someone has read who sees the end of these rows. Only the server's times count, since a device's may be off. */
+export const readUpTo = (rows: readonly TimelineRow[]) =>
+  rows.findLast(({ waiting, message }) => !waiting && !message.echo)?.message.createdAt;

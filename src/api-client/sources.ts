@@ -47,7 +47,13 @@ export interface ListSource<Row> extends Source<Row, Row[]> {
 
 function parse<Row>(schema: z.ZodType<Row>, snapshot: DocumentSnapshot): Row | null {
   if (!snapshot.exists()) return null;
-  const parsed = schema.safeParse({ ...snapshot.data({ serverTimestamps: 'estimate' }), id: snapshot.id });
+  // The SDK shows a write before the server has it, with the device's time. A schema that cares lists `echo`.
+  const echo = snapshot.metadata.hasPendingWrites && { echo: true };
+  const parsed = schema.safeParse({
+    ...snapshot.data({ serverTimestamps: 'estimate' }),
+    ...echo,
+    id: snapshot.id,
+  });
   if (!parsed.success) console.warn(`Skipped ${snapshot.ref.path}`, parsed.error.issues);
   return parsed.data ?? null;
 }

@@ -106,8 +106,13 @@ test('a group is made, shares a photo, is muted, and closes to someone who is re
   await say(his, 'Ours are still a shade paler. I will give them three more minutes tomorrow.');
   await expect(clocks(his)).toHaveCount(0);
   await inspect(his, 'chat-conversation');
-  await his.goto(`/chat/${new URL(hers.url()).searchParams.get('open')}/details`);
+  const groupId = new URL(hers.url()).searchParams.get('open');
+  await his.goto(`/chat/${groupId}/details`);
   await his.getByRole('switch', { name: 'Mute' }).click();
+  const mark = backend.db.doc(`chatReads/${groupId}_${franchise.secondMember.id}`);
+  await expect
+    .poll(async () => (await mark.get()).data())
+    .toMatchObject({ muted: true, lastReadAt: expect.anything() });
   await button(his, 'Back').click();
   await say(hers, 'Good luck');
   await expect(chatRow(his, 'Sourdough')).toHaveAccessibleName(/Mia: Good luck.*Muted.*1 unread/);
@@ -159,16 +164,18 @@ test('a long chat opens at its end, pages back without jumping, and holds still 
   const message = (number) => messages(page).getByText(`Number ${number}.`);
   await expect(message(45)).toBeInViewport();
 
-  // Where a message near the top stands at the moment that the top is reached.
+  // Where the first page's oldest message stands at the moment that the top is reached.
   const before = await page.getByTestId('messages').evaluate(async (list) => {
     const oldest = () =>
-      [...list.querySelectorAll('[data-testid=message]')].find((row) => row.innerText.includes('Number 17.'));
-    list.scrollTop = 1;
-    while (!oldest()) await new Promise(requestAnimationFrame);
+      [...list.querySelectorAll('[data-testid=message]')].find((row) => row.innerText.includes('Number 16.'));
+    do {
+      await new Promise(requestAnimationFrame);
+      list.scrollTop = -list.scrollHeight;
+    } while (!oldest());
     return oldest().getBoundingClientRect().top;
   });
   await expect(message(15)).toBeAttached();
-  const top = async () => (await messages(page).filter({ hasText: 'Number 17.' }).boundingBox()).y;
+  const top = async () => (await messages(page).filter({ hasText: 'Number 16.' }).boundingBox()).y;
   await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(4);
 
   await storeMessages(backend, conversationId, [from(46)]);
@@ -177,10 +184,14 @@ test('a long chat opens at its end, pages back without jumping, and holds still 
   await button(page, 'Go to the latest message').click();
   await expect(message(46)).toBeInViewport();
 
-  await page.getByTestId('messages').evaluate((list) => (list.scrollTop = 0));
-  await expect(message(1)).toBeInViewport();
+  await expect(async () => {
+    await page.getByTestId('messages').evaluate((list) => (list.scrollTop = -list.scrollHeight));
+    await expect(message(1)).toBeInViewport({ timeout: 200 });
+  }).toPass();
   await say(page, 'Number 47.');
   await expect(clocks(page)).toHaveCount(0);
   await expect(message(47)).toBeInViewport();
   await expect(button(page, 'Go to the latest message')).toBeHidden();
+  const order = (await shownTexts(page)).map((shown) => Number(/\d+/.exec(shown)));
+  expect(order.slice(-40)).toEqual(Array.from({ length: 40 }, (_, index) => index + 8));
 });

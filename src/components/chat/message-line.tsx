@@ -1,7 +1,8 @@
 import IconDots from '@tabler/icons-react-native/IconDots';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { radius, space, TOUCH } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
@@ -25,16 +26,22 @@ interface Props extends MessageRow {
 }
 
 /** One message with what stands around it: its day, the line above new messages, and its sender's photo. */
-export const MessageLine = memo(function MessageLine(props: Props) {
+function Line(props: Props) {
   const { message, item, startsDay, startsUnread, startsRun, inGroup } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const own = useMe().id === message.senderId;
   const onMenu =
     message.deletedAt === null && (own || message.text) ? () => props.onMenu(message.id) : undefined;
+  const [pointed, setPointed] = useState(false);
+  const [focused, setFocused] = useState(false);
 
   return (
-    <View style={[styles.line, column('reading')]}>
+    <View
+      style={[styles.line, column('reading')]}
+      onPointerEnter={() => setPointed(own)}
+      onPointerLeave={() => setPointed(false)}
+    >
       {startsDay && (
         <View style={styles.day}>
           <Text kind="tag" ink="muted" level={2}>
@@ -61,7 +68,15 @@ export const MessageLine = memo(function MessageLine(props: Props) {
           <View style={styles.margin}>
             {/* A mouse has no long press. */}
             {onMenu && Platform.OS === 'web' && (
-              <IconButton icon={IconDots} ink="muted" label={t('chat.menu.open')} onPress={onMenu} />
+              <IconButton
+                icon={IconDots}
+                ink="muted"
+                label={t('chat.menu.open')}
+                onPress={onMenu}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
+                style={!pointed && !focused && styles.unseen}
+              />
             )}
           </View>
         )}
@@ -74,7 +89,13 @@ export const MessageLine = memo(function MessageLine(props: Props) {
       )}
     </View>
   );
-});
+}
+
+/** Each earlier page brings all messages anew, so they are compared by their fields. */
+export const MessageLine = memo(
+  Line,
+  ({ message: a, ...before }, { message: b, ...now }) => shallow(before, now) && shallow(a, b),
+);
 
 const useStyles = themedStyles((colors) => ({
   line: { paddingHorizontal: space.snug, paddingTop: space.xs },
@@ -91,5 +112,6 @@ const useStyles = themedStyles((colors) => ({
   own: { flexDirection: 'row', justifyContent: 'flex-end' },
   theirs: { flexDirection: 'row', paddingRight: space.xl },
   sender: { width: AVATAR, marginRight: space.sm },
+  unseen: { opacity: 0 },
   margin: { width: TOUCH, justifyContent: 'center', marginVertical: -space.xxs },
 }));

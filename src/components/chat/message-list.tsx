@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Conversation } from '@domain/chat/conversation';
 
@@ -11,24 +10,15 @@ import type { Paged } from '@/hooks/data/use-paged-list';
 import { tick } from '@/lib/feedback';
 import { useOnline } from '@/stores/connection';
 
-import { DRAW_DISTANCE, ListCell } from '../templates/list-cell';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { MessageLine } from './message-line';
 import { MessageMenu } from './message-menu';
+import { MessageScroller, type Scroller, type ScrollPlace } from './message-scroller';
 import { ReadingPosition } from './reading-position';
 
 /** Within this share of its height from the end, the list follows new messages. */
 const FOLLOWS_WITHIN = 0.3;
-
-const anchoring = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOWS_WITHIN,
-  animateAutoScrollToBottom: false,
-};
-
-const keyOf = ({ message }: MessageRow) => message.id;
-const typeOf = ({ message }: MessageRow) => (message.attachmentUrl ? 'photo' : 'text');
 
 type Paging = Pick<Paged<MessageRow>, 'hasMore' | 'loadMore'>;
 
@@ -49,7 +39,7 @@ function Earlier({ hasMore, loadMore }: Paging) {
 }
 
 export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversation; rows: MessageRow[] }) {
-  const list = useRef<FlashListRef<MessageRow>>(null);
+  const list = useRef<Scroller>(null);
   const [scrolledBack, setScrolledBack] = useState(false);
   const [menuId, setMenuId] = useState<string>();
   const inMenu = rows.find(({ message }) => message.id === menuId)?.message;
@@ -63,14 +53,14 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
     [inGroup, openMenu],
   );
 
-  function follow({ contentSize, contentOffset: { y }, layoutMeasurement: { height } }: NativeScrollEvent) {
-    const farFromEnd = contentSize.height - y - height > height * FOLLOWS_WITHIN;
+  function follow({ above, height, below }: ScrollPlace) {
+    const farFromEnd = below > height * FOLLOWS_WITHIN;
     setScrolledBack(farFromEnd);
-    if (farFromEnd && y < height / 2) paging.loadMore();
+    if (farFromEnd && above < height / 2) paging.loadMore();
   }
 
   // Writing goes to the end, and so does the server's answer, since the list may have shifted in between.
-  const toLatest = () => void list.current?.scrollToEnd({ animated: false });
+  const toLatest = () => list.current?.toLatest();
   const unsentId = rows.at(-1)?.item?.id;
   const followedId = useRef(unsentId);
   useEffect(() => {
@@ -80,23 +70,13 @@ export function MessageList({ chat, rows, ...paging }: Paging & { chat: Conversa
 
   return (
     <>
-      <FlashList
+      <MessageScroller
         ref={list}
-        CellRendererComponent={ListCell}
-        testID="messages"
-        data={rows}
-        drawDistance={DRAW_DISTANCE}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
+        rows={rows}
         renderItem={renderRow}
-        ListHeaderComponent={<Earlier {...paging} />}
-        contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={anchoring}
-        onScroll={({ nativeEvent }) => follow(nativeEvent)}
-        keyboardShouldPersistTaps="handled"
-        // In a browser, any scrolling would take the focus out of the composer.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        header={<Earlier {...paging} />}
+        followsWithin={FOLLOWS_WITHIN}
+        onMove={follow}
       />
       <ReadingPosition conversationId={chat.id} rows={rows} scrolledBack={scrolledBack} toLatest={toLatest} />
       {inMenu && <MessageMenu message={inMenu} onClose={() => setMenuId(undefined)} />}
@@ -112,5 +92,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
   },
-  content: { paddingBottom: space.snug },
 });

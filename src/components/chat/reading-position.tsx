@@ -2,7 +2,7 @@ import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isUnread, type TimelineRow } from '@domain/chat/timeline';
+import { isUnread, readUpTo, type TimelineRow } from '@domain/chat/timeline';
 
 import { elevation, radius, space } from '@/constants/tokens';
 import { useMe } from '@/hooks/auth/use-me';
@@ -22,8 +22,7 @@ interface Props {
 export function ReadingPosition({ conversationId, rows, scrolledBack, toLatest }: Props) {
   const { t } = useTranslation();
   const mark = { since: useReadUpTo(conversationId) ?? 0, readerId: useMe().id };
-  const newestAt = rows.findLast(({ waiting }) => !waiting)?.message.createdAt;
-  useMarkRead(conversationId, useInView() && !scrolledBack ? newestAt : undefined);
+  useMarkRead(conversationId, useInView() && !scrolledBack ? readUpTo(rows) : undefined);
 
   if (!scrolledBack) return null;
   return (

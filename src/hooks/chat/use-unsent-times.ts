@@ -1,22 +1,37 @@
+import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 
 import { queuedMessage } from '@/services/chat/send';
 import { queuedRead } from '@/services/chat/unread';
-import type { OutboxKind, Waiting } from '@/services/outbox/kind';
 import { waitingOf } from '@/services/outbox/outbox';
 import { useOutbox } from '@/stores/outbox';
 
-/** By conversation. Only the times are selected, so saving an item or uploading its photo renders no list again. */
-function useUnsentTimes<Payload extends { conversationId: string }>(
-  kind: OutboxKind<Payload>,
-  timeOf: (item: Waiting<Payload>) => number,
-): Record<string, number> {
-  const entryOf = (item: Waiting<Payload>) => [item.payload.conversationId, timeOf(item)] as const;
-  return useOutbox(
-    useShallow(({ items }) => Object.fromEntries(waitingOf(kind, undefined, items).map(entryOf))),
+type ByConversation = Record<string, number>;
+
+const messageTimes = (): ByConversation =>
+  Object.fromEntries(waitingOf(queuedMessage).map((item) => [item.payload.conversationId, item.createdAt]));
+
+const readTimes = (): ByConversation =>
+  Object.fromEntries(
+    waitingOf(queuedRead).map(({ payload }) => [payload.conversationId, payload.lastReadAt]),
   );
+
+/**
+ * It follows the outbox a frame late, so that a new message is drawn before the list of chats is sorted anew.
+ * A transition would not do: FlashList changes its layouts while it renders, and must not be interrupted.
+ */
+export function useUnsentMessageTimes(): ByConversation {
+  const [times, setTimes] = useState(messageTimes);
+  useEffect(() => {
+    function follow() {
+      const now = messageTimes();
+      setTimes((before) => (shallow(before, now) ? before : now));
+    }
+    follow();
+    return useOutbox.subscribe(() => requestAnimationFrame(follow));
+  }, []);
+  return times;
 }
 
-export const useUnsentMessageTimes = () => useUnsentTimes(queuedMessage, ({ createdAt }) => createdAt);
-
-export const useUnsentReadTimes = () => useUnsentTimes(queuedRead, ({ payload }) => payload.lastReadAt);
+export const useUnsentReadTimes = () => useOutbox(useShallow(readTimes));

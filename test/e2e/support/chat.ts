@@ -10,13 +10,9 @@ export async function say(page, content) {
   await expect(messages(page).filter({ hasText: content })).toBeVisible();
 }
 
-/** The first line of each message from top to bottom. The list recycles its rows, so the page's own order says nothing. */
-export const shownTexts = (page) =>
-  messages(page).evaluateAll((rows) =>
-    rows
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => row.innerText.split('\n')[0]),
-  );
+/** The first line of each message, in the order in which a screen reader meets them. */
+export const shownTexts = async (page) =>
+  (await messages(page).allInnerTexts()).map((row) => row.split('\n')[0]);
 
 export async function deleteFromMenu(page) {
   await button(page, 'Delete message').click();
