@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '@domain/refusal';
 
+import { accountStorage } from '@/services/account-storage';
 import { useConnection } from '@/stores/connection';
 
 import { renderApp, samplePerson } from './render-app';
@@ -49,7 +50,8 @@ test('the queue says who must act next', async () => {
 test.each([
   ['member', 'me', 'open', []],
   ['member', 'me', 'resolved', ['Reopen']],
-  ['member', 'me', 'closed', []],
+  ['member', 'me', 'closed', ['Raise a new ticket']],
+  ['agent', 'mia', 'closed', []],
   ['agent', 'me', 'open', ['Assign…', 'Ask', 'Resolve']],
   ['agent', 'mia', 'waiting', ['Assign…', 'Ask', 'Resolve', 'Internal']],
   ['agent', 'mia', 'resolved', ['Internal']],
@@ -60,7 +62,7 @@ test.each([
     await renderApp('/tickets/till', { user: samplePerson({ roles: [role] }), records: { tickets } });
     await screen.findByText('Twice a day.');
     await screen.findByText(creatorId === 'me' ? 'Sample Person' : 'Former user');
-    const controls = ['Assign…', 'Ask', 'Resolve', 'Reopen', 'Internal'];
+    const controls = ['Assign…', 'Ask', 'Resolve', 'Reopen', 'Internal', 'Raise a new ticket'];
     expect(controls.filter((name) => screen.queryByLabelText(new RegExp(`^${name}`)))).toEqual(offered);
   },
 );
@@ -112,8 +114,10 @@ describe('what was written offline and then refused', () => {
     await press('Send ticket');
     await reply('Nor upstairs.');
     await connect(true);
+    await screen.findByText(/^Your ticket “No network” has not been sent/);
     await press('Open the draft');
     expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('No network');
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(/^In the cellar.\sNor upstairs.$/);
+    expect([...accountStorage.list('outbox:'), ...accountStorage.list('draft:ticket/')]).toEqual([]);
   });
 });

@@ -93,6 +93,8 @@ test('a resolved ticket reopens on day 3, and closes for good after 14 days @che
 
   await agent.getByRole('switch').click();
   await field(agent, 'Write an internal note').fill('The update did not help.');
+  await agent.reload();
+  await expect(field(agent, 'Write an internal note')).toHaveValue('The update did not help.');
   await inspect(agent, 'tickets-note');
   await agent.getByRole('switch').click();
 
@@ -175,7 +177,14 @@ test('an agent works the queue beside the open ticket', async ({ backend, device
   await inspect(member, 'tickets-mine');
   await text(member, 'Card terminal keeps').click();
   await field(member, 'Write a reply').fill('It shows E-51.');
-  await button(member, 'Send reply').click();
+  await field(member, 'Write a reply').evaluate((reply) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File(['E-51'], 'terminal.log'));
+    reply.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  });
+  await expect(button(member, 'Remove terminal.log')).toBeVisible();
+  await field(member, 'Write a reply').press('Control+Enter');
+  await expect(button(page, 'Download terminal.log')).toBeVisible();
   await expect(text(member, 'Back in progress')).toBeVisible();
   await expect(text(page, 'Back in progress')).toBeVisible();
   await expect(text(page, 'Refuse the refund')).toBeVisible();

@@ -12,6 +12,7 @@ import { useLocationName } from '@/hooks/people/use-locations';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { Loaded, Pending } from '../templates/loaded';
+import { Page } from '../templates/page';
 import { Screen } from '../templates/screen';
 import { IconButton } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -19,15 +20,20 @@ import { Fact } from '../ui/field';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import { ChatAvatar } from './chat-avatar';
-import { Composer } from './composer';
+import { ChatComposer } from './chat-composer';
 import { MessageList } from './message-list';
 
 function Messages({ chat }: { chat: Conversation }) {
   const { t } = useTranslation();
   const { data: rows, hasMore, loadMore, ...query } = useTimeline(chat);
   if (!rows) return <Pending query={query} />;
-  if (rows.length === 0)
-    return <EmptyState icon={IconMessageCircle} title={t('chat.noMessages')} message={t('chat.private')} />;
+  if (rows.length === 0) {
+    return (
+      <Page contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState icon={IconMessageCircle} title={t('chat.noMessages')} message={t('chat.private')} />
+      </Page>
+    );
+  }
   return <MessageList chat={chat} rows={rows} hasMore={hasMore} loadMore={loadMore} />;
 }
 
@@ -71,7 +77,7 @@ export function ConversationView({ id }: { id: string }) {
     if (chat === null) return <Closed conversationId={id} reason={t('chat.notAMember')} />;
     if (partner === null || (partner && !canChat(partner)))
       return <Closed conversationId={id} reason={t('chat.partnerGone')} />;
-    return chat && <Composer conversationId={id} />;
+    return chat && <ChatComposer conversationId={id} />;
   }
 
   return (

@@ -5,8 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheetIOS, Platform } from 'react-native';
 
-import { Problem } from '@/lib/errors';
-import { pickDocuments, pickPhotos, takePhoto, type PickedFile } from '@/services/files/pick';
+import { pickDocuments, pickPhotos, requireRoom, takePhoto, type PickedFile } from '@/services/files/pick';
 
 import { IconTile } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
@@ -46,7 +45,7 @@ export function FileChooser({ title, takes, room = 1, onPicked, children }: Prop
   async function choose(pick: (count: number) => Promise<PickedFile[]>) {
     setAsking(false);
     const files = await pick(room);
-    if (files.length > room) throw new Problem(t('files.tooMany', { count: room }));
+    requireRoom(files, room);
     if (files.length > 0) await onPicked(files);
   }
 

@@ -48,6 +48,7 @@ export function FileRow({ name, detail, icon = IconFile, thumbnail, share, child
 
 const useStyles = themedStyles((colors) => ({
   row: {
+    flexGrow: 1,
     padding: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,

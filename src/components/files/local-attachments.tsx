@@ -1,8 +1,10 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '@domain/files/file';
 
+import { space } from '@/constants/tokens';
 import { formatFileSize } from '@/lib/file-size';
 import { discardAttachments } from '@/services/files/attachments';
 
@@ -17,10 +19,12 @@ interface Props {
   progress?: Record<string, number>;
   /** Gives each a button that removes it. */
   onChange?: (attachments: Attachment[]) => void;
+  /** Side by side, which leaves room for the keyboard however many there are. */
+  inRow?: boolean;
 }
 
 /** Attachments that are still on the device: in a form, or in an item of the outbox. */
-export function LocalAttachments({ attachments, progress, onChange }: Props) {
+export function LocalAttachments({ attachments, progress, onChange, inRow }: Props) {
   const { t } = useTranslation();
   if (attachments.length === 0) return null;
 
@@ -29,25 +33,30 @@ export function LocalAttachments({ attachments, progress, onChange }: Props) {
     discardAttachments([file]).catch(console.warn);
   }
 
+  const rows = attachments.map((file) => (
+    <View key={file.id} style={inRow && styles.beside}>
+      <FileRow
+        name={file.name}
+        detail={formatFileSize(file.size)}
+        share={progress?.[file.id]}
+        thumbnail={file.image && <AttachmentImage attachment={file} style={THUMBNAIL} />}
+      >
+        {onChange && (
+          <IconButton
+            icon={IconX}
+            label={t('files.remove', { name: file.name })}
+            onPress={() => remove(file)}
+          />
+        )}
+      </FileRow>
+    </View>
+  ));
+  if (!inRow) return <Stack gap="sm">{rows}</Stack>;
   return (
-    <Stack gap="sm">
-      {attachments.map((file) => (
-        <FileRow
-          key={file.id}
-          name={file.name}
-          detail={formatFileSize(file.size)}
-          share={progress?.[file.id]}
-          thumbnail={file.image && <AttachmentImage attachment={file} style={THUMBNAIL} />}
-        >
-          {onChange && (
-            <IconButton
-              icon={IconX}
-              label={t('files.remove', { name: file.name })}
-              onPress={() => remove(file)}
-            />
-          )}
-        </FileRow>
-      ))}
-    </Stack>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
+      {rows}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: space.sm }, beside: { width: 240 } });

@@ -8,6 +8,7 @@ import type { Ticket } from '@domain/tickets/ticket';
 
 import { useMe } from '@/hooks/auth/use-me';
 import { stepFrom } from '@/hooks/tickets/use-ticket';
+import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 import { formatDateTime } from '@/lib/format';
 import { runCommand } from '@/services/commands';
 
@@ -18,10 +19,25 @@ import { Row } from '../ui/stack';
 /** Ends the thread with what the status means for this person. */
 export function NextStep({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const parties = partiesOf(useMe(), ticket);
   const { status, resolvedAt } = ticket;
 
-  if (status === 'closed') return <Callout icon={IconArchive} message={t('tickets.detail.closed')} />;
+  if (status === 'closed') {
+    if (!parties.includes('creator'))
+      return <Callout icon={IconArchive} message={t('tickets.refusals.closed')} />;
+    return (
+      <Callout icon={IconArchive} message={t('tickets.detail.closed')}>
+        <Row>
+          <Button
+            kind="secondary"
+            label={t('tickets.detail.raiseNew')}
+            onPress={() => navigation.navigate('NewTicket')}
+          />
+        </Row>
+      </Callout>
+    );
+  }
   if (isOffered(status, 'answer', parties))
     return <Callout accent="warning" icon={IconHelpCircle} message={t('tickets.detail.waiting')} />;
   if (resolvedAt === null) return null;

@@ -9,7 +9,7 @@ import { useCan, useMe } from '@/hooks/auth/use-me';
 import { useOwnTickets } from '@/hooks/tickets/use-own-tickets';
 import { useTicketOptions } from '@/hooks/tickets/use-ticket-options';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
-import { useHasTicketDraft } from '@/services/tickets/drafts';
+import { useDraftSubject } from '@/services/tickets/drafts';
 
 import { FilterBar } from '../templates/filter-bar';
 import { ListScreen } from '../templates/list-screen';
@@ -31,11 +31,12 @@ interface Selection {
 
 function OwnTickets({ openId, onOpen }: Selection) {
   const { t } = useTranslation();
+  const subject = useDraftSubject();
   return (
     <RecordList
       query={useOwnTickets()}
       reorders
-      header={useHasTicketDraft() && <DraftNotice />}
+      header={subject !== undefined && <DraftNotice subject={subject} />}
       renderRow={(ticket) => (
         <Card flush>
           <TicketRow ticket={ticket} open={ticket.id === openId} onPress={() => onOpen(ticket)} />

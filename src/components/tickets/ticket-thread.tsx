@@ -44,7 +44,7 @@ function ChangeLine({ change, authorId, createdAt }: Comment) {
       <Icon icon={icons[change.move]} size={18} ink={change.move === 'resolve' ? 'brand' : 'muted'} />
       <Text kind="caption" ink="muted" grow>
         <Text kind="tag">{t(`tickets.thread.${wording}`, { actor, assignee, days: REOPEN_DAYS })}</Text>
-        {` · ${formatMoment(createdAt)}`}
+        {` · ${formatMoment(createdAt).replaceAll(' ', '\u00a0')}`}
       </Text>
     </Row>
   );

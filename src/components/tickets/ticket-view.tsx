@@ -6,12 +6,12 @@ import { useShowing } from '@/hooks/notifications/use-showing';
 import type { Shown } from '@/hooks/tickets/unsent';
 import { useThreadScroll } from '@/hooks/tickets/use-thread-scroll';
 import { useThread, useTicket } from '@/hooks/tickets/use-ticket';
-import { useHasTicketDraft } from '@/services/tickets/drafts';
+import { useDraftSubject } from '@/services/tickets/drafts';
 
 import { Pending, Unavailable } from '../templates/loaded';
 import { Page } from '../templates/page';
 import { Screen } from '../templates/screen';
-import { DraftNotice } from './draft-notice';
+import { RefusedTicket } from './draft-notice';
 import { NextStep } from './next-step';
 import { TicketComposer } from './ticket-composer';
 import { TicketSummary } from './ticket-summary';
@@ -40,13 +40,8 @@ function LoadedTicket({ ticket }: { ticket: Shown<Ticket> }) {
 }
 
 function Missing({ ticketId }: { ticketId: string }) {
-  const refused = useHasTicketDraft(ticketId);
-  if (!refused) return <Unavailable />;
-  return (
-    <Page>
-      <DraftNotice />
-    </Page>
-  );
+  const subject = useDraftSubject(ticketId);
+  return subject === undefined ? <Unavailable /> : <RefusedTicket ticketId={ticketId} subject={subject} />;
 }
 
 /** One ticket, as a screen of its own or as the right pane. */

@@ -1,4 +1,4 @@
 export type TicketsRoutes = {
-  NewTicket: undefined;
+  NewTicket: { draft?: string } | undefined;
   Ticket: { ticketId: string };
 };

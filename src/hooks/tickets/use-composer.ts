@@ -59,7 +59,6 @@ export function useComposer(ticket: Ticket, entries: Comment[], internal: boolea
   const { press, busy } = usePress((move?: 'ask' | 'resolve') => send(move).catch(setError));
 
   return {
-    draft,
     filled,
     change,
     send: press,

@@ -15,11 +15,12 @@ import { useSchemaForm } from '../ui/use-schema-form';
 
 const newTicket = ticketDetails.extend({ attachments: z.array(attachment).max(ATTACHMENTS_MAX) });
 
-const findDraft = () => findTicketDraft() ?? { name: NEW_TICKET_DRAFTS + randomUUID(), values: undefined };
+const findDraft = (id?: string) =>
+  findTicketDraft(id) ?? findTicketDraft() ?? { name: NEW_TICKET_DRAFTS + randomUUID(), values: undefined };
 
 /** The form of a new ticket. It starts from what the server refused, or what was being typed when the app was closed. */
-export function useTicketForm(onQueued: (ticketId: string) => void) {
-  const [{ name, values: restored }] = useState(findDraft);
+export function useTicketForm(draftId: string | undefined, onQueued: (ticketId: string) => void) {
+  const [{ name, values: restored }] = useState(() => findDraft(draftId));
   const form = useSchemaForm(
     newTicket,
     restored ?? { priority: 'normal', subject: '', description: '', attachments: [] },

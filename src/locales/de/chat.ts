@@ -37,8 +37,6 @@ export const chat: typeof english = {
   composer: {
     label: 'Nachricht',
     send: 'Senden',
-    used: '{{used, number}} von {{most, number}} Zeichen',
-    tooLong: 'Eine Nachricht fasst höchstens {{most, number}} Zeichen. Diese hat {{used, number}}.',
   },
   menu: {
     open: 'Optionen zur Nachricht',

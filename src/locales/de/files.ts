@@ -21,6 +21,7 @@ export const files: typeof english = {
   previous: 'Vorheriges Bild',
   next: 'Nächstes Bild',
   imageUnavailable: 'Dieses Bild ist gerade nicht verfügbar',
+  tooMany_zero: 'Es ist kein Platz für eine weitere Datei.',
   tooMany_one: 'Es ist nur noch Platz für eine Datei.',
   tooMany_other: 'Es ist nur noch Platz für {{count}} Dateien.',
   cameraDenied: 'Branchline darf die Kamera nicht verwenden. Erlauben Sie es in den Geräteeinstellungen.',

@@ -55,6 +55,7 @@ export const tickets: typeof english = {
   },
   draft: {
     message: 'Eines Ihrer Tickets wurde nicht gesendet. Es ist als Entwurf gespeichert.',
+    named: 'Ihr Ticket „{{subject}}“ wurde nicht gesendet. Es ist als Entwurf gespeichert.',
     open: 'Entwurf öffnen',
   },
   queue: {
@@ -96,7 +97,8 @@ export const tickets: typeof english = {
     resolvedForAgents: 'Dieses Ticket wird am {{date}} geschlossen, wenn es nicht wieder geöffnet wird.',
     reopen: 'Wieder öffnen',
     tooLate: 'Das wurde nicht mehr gesendet, bevor das Ticket geschlossen wurde:',
-    closed: 'Dieses Ticket ist geschlossen. Tritt das Problem wieder auf, erstellen Sie ein neues.',
+    closed: 'Dieses Ticket ist geschlossen. Tritt das Problem wieder auf?',
+    raiseNew: 'Neues Ticket erstellen',
   },
   thread: {
     earlier: 'Frühere Einträge anzeigen',

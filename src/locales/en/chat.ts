@@ -35,8 +35,6 @@ export const chat = {
   composer: {
     label: 'Message',
     send: 'Send',
-    used: '{{used, number}} of {{most, number}} characters',
-    tooLong: 'A message holds at most {{most, number}} characters. This one has {{used, number}}.',
   },
   menu: {
     open: 'Message options',

@@ -19,6 +19,7 @@ export const files = {
   previous: 'Previous image',
   next: 'Next image',
   imageUnavailable: 'This image is not available right now',
+  tooMany_zero: 'There is no room for another file.',
   tooMany_one: 'There is room for only one more file.',
   tooMany_other: 'There is room for only {{count}} more files.',
   cameraDenied: 'Branchline may not use the camera. Allow it in this device’s settings.',

@@ -52,6 +52,7 @@ export const tickets = {
   },
   draft: {
     message: 'A ticket of yours has not been sent. It is kept as a draft.',
+    named: 'Your ticket “{{subject}}” has not been sent. It is kept as a draft.',
     open: 'Open the draft',
   },
   queue: {
@@ -93,7 +94,8 @@ export const tickets = {
     resolvedForAgents: 'This ticket closes on {{date}}, unless its creator reopens it.',
     reopen: 'Reopen',
     tooLate: 'This was not sent before the ticket closed:',
-    closed: 'This ticket is closed. If the problem is back, raise a new ticket.',
+    closed: 'This ticket is closed. Is the problem back?',
+    raiseNew: 'Raise a new ticket',
   },
   thread: {
     earlier: 'Show earlier entries',

@@ -16,10 +16,12 @@ import type { RouteProps } from '@/constants/routes';
 import { useTicketForm } from '@/hooks/tickets/use-ticket-form';
 import { useTicketOptions } from '@/hooks/tickets/use-ticket-options';
 
-export function NewTicketScreen({ navigation }: RouteProps<'NewTicket'>) {
+export function NewTicketScreen({ navigation, route }: RouteProps<'NewTicket'>) {
   const { t } = useTranslation();
   const { category, priority } = useTicketOptions();
-  const { form, unsaved, submit } = useTicketForm((ticketId) => navigation.replace('Ticket', { ticketId }));
+  const { form, unsaved, submit } = useTicketForm(route.params?.draft, (ticketId) =>
+    navigation.replace('Ticket', { ticketId }),
+  );
   const { control } = form;
   const subject = useWatch({ control, name: 'subject' });
   return (

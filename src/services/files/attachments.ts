@@ -11,12 +11,14 @@ import { uploadFile, type UploadTarget } from './upload';
 
 const nameOf = ({ id }: Pick<Attachment, 'id'>) => `attachment-${id}.bin`;
 
-/** Copies a picked file into the device's own store, where it survives a restart. */
-export async function keepAttachment({ uri, ...facts }: PickedFile): Promise<Attachment> {
+async function keepAttachment({ uri, ...facts }: PickedFile): Promise<Attachment> {
   const kept = { ...facts, id: randomUUID() };
   await localFiles.copy(nameOf(kept), uri).catch(() => Promise.reject(new Problem(t('outbox.deviceFull'))));
   return kept;
 }
+
+/** Copies picked files into the device's own store, where they survive a restart. */
+export const keepAttachments = (files: PickedFile[]) => Promise.all(files.map(keepAttachment));
 
 export const attachmentUri = (file: Attachment) => localFiles.uri(nameOf(file));
 

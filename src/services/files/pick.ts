@@ -10,12 +10,22 @@ import { Problem } from '@/lib/errors';
 
 import { localFiles } from '../local-files';
 
-/** A file that the person has just chosen. Its address lasts only while the app runs; `keepAttachment` makes it last. */
+/** A file that the person has just chosen. Its address lasts only while the app runs; `keepAttachments` makes it last. */
 export interface PickedFile {
   uri: string;
   name: string;
   size: number;
   image: boolean;
+}
+
+export interface FileChoice {
+  takes: 'images' | 'anything';
+  /** How many more may be chosen. */
+  room: number;
+}
+
+export function requireRoom(files: unknown[], room: number): void {
+  if (files.length > room) throw new Problem(t('files.tooMany', { count: Math.max(room, 0) }));
 }
 
 const SHOWN_TYPES = /^image\/(jpeg|png|webp|gif)$/;
@@ -88,4 +98,16 @@ export async function pickDocuments({ count = 1, types = ['*/*'], most = FILE_MA
       measured({ uri, name, image: SHOWN_TYPES.test(mimeType) }, most),
     ),
   );
+}
+
+/** Files from a browser's clipboard, such as a screenshot. */
+export async function takePasted(files: File[], { takes, room }: FileChoice): Promise<PickedFile[]> {
+  requireRoom(files, room);
+  return files.map((file) => {
+    const { name, size, type } = file;
+    const image = SHOWN_TYPES.test(type);
+    if (takes === 'images' && !image) throw new Refusal('files.refusals.notAnImage', { name });
+    requireSize(file, FILE_MAX);
+    return { uri: URL.createObjectURL(file), name, size, image };
+  });
 }

@@ -28,7 +28,9 @@ export const findTicketDraft = (ticketId = '') =>
 const useDraftChanges = create(() => ({}));
 const announceChange = () => useDraftChanges.setState({});
 
-export const useHasTicketDraft = (ticketId?: string) => useDraftChanges(() => !!findTicketDraft(ticketId));
+/** Undefined if there is no such draft. */
+export const useDraftSubject = (ticketId?: string) =>
+  useDraftChanges(() => findTicketDraft(ticketId)?.values?.subject.trim());
 
 export const keepRefusedTicket = (id: string, values: z.infer<typeof ticketDraft>) =>
   drafts.write(NEW_TICKET_DRAFTS + id, values).then(announceChange);

@@ -1,4 +1,0 @@
-import type { TextInputProps } from 'react-native';
-
-/** On a phone the field grows by itself, and the return key starts a new line. */
-export const composerBehaviour: (text: string, send: () => void) => TextInputProps = () => ({});
