@@ -111,6 +111,7 @@ describe('messages', () => {
       ownClock: { createdAt: new Date(0) },
       bornDeleted: { deletedAt: serverTimestamp() },
       foreignUrl: { attachmentUrl: 'https://example.com/files/abc' },
+      numberAsUrl: { attachmentUrl: 1 },
       extraField: { pinned: true },
       missingField: { deletedAt: undefined },
     };
@@ -118,6 +119,7 @@ describe('messages', () => {
       'longest',
       'imageAlone',
     ]);
+    expect(await passes(send(as('member'), 'member', {}, 'a b'))).toBe(false);
   });
 
   test('only the sender deletes one, wholly, and no resend changes it or brings it back', async () => {
@@ -140,6 +142,15 @@ describe('messages', () => {
   });
 });
 
+test('a retraction that is already there lets nobody else delete, and nobody backdate', async () => {
+  await send(as('member'), 'member', {}, 'signalled');
+  await seed('conversations/c/retractions/signalled', {});
+  expect(await passes(retract(as('member'), 'signalled', { signal: null, deletedAt: new Date(0) }))).toBe(
+    false,
+  );
+  expect(await whoCan((db) => retract(db, 'signalled', { signal: null }))).toEqual(['member']);
+});
+
 describe('chat reads', () => {
   const mark = (db, userId, changes = {}, id = `c_${userId}`) =>
     setDoc(
@@ -151,6 +162,7 @@ describe('chat reads', () => {
   test('each member writes and reads only their own', async () => {
     expect(await whoCan(mark)).toEqual(MEMBERS);
     expect(await whoCan((db) => mark(db, 'member'))).toEqual(['member']);
+    expect(await passes(mark(as('member'), 'member', {}, 'c_member_2'))).toBe(false);
     expect(await whoCan((db) => getDoc(doc(db, 'chatReads/c_member')))).toEqual(['member']);
     expect(await whoCan((db) => getDocs(collection(db, 'chatReads')))).toEqual([]);
     expect(await whoCan((db) => deleteDoc(doc(db, 'chatReads/c_member')))).toEqual([]);

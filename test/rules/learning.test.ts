@@ -18,7 +18,7 @@ import { CARD_HISTORY_MAX } from '@domain/learning/progress';
 
 import { publishCourse } from '../../dev/courses';
 import { hygiene } from '../../dev/sample/course-texts';
-import { EDITORS, rulesProject, STAFF } from '../support/rules';
+import { EDITORS, passes, rulesProject, STAFF } from '../support/rules';
 
 const { backend, as, seed, whoCan, letThrough } = rulesProject();
 
@@ -49,7 +49,11 @@ describe('courses', () => {
     lessons: { lessons: many(LESSONS_MAX + 1) },
     questions: { questions: many(QUESTIONS_MAX + 1) },
     passMark: { passMark: 101 },
+    negative: { passMark: -1 },
     fraction: { passMark: 79.5 },
+    lessonsAsText: { lessons: 'x' },
+    questionsAsText: { questions: 'x' },
+    revision: { revision: 'a b' },
     time: { updatedAt: new Date(0) },
   };
 
@@ -83,6 +87,7 @@ describe('courses', () => {
         await letThrough(misses, (miss) => setDoc(doc(as('editor'), path), { ...draft, ...miss })),
       ).toEqual([]);
     }
+    expect(await passes(setDoc(doc(as('editor'), 'courses/a b'), draft))).toBe(false);
     expect(await whoCan((db) => deleteDoc(doc(db, 'courses/by-editor')))).toEqual(['editor']);
   });
 });
@@ -106,6 +111,16 @@ describe('a learner’s records', () => {
       ),
     ).toEqual(STAFF);
     expect(await whoCan((db) => deleteDoc(doc(db, path, 'c_l_member')))).toEqual([]);
+    const oddIds = { course: ['a b', 'l'], lesson: ['c', 'l_m'], lessonAsNumber: ['c', 1] };
+    expect(
+      await letThrough(oddIds, ([courseId, lessonId]) =>
+        setDoc(doc(as('member'), path, `${courseId}_${lessonId}_member`), { ...record, courseId, lessonId }),
+      ),
+    ).toEqual([]);
+    await seed(`${path}/f_l_member`, { ...record, userId: 'colleague', cards: {}, updatedAt: new Date() });
+    expect(await passes(setDoc(doc(as('member'), path, 'f_l_member'), { ...record, courseId: 'f' }))).toBe(
+      false,
+    );
   });
 
   test('progress only rises', async () => {
@@ -119,6 +134,12 @@ describe('a learner’s records', () => {
       unplayed: { played: [1] },
       beyond: { watchedPct: 101 },
       tooManyCards: { knownCardIds: many(CARD_HISTORY_MAX + 1) },
+      tooManyStretches: { played: [...Array(101).keys()] },
+      completedAsText: { completed: 'yes' },
+      fraction: { watchedPct: 2.5 },
+      negative: { watchedPct: -1 },
+      cardsAsText: { knownCardIds: 'x0' },
+      playedAsText: { played: '1' },
       otherLesson: { lessonId: 'm' },
       otherPerson: { userId: 'colleague' },
       score: { bestScore: 100 },
@@ -133,16 +154,22 @@ describe('a learner’s records', () => {
   });
 
   test('the latest review of a card wins', async () => {
-    const write = (cards) =>
-      setDoc(doc(as('member'), 'reviews/e_l_member'), { ...reviews, courseId: 'e', cards }, { merge: true });
+    const write = (cards, lastCardId = 'a') =>
+      setDoc(
+        doc(as('member'), 'reviews/e_l_member'),
+        { ...reviews, courseId: 'e', cards, lastCardId },
+        { merge: true },
+      );
     await write({ a: review });
     const later = { ...review, reviewedAt: 1001 };
     const misses = {
       earlier: { a: { ...review, reviewedAt: 999 } },
       unnamedCard: { a: later, b: later },
-      text: { a: { ...later, dueAt: 'soon' } },
+      ...Object.fromEntries(Object.keys(review).map((key) => [key, { a: { ...later, [key]: 'text' } }])),
+      tooManyCards: { a: later, ...Object.fromEntries(many(CARD_HISTORY_MAX).map((id) => [id, 0])) },
       extra: { a: { ...later, note: 'x' } },
     };
+    expect(await passes(write({ 'a b': later }, 'a b'))).toBe(false);
     expect(await letThrough({ ...misses, later: { a: later } }, write)).toEqual(['later']);
   });
 

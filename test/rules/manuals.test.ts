@@ -32,6 +32,7 @@ const seedVersion = (manualId, fields) =>
   seed(`manuals/${manualId}_1`, draft(manualId, { updatedAt: new Date(), ...fields }));
 
 const badContent = {
+  oddCategoryId: { categoryId: 'a b' },
   noTitle: { title: '' },
   longTitle: { title: 'x'.repeat(TITLE_MAX + 1) },
   longBody: { body: 'x'.repeat(BODY_MAX + 1) },
@@ -85,6 +86,7 @@ test('an editor creates a first draft of their own, and no later version', async
   const create = (id, fields) => setDoc(doc(as('editor'), 'manuals', id), fields);
   expect(await letThrough(badContent, (miss) => create('new_1', draft('new', miss)))).toEqual([]);
   expect(await passes(create('released_2', draft('released', { version: 2 })))).toBe(false);
+  expect(await passes(create('new_1', draft('new', { version: '1' })))).toBe(false);
   expect(await passes(create('a_b_1', draft('a_b')))).toBe(false);
   expect(
     await passes(create('new_1', draft('new', { title: 'ü'.repeat(TITLE_MAX), body: 'ü'.repeat(BODY_MAX) }))),

@@ -138,6 +138,12 @@ describe('posts', () => {
       manyImages: { imageUrls: Array(IMAGES_MAX + 1).fill('/files/a') },
       foreignUrl: { imageUrls: ['https://example.com/a.png'] },
       numberAsUrl: { imageUrls: [1] },
+      urlsAsText: { imageUrls: '/files/a' },
+      twoUrlsInOne: { imageUrls: ['/files/a /files/b'] },
+      rolesAsText: { audience: audienceOf({ roles: 'all' }) },
+      twoRolesInOne: { audience: audienceOf({ roles: ['member\nagent'] }) },
+      audienceAsText: { audience: 'all' },
+      extraAudience: { audience: audienceOf({ everyone: true }) },
       manyLocations: { audience: locations(LOCATIONS_MAX + 1) },
       pathAsLocation: { audience: audienceOf({ locationIds: ['a/b'] }) },
       unknownRole: { audience: audienceOf({ roles: ['owner'] }) },
@@ -148,6 +154,7 @@ describe('posts', () => {
       ownClock: { updatedAt: new Date() },
     };
     expect(await letThrough(misses, save)).toEqual([]);
+    expect(await passes(setDoc(doc(as('editor'), 'news/a b'), draft()))).toBe(false);
   });
 });
 
@@ -172,6 +179,7 @@ describe('receipts', () => {
       backdatedReadAt: ['staff', 1, { readAt: new Date(0) }],
       twoAtOnce: ['corrected', 1, { confirmations: { 1: serverTimestamp(), 2: serverTimestamp() } }],
       extraField: ['staff', 1, { note: 'x' }],
+      oddPostId: ['a b', 1],
       otherId: ['staff', 1, {}, 'plain_member'],
     };
     expect(await letThrough(misses, (miss) => confirm('member', ...miss))).toEqual([]);

@@ -144,5 +144,9 @@ describe('devices', () => {
         setDoc(doc(as('member'), 'devices/tablet_member'), { ...device('member'), ...miss }),
       ),
     ).toEqual([]);
+    const oddIds = { spaced: 'my phone_member', threeParts: 'phone_member_admin' };
+    expect(
+      await letThrough(oddIds, (id) => setDoc(doc(as('member'), 'devices', id), device('member'))),
+    ).toEqual([]);
   });
 });

@@ -175,6 +175,7 @@ describe('comments', () => {
         overdue: { ticketId: 'overdue' },
         closed: { ticketId: 'closed' },
         missing: { ticketId: 'missing' },
+        oddTicketId: { ticketId: 'a b' },
       };
       expect(await letThrough({ ...fits, ...misses }, (fields) => comment(as(id), id, fields))).toEqual(
         Object.keys(fits),
