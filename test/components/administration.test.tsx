@@ -8,6 +8,7 @@ import { DateField } from '@/components/ui/date-field';
 import { localFiles } from '@/services/local-files';
 
 import { callCommand } from './fake-server';
+import { press } from './press';
 import { renderApp, samplePerson } from './render-app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -46,7 +47,6 @@ const answers = {
   }),
 };
 const open = (path) => renderApp(path, { user, records, answers });
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 test.each([
   ['/people/invite', 'Send invitation'],

@@ -5,6 +5,7 @@ import { accountStorage } from '@/services/account-storage';
 import { useConnection } from '@/stores/connection';
 
 import { callCommand } from './fake-server';
+import { press } from './press';
 import { renderApp, samplePerson } from './render-app';
 
 jest.mock('@/api-client/chat', () => ({
@@ -44,8 +45,6 @@ const records = {
     said('a', 'me', 'Good morning', 1000),
   ],
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => act(() => useConnection.setState({ hasNetwork: true })));
 

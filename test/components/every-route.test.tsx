@@ -11,7 +11,7 @@ jest.mock('@/api-client/auth', () => ({
 }));
 jest.mock('@/api-client/notifications', () => ({
   ...jest.requireActual('@/api-client/notifications'),
-  markEntriesRead: async () => undefined,
+  markEntryRead: async () => undefined,
 }));
 
 const toMillis = (_, value) => (value?.$timestamp ? Date.parse(value.$timestamp) : value);

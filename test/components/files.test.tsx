@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { ActionSheetIOS, Modal, Platform } from 'react-native';
@@ -10,6 +10,7 @@ import { pickVideo } from '@/services/files/pick-video';
 import { localFiles } from '@/services/local-files';
 
 import { callCommand } from './fake-server';
+import { press } from './press';
 import { renderApp } from './render-app';
 
 jest.mock('@/api-client/files');
@@ -19,8 +20,6 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   launchImageLibraryAsync: jest.fn(),
 }));
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function addPhotoFrom(source) {
   jest

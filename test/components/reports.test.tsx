@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { saveFile } from '@/services/save-file';
 
 import { callCommand } from './fake-server';
+import { press } from './press';
 import { renderApp, samplePerson } from './render-app';
 
 jest.mock('@/services/save-file');
@@ -51,8 +52,6 @@ const server = {
     'reports.export': () => file,
   },
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Browsers let text stand directly in a view; phones do not. */
 const bareText = (node) =>

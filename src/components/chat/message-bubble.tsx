@@ -12,6 +12,7 @@ import { themedStyles } from '@/lib/theme';
 import { AttachmentImage } from '../files/file-image';
 import { Photo } from '../files/photo';
 import { SendStatus } from '../outbox/send-status';
+import { controlKeys } from '../ui/control-keys';
 import { Icon } from '../ui/icon';
 import { ProgressBar } from '../ui/progress-bar';
 import { Row } from '../ui/stack';
@@ -31,12 +32,15 @@ export function MessageBubble({ message, item, startsRun, own, named, onMenu }: 
   const deleted = message.deletedAt !== null;
   const [photo] = item?.attachments ?? [];
   const uploaded = photo && item?.progress[photo.id];
+  // One's own messages have a button for the menu. On the others, Enter opens it.
+  const keys = !own && onMenu && controlKeys('link', onMenu);
 
   return (
     <Pressable
       // A screen reader must reach the photo's own button, which has the menu too.
       accessible={!message.attachmentUrl}
-      tabIndex={-1}
+      tabIndex={keys ? 0 : -1}
+      {...keys}
       onLongPress={onMenu}
       accessibilityActions={onMenu && [{ name: 'menu', label: t('chat.menu.open') }]}
       onAccessibilityAction={onMenu}

@@ -30,7 +30,7 @@ export function controlKeys(role: Role, press: () => unknown): object | undefine
   if (role === 'button') return;
   return {
     onKeyDown(event: KeyboardEvent<HTMLElement>) {
-      if (event.altKey || event.ctrlKey || event.metaKey) return;
+      if (event.target !== event.currentTarget || event.altKey || event.ctrlKey || event.metaKey) return;
       if (event.key !== (role === 'link' ? 'Enter' : ' ')) return moveInGroup(role, event);
       event.preventDefault();
       press();

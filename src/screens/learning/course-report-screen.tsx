@@ -92,7 +92,7 @@ export function CourseReportScreen({ route }: RouteProps<'CourseReport'>) {
         )
       }
     >
-      <Loaded query={summary}>
+      <Loaded query={summary} shape="record">
         {(data) => (
           <>
             {view === 'overview' && (

@@ -28,7 +28,7 @@ function Editor({ givenId, version }: { givenId: string | null; version: number 
   if (open) return <ManualForm {...{ manualId, version, stored, kept }} isNew={!givenId} />;
   return (
     <Screen title={t(givenId ? 'manuals.editor.edit' : 'manuals.editor.new')}>
-      <Pending query={live} />
+      <Pending query={live} shape="record" />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ function Reading({ query, ...place }: { query: Loading<Manual | null>; section?:
     return <ManualReader key={`${query.data.id} ${place.section}`} manual={query.data} {...place} />;
   return (
     <Screen title={t('manuals.manual')}>
-      {query.data === null ? <Unavailable /> : <Pending query={query} />}
+      {query.data === null ? <Unavailable /> : <Pending query={query} shape="record" />}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function PlaceReadersScreen({ route: { params } }: RouteProps<'PlaceReade
       subtitle={report?.title}
       main={remindable > 0 && <RemindButton postId={postId} placeId={placeId} count={remindable} />}
     >
-      <Loaded query={query}>
+      <Loaded query={query} shape="record">
         {(loaded) => <PlaceBody report={loaded} placeId={placeId} stale={query.isError} />}
       </Loaded>
     </ReportScreen>

@@ -33,7 +33,7 @@ export function ReadReportScreen({ route: { params }, navigation }: RouteProps<'
         )
       }
     >
-      <Loaded query={query}>
+      <Loaded query={query} shape="record">
         {(loaded) => (
           <ReportBody key={loaded.asOf} report={loaded} stale={query.isError} onMoment={showMoment} />
         )}
