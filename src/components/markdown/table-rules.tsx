@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 
 import type { MarkdownStyles } from './styles';
@@ -20,9 +20,10 @@ function columnWidths(table: ASTNode): number[] {
   const known = measured.get(table);
   if (known) return known;
   const widths: number[] = [];
+  const scale = PixelRatio.getFontScale();
   for (const cell of table.children.flatMap((group) => group.children).flatMap((row) => row.children)) {
     const wanted = Math.min(letters(cell) * COLUMN.perLetter + COLUMN.padding, COLUMN.most);
-    widths[cell.index] = Math.max(widths[cell.index] ?? COLUMN.least, wanted);
+    widths[cell.index] = Math.max(widths[cell.index] ?? COLUMN.least * scale, wanted * scale);
   }
   measured.set(table, widths);
   return widths;
