@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ALL_STAFF } from '@domain/news/audience';
 import { blankRead } from '@domain/news/settle';
@@ -6,6 +6,7 @@ import { blankRead } from '@domain/news/settle';
 import { drafts } from '@/services/drafts';
 
 import { callCommand } from './fake-server';
+import { press } from './press';
 import { renderApp, samplePerson } from './render-app';
 
 const recall = {
@@ -45,11 +46,6 @@ const records = {
   ],
 };
 const editor = samplePerson({ roles: ['editor'] });
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 test('an overdue post shows on Home and on the tab, and opens with what changed', async () => {
   await renderApp('/', { records });

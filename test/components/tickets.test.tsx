@@ -5,6 +5,7 @@ import { Refusal } from '@domain/refusal';
 import { accountStorage } from '@/services/account-storage';
 import { useConnection } from '@/stores/connection';
 
+import { press } from './press';
 import { renderApp, samplePerson } from './render-app';
 
 jest.mock('@/api-client/auth', () => ({
@@ -30,7 +31,6 @@ const ticket = (fields = {}) => ({
   updatedAt: 0,
   ...fields,
 });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a member goes from their tickets to the form, which checks its fields', async () => {
   await renderApp('/tickets', { records: { tickets: [ticket({ status: 'waiting' })] } });

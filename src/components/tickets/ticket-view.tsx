@@ -51,7 +51,7 @@ export function TicketView({ ticketId }: { ticketId: string }) {
   if (query.data) return <LoadedTicket ticket={query.data} />;
   return (
     <Screen title={t('tickets.one')}>
-      {query.data === null ? <Missing ticketId={ticketId} /> : <Pending query={query} />}
+      {query.data === null ? <Missing ticketId={ticketId} /> : <Pending query={query} shape="record" />}
     </Screen>
   );
 }

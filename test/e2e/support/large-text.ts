@@ -37,7 +37,10 @@ export async function largeTextFaults(page: Page): Promise<string[]> {
       if (!inner.height || text.closest('[aria-hidden=true]')) return [];
       const name = `"${text.textContent.slice(0, 40)}"`;
       const size = parseFloat(getComputedStyle(text).fontSize);
-      if (inner.width < 1.5 * size && inner.height > 3 * size) return [`${name} is squeezed at 200%`];
+      const lines = new Range();
+      lines.selectNodeContents(text);
+      if (inner.width < 1.5 * size && lines.getBoundingClientRect().height > 3 * size)
+        return [`${name} is squeezed at 200%`];
       let [across, down] = [true, true];
       for (let box = text.parentElement; box; box = box.parentElement) {
         const { overflowX, overflowY, position } = getComputedStyle(box);
