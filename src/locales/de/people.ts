@@ -175,7 +175,7 @@ export const people: typeof english = {
       other: 'Hinweis zum Konto',
     },
     next: 'Nächster Versuch ab {{time}}',
-    givenUp: 'Aufgegeben',
+    givenUp: 'Unzustellbar',
     retrying: 'Neuer Versuch läuft',
     retryAll: 'Diese {{count, number}} jetzt erneut versuchen',
     cause_one: 'Ursache nach {{count, number}} Versuch',
