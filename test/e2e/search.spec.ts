@@ -5,6 +5,15 @@ import { inspect } from './support/inspect';
 import { expectOffline, goOffline, goOnline } from './support/network';
 import { button, expect, tab, test, text } from './support/test';
 
+/** The titles in the search's stored copy of the news. */
+const copiedTitles = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const files = (await done(indexedDB.open('branchline'))).transaction('account').objectStore('account');
+    const copy = await done(files.get(IDBKeyRange.lowerBound('search:posts/')));
+    return JSON.parse(copy).map(({ title }) => title);
+  });
+
 test('one search finds the manuals, news and courses that a person may see, offline too', async ({
   backend,
   device,
@@ -28,7 +37,7 @@ test('one search finds the manuals, news and courses that a person may see, offl
     title: 'Recall',
     body: 'Take the sourdough off the shelves.',
   });
-  await publish(backend, editor, {
+  const letter = await publish(backend, editor, {
     title: 'Annual letter',
     body: `${'A good year. '.repeat(400)}\n\nSourdough sold best.`,
   });
@@ -72,4 +81,18 @@ test('one search finds the manuals, news and courses that a person may see, offl
   await goOnline(page);
   await tab(page, 'News').click();
   await expect.poll(() => titles(page)).toEqual(['Annual letter']);
+
+  await test.step('the copy follows the news while the search is closed', async () => {
+    await button(page, 'Back').click();
+    await backend.call(editor, 'news.archive', { postId: letter });
+    await publish(backend, editor, {
+      title: 'New flour',
+      body: `${'Finely milled. '.repeat(400)}\n\nGood for sourdough.`,
+    });
+    await expect.poll(() => copiedTitles(page)).toEqual(['New flour']);
+    await goOffline(page);
+    await page.goto('/search');
+    await page.getByRole('searchbox').fill('sourdough');
+    await expect.poll(() => titles(page)).toEqual(['Baking basics', 'Bread', 'New flour']);
+  });
 });

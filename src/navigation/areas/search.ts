@@ -1,4 +1,4 @@
-import { usePostCopyGuard } from '@/hooks/search/use-post-copy-guard';
+import { usePostCopyUpkeep } from '@/hooks/search/use-post-copy-upkeep';
 
 import type { AppArea } from '../area';
 import { lazyScreen } from '../lazy-screen';
@@ -14,5 +14,5 @@ export const search: AppArea = {
       component: lazyScreen('SearchScreen'),
     },
   ],
-  background: [{ access: 'signedIn', useWork: usePostCopyGuard }],
+  background: [{ access: 'signedIn', useWork: usePostCopyUpkeep }],
 };

@@ -15,27 +15,32 @@ import { mirroredPosts } from '../news/held';
 const shelf = createShelf('search', 0);
 const posts = z.array(post);
 
+type Wording = ReturnType<typeof revisionSource>;
 type Reader = Pick<User, 'roles' | 'locationId'>;
 
 /** A copy is of use only to someone with the same audience keys. */
 export const postCopyName = (reader: Reader) => `posts/${feedKeysOf(reader)?.join() ?? 'all'}`;
 
 export const dropOtherPostCopies = (name: string) =>
-  shelf.remove(shelf.names().filter((other) => other !== name));
-
-/** The posts on this device: the search's own copy, and those that the News tab and Home have brought since. */
-export async function heldPosts(reader: Reader): Promise<Post[]> {
-  const copy = (await shelf.read(postCopyName(reader), posts)) ?? [];
-  const later = (await mirroredPosts()).filter(
-    (one) => one.updatedAt > (copy[0]?.updatedAt ?? 0) && isInFeedOf(one, reader),
-  );
-  return [...later, ...copy.filter(({ id }) => !later.some((one) => one.id === id))];
-}
+  shelf.remove(shelf.names('posts/').filter((other) => other !== name));
 
 /** A long post carries only its opening. */
-async function whole(one: Post): Promise<Post> {
-  const wording = one.bodyCut ? await revisionSource(one.id, one.revision).read() : null;
+async function whole(
+  one: Post,
+  read: (source: Wording) => Promise<{ body: string } | null | undefined>,
+): Promise<Post> {
+  const wording = one.bodyCut ? await read(revisionSource(one.id, one.revision)) : null;
   return wording ? { ...one, body: wording.body, bodyCut: false } : one;
+}
+
+/** The posts on this device: the search's own copy, and those that the News tab and Home keep. */
+export async function heldPosts(reader: Reader): Promise<Post[]> {
+  const held = new Map((await shelf.read(postCopyName(reader), posts))?.map((one) => [one.id, one]));
+  for (const one of await mirroredPosts()) {
+    const later = one.updatedAt > (held.get(one.id)?.updatedAt ?? -1);
+    if (later && isInFeedOf(one, reader)) held.set(one.id, await whole(one, mirror.readDoc));
+  }
+  return [...held.values()];
 }
 
 /** Brings the copy up to date, and shows each step of that. */
@@ -50,17 +55,30 @@ export async function updatePostCopy(
     copy,
     {
       read: async (period, limit) =>
-        Promise.all((await changedPostsSource(keys, period, limit).read()).map(whole)),
+        Promise.all(
+          (await changedPostsSource(keys, period, limit).read()).map((one) =>
+            whole(one, (source) => source.read()),
+          ),
+        ),
       count: (period) => changedPostsSource(keys, period, 1).count(),
     },
     async (rows) => {
-      if (signal.aborted) throw new Error('The search was closed');
+      if (signal.aborted) throw new Error('The copy is no longer wanted');
       show((copy = rows));
       // A full device loses the offline copy, not the search.
       await shelf.write(name, rows).catch(console.warn);
     },
   );
   show(copy);
+}
+
+/** Updates the copy whenever the newest posts have changed. A device that has never searched has none, and reads nothing. */
+export async function followFeed(reader: Reader, newest: Post[], signal: AbortSignal): Promise<void> {
+  if (!shelf.names().includes(postCopyName(reader))) return;
+  const state = newest.map(({ id, updatedAt }) => `${id} ${updatedAt}`).join();
+  if ((await shelf.read('feed', z.string())) === state) return;
+  await updatePostCopy(reader, () => undefined, signal);
+  if (!signal.aborted) await shelf.write('feed', state);
 }
 
 /** Hands a post to the mirror, where its screen finds it offline. */
