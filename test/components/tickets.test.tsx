@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { Refusal } from '@domain/refusal';
 
@@ -120,4 +120,13 @@ describe('what was written offline and then refused', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(/^In the cellar.\sNor upstairs.$/);
     expect([...accountStorage.list('outbox:'), ...accountStorage.list('draft:ticket/')]).toEqual([]);
   });
+});
+
+test('news of a resolved ticket counts on the tab, and not as an open ticket on Home', async () => {
+  const notice = { id: 'n', userId: 'me', kind: 'tickets.resolve', subject: '', actorId: null };
+  await renderApp('/', {
+    records: { inbox: [{ ...notice, path: '/tickets/till', read: false, createdAt: 0 }] },
+  });
+  await screen.findByRole('tab', { name: 'Tickets, 1 waiting' });
+  expect(within(screen.getByLabelText('Open tickets')).queryByText('1')).toBeNull();
 });

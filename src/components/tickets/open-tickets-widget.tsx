@@ -2,7 +2,6 @@ import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenTickets } from '@/hooks/tickets/use-own-tickets';
-import { useTicketsBadge } from '@/hooks/tickets/use-unread-tickets';
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
 
 import { Widget, WIDGET_ROWS } from '../home/widget';
@@ -16,7 +15,6 @@ export function OpenTicketsWidget() {
       title={t('tickets.widget.title')}
       icon={IconTicket}
       accent="warning"
-      count={useTicketsBadge()}
       query={useOpenTickets(WIDGET_ROWS)}
       renderRow={(ticket) => (
         <TicketRow ticket={ticket} onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })} />
