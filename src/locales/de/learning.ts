@@ -130,7 +130,7 @@ export const learning: typeof english = {
       saved: 'Entwurf gespeichert',
       published: 'Veröffentlicht',
       saving: 'Wird gespeichert …',
-      onDevice: 'Nur auf diesem Gerät gespeichert',
+      onDevice: 'Nur lokal gespeichert',
       unsaved: 'Nicht gespeichert',
     },
     keepMine: 'Diese Fassung behalten',
