@@ -5,11 +5,9 @@ import { parseArgs } from 'node:util';
 
 import { ports } from '../emulator-env';
 
-import { sweep } from '@server/core/sweep';
-
 import { connectBackend } from '../backend';
 import logins from '../logins.json';
-import { LOOPBACK } from '../ports';
+import { LOOPBACK, settingsFor } from '../ports';
 import { addSampleFranchise } from '../sample';
 import { addAdmin } from '../sample/people';
 import { requireFreePort, SetupError } from './checks';
@@ -71,9 +69,11 @@ runProgram(async () => {
   for (const { host, use } of outside) await forward(host, ports[use]);
   announce(host ?? 'localhost', folder, empty ? logins.filter(({ role }) => role === 'admin') : logins);
 
-  // The emulator never fires scheduled functions.
+  // In the emulator rather than in this process, which would go on running the code that it started with.
+  const sweepUrl = `${settingsFor(LOOPBACK, ports.app).EXPO_PUBLIC_FUNCTIONS_URL}/sweepNow`;
   for (;;) {
-    await sweep(backend.ctx).catch(console.error);
+    const answer = await fetch(sweepUrl, { method: 'POST' }).catch(() => undefined);
+    if (answer?.ok === false) console.error(`A sweep failed. See ${join(folder, 'emulators.log')}.`);
     await sleep(SWEEP_EVERY);
   }
 }, 0);
