@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { newPassword, PASSWORD_MIN } from '@domain/auth/credentials';
+import { newPassword } from '@domain/auth/credentials';
 import { Refusal } from '@domain/refusal';
 
 import { MeContext } from '@/hooks/auth/use-me';
@@ -16,8 +16,8 @@ import { Pending } from '../templates/loaded';
 import { Button } from '../ui/button';
 import { Callout } from '../ui/callout';
 import { Fact } from '../ui/field';
-import { FormPassword } from '../ui/form-fields';
 import { AuthCard } from './auth-card';
+import { NewPasswordField } from './new-password-field';
 
 function PasswordForm({ email, choose }: { email: string; choose: PasswordLink['choose'] }) {
   const { t } = useTranslation();
@@ -26,15 +26,7 @@ function PasswordForm({ email, choose }: { email: string; choose: PasswordLink['
   return (
     <>
       <Fact label={t('auth.email')}>{email}</Fact>
-      <FormPassword
-        control={form.control}
-        name="password"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', { limit: PASSWORD_MIN })}
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={form.control} name="password" onSubmit={submit} />
       {!!failure && <Callout accent="danger" message={failure} />}
       <Button label={t('auth.setPassword')} busy={busy} onPress={submit} />
     </>

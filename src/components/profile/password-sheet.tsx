@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { PASSWORD_MIN, passwordChange } from '@domain/auth/credentials';
+import { passwordChange } from '@domain/auth/credentials';
 
 import { changePassword } from '@/api-client/auth';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { codeOf } from '@/lib/errors';
 import { showSuccess } from '@/lib/feedback';
 
+import { NewPasswordField } from '../auth/new-password-field';
 import { FormSheet } from '../templates/form-sheet';
 import { FormPassword } from '../ui/form-fields';
 
@@ -42,15 +43,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}
           />
-          <FormPassword
-            control={form.control}
-            name="password"
-            label={t('auth.newPassword')}
-            hint={t('auth.passwordHint', { limit: PASSWORD_MIN })}
-            autoComplete="new-password"
-            enterKeyHint="go"
-            onSubmitEditing={submit}
-          />
+          <NewPasswordField control={form.control} name="password" onSubmit={submit} />
         </>
       )}
     </FormSheet>
