@@ -13,16 +13,25 @@ type State = StackNavigationState<Routes>;
 type StackRouter<Action extends NavigationAction> = Router<State, Action>;
 type Move = NavigationAction & { payload?: { name?: string; params?: { screen?: string } } };
 
+/** After a step of one, the browser's Back closes a screen or undoes a change of tab. After more, it restores what was there. */
+const LEAP = 2;
+
+/** On a wide screen, these give way to a pane of their tab. */
+const PANES: (string | undefined)[] = ['Conversation', 'Ticket'] satisfies (keyof Routes)[];
+
 /**
  * A browser follows the length of `history`: it adds an entry when that grows and goes back when it shrinks. Closing
  * screens to reach a tab must not count as going back, or Back would skip those places and soon leave the app.
  */
 function stepsOf({ type, payload }: Move, before: State, after: State): number {
   const steps = after.routes.length - before.routes.length;
-  if (payload?.name !== 'Tabs' || steps >= 0) return steps;
-  // After a step of one, Back would only undo the change of tab. After more, it restores the screens.
-  if (type === 'NAVIGATE') return 2;
-  const [beneath = 'Home'] = before.routes.map(getFocusedRouteNameFromRoute);
+  const [beneath = 'Home', ...screens] = before.routes.map(getFocusedRouteNameFromRoute);
+  if (steps > 0)
+    return screens.length > 0 && PANES.includes(payload?.name) && tabOf(payload?.name) !== beneath
+      ? LEAP
+      : steps;
+  if (payload?.name !== 'Tabs') return steps;
+  if (type === 'NAVIGATE') return LEAP;
   return (payload.params?.screen ?? beneath) === beneath ? steps : 0;
 }
 

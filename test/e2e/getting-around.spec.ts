@@ -1,3 +1,5 @@
+import { notify } from '@server/notifications/notify';
+
 import { button, expect, field, LAPTOP, PHONE, tab, test, text } from './support/test';
 
 const row = (page, name) => page.getByRole('button', { name });
@@ -101,7 +103,8 @@ test('Back and Forward retrace every step, and ask before a changed sheet is los
 });
 
 test('a double tap, the browser’s Back and a resized window lose nothing', async ({ backend, device }) => {
-  const page = await device(await backend.addPerson());
+  const person = await backend.addPerson();
+  const page = await device(person);
   await tab(page, 'Tickets').click();
 
   // The form's green button appears where the floating one was.
@@ -145,6 +148,7 @@ test('a double tap, the browser’s Back and a resized window lose nothing', asy
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/tickets\/[\w-]{36}$/);
   await expect(field(page, 'Write a reply')).toBeVisible();
+  const path = new URL(page.url()).pathname;
   await page.goBack();
 
   await tab(page, 'Profile').click();
@@ -152,4 +156,18 @@ test('a double tap, the browser’s Back and a resized window lose nothing', asy
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  // A ticket that opens beside its list closes the inbox, and Back brings that back.
+  await notify(
+    backend.ctx,
+    { key: 'k', kind: 'tickets.resolve', subject: 'Warm again', actorId: null, path },
+    [person.id],
+  );
+  await page.setViewportSize(LAPTOP);
+  await page.goto('/');
+  await row(page, /^Notifications/).click();
+  await row(page.getByRole('main'), 'Warm again').click();
+  await expect(page).toHaveURL(/tickets\?open=/);
+  await page.goBack();
+  await expect(heading(page, 'Notifications')).toBeVisible();
 });
