@@ -64,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
   padded: { padding: space.md, gap: space.md },
   heading: {
     minHeight: 52,
+    alignContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
