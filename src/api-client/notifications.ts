@@ -31,7 +31,10 @@ export const inboxSource = (userId: string, read: boolean, limit: number, upTo?:
     limit,
   });
 
-/** The rules let only `read` change, so they refuse this if the entry now stands for a later event. */
+/**
+ * The rules let only `read` change, so they refuse this if the entry now stands for a later event. It relies on the
+ * server storing `createdAt` in whole milliseconds.
+ */
 export const markEntryRead = (id: string, createdAt: number) =>
   updateDoc(doc(db(), 'inbox', id), { read: true, createdAt: Timestamp.fromMillis(createdAt) });
 
