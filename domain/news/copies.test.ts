@@ -6,6 +6,7 @@ import { beyond, findDoubtful } from './copies';
 function serverWith(length) {
   const server = {
     posts: Array.from({ length }, (_, index) => ({ id: `post${index}`, updatedAt: index })),
+    audience: 'member',
     reads: 0,
     timesAtOnce: 15,
     within: async ({ from, to }) => count((time) => time >= from && time <= to),
@@ -48,6 +49,15 @@ test('no outdated copy goes unnoticed, whenever it was taken', async () => {
       }
     }),
   );
+});
+
+test('a post that a move brings into view does not hide that another was archived', async () => {
+  const server = serverWith(3);
+  const copies = [...server.posts];
+  const { check } = await findDoubtful(copies, undefined, server);
+  server.audience = 'member,location:altona';
+  server.posts[1] = { id: 'local', updatedAt: 1.5 };
+  expect((await findDoubtful(copies, check, server)).doubtful).toContain(copies[1]);
 });
 
 test('only copies past the end of a page follow it, and none follow the last page', () => {

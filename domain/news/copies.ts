@@ -9,6 +9,7 @@ interface Copy {
 
 /** The `updatedAt` of the copies that were current, and how many posts the server had in their period. */
 export const lastCheck = z.object({
+  audience: z.string(),
   current: z.array(z.number()),
   from: z.number(),
   to: z.number(),
@@ -18,6 +19,8 @@ type LastCheck = z.infer<typeof lastCheck>;
 
 /** Counts the posts that the person may see, by their `updatedAt`. Each count costs one read. */
 interface Counter {
+  /** Changes with the person's roles and location. Counts for two audiences cannot be compared. */
+  audience: string;
   within: (period: { from: number; to: number }) => Promise<number>;
   at: (times: number[]) => Promise<number>;
   timesAtOnce: number;
@@ -38,14 +41,16 @@ export async function findDoubtful<Row extends Copy>(
   // Counted first, so that a change during this check shows in the next.
   const count = await counter.within({ from, to });
   const samePeriod = last?.from === from && last.to === to;
-  const unchanged = last && last.count === (samePeriod ? count : await counter.within(last));
+  const { audience } = counter;
+  const unchanged =
+    last?.audience === audience && last.count === (samePeriod ? count : await counter.within(last));
   const unknown = copies.filter(({ updatedAt }) => !unchanged || !last.current.includes(updatedAt));
 
   const doubtful: Row[] = [];
   for (const some of chunked(unknown, counter.timesAtOnce))
     if ((await counter.at(timesOf(some))) !== some.length) doubtful.push(...some);
   const current = timesOf(copies.filter((copy) => !doubtful.includes(copy)));
-  return { doubtful, check: { current, from, to, count } };
+  return { doubtful, check: { audience, current, from, to, count } };
 }
 
 /** The start of a list that runs from the newest to the oldest. */

@@ -48,6 +48,7 @@ export function feedSource(reader: User, limit: number) {
 export function postCounter(reader: User) {
   const keys = feedKeysOf(reader);
   return {
+    audience: keys?.join() ?? 'all',
     within: (period: Period) => changedPostsSource(keys, period, 1).count(),
     at: (times: number[]) =>
       listSource({
