@@ -24,8 +24,11 @@ import {
   readsBeyond,
 } from './held';
 
-/** Stored as a list of their own, posts stay on the device when newer ones push them out of the feed's first page. */
-const KEPT_POSTS = { path: 'news', key: 'news?kept' };
+/**
+ * Stored as a list of their own, posts stay on the device when newer ones push them out of the feed's first page.
+ * It holds more than the owed ones, but its key belongs to the stored format.
+ */
+const KEPT_POSTS = { path: 'news', key: 'news?owed' };
 
 interface Run {
   reader: User;
