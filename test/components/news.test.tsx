@@ -3,7 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ALL_STAFF } from '@domain/news/audience';
 import { blankRead } from '@domain/news/settle';
 
+import { receiptSource } from '@/api-client/news';
+import { accountStorage } from '@/services/account-storage';
 import { drafts } from '@/services/drafts';
+import { mirror } from '@/services/mirror';
 
 import { callCommand } from './fake-server';
 import { press } from './press';
@@ -53,6 +56,15 @@ test('an overdue post shows on Home and on the tab, and opens with what changed'
   fireEvent.press(await screen.findByText('Overdue: was due 15 Jan 2020'));
   expect(await screen.findByRole('button', { name: 'Confirm read' })).toBeOnTheScreen();
   expect(await screen.findByText('41')).toBeOnTheScreen();
+});
+
+test('a post is not owed once the device holds its receipt, though the list still names it', async () => {
+  const receipt = { ...records.receipts[0], revision: 2, confirmations: { 1: 1, 2: 2 } };
+  await accountStorage.open('me');
+  await mirror.writeDoc(receiptSource('recall', 'me'), receipt);
+  const other = { ...blankRead('other', 'me'), state: 'outstanding', revision: 1 };
+  await renderApp('/', { records: { ...records, requiredReads: [...records.requiredReads, other] } });
+  expect(await screen.findByRole('tab', { name: 'News, 1 waiting' })).toBeOnTheScreen();
 });
 
 test('a member’s list marks required posts and offers no way to write one', async () => {

@@ -6,6 +6,7 @@ import type { PostStatus } from '@domain/news/post';
 
 import { feedSource, owedReadsSource, postsInStatusSource } from '@/api-client/news';
 import {
+  isSeenConfirmed,
   mirroredOwedReads,
   mirroredPosts,
   noteScrolled,
@@ -73,7 +74,9 @@ export function useOwedReads() {
   const { sent } = useSentReceipts();
   const given = [...sent, ...useWaiting(receiptKind).map(({ payload }) => payload)];
   const data = owed.data?.filter(
-    (read) => !given.some(({ postId, revision }) => postId === read.postId && revision >= read.revision),
+    (read) =>
+      !isSeenConfirmed(read) &&
+      !given.some(({ postId, revision }) => postId === read.postId && revision >= read.revision),
   );
   const shown = data?.length ?? 0;
   return { ...owed, data, count: owed.hasMore && shown > 0 ? `${shown}+` : shown };

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { beyond, type Page } from '@domain/news/copies';
 import type { Post } from '@domain/news/post';
-import { countingConfirmation } from '@domain/news/receipt';
+import { countingConfirmation, type Confirmations } from '@domain/news/receipt';
 import type { RequiredRead } from '@domain/news/required-read';
 
 import { owedReadsSource, postSource, receiptSource } from '@/api-client/news';
@@ -31,15 +31,20 @@ export async function mirroredPosts(): Promise<Post[]> {
   return posts.flatMap((post) => (post?.status === 'published' ? post : []));
 }
 
+const settles = (receipt: { confirmations: Confirmations } | undefined, { revision }: RequiredRead) =>
+  !!receipt && !!countingConfirmation(receipt.confirmations, revision);
+
+/** The device can hold a receipt together with a list from before the server had marked the read. */
+export const isSeenConfirmed = (read: RequiredRead) =>
+  settles(mirror.peekDoc(receiptSource(read.postId, read.userId)), read);
+
 /** What the person owed when this device last asked, without what it has seen confirmed since. */
 export async function mirroredOwedReads(userId: string): Promise<RequiredRead[]> {
   const reads = (await mirror.readList(allOwedSource(userId))) ?? [];
   const receipts = await Promise.all(
     reads.map(({ postId }) => mirror.readDoc(receiptSource(postId, userId))),
   );
-  return reads.filter(
-    ({ revision }, at) => !countingConfirmation(receipts[at]?.confirmations ?? {}, revision),
-  );
+  return reads.filter((read, at) => !settles(receipts[at], read));
 }
 
 /** Rises when a screen has brought further posts to the device. */
