@@ -22,6 +22,15 @@ interface Props {
   onLongPress?: () => void;
 }
 
+const TALLEST = 560;
+const PHONE_WIDTH = 360;
+
+/** A portrait is narrowed to fit a laptop's screen, but stays as wide as on a phone. */
+function shapeOf({ width, height }: { width: number; height: number }): ViewStyle {
+  const aspectRatio = width / height;
+  return { aspectRatio, maxWidth: Math.min(width, Math.max(TALLEST * aspectRatio, PHONE_WIDTH)) };
+}
+
 /** An uploaded image that opens full screen when it is tapped. */
 export function Photo({ url, label, among = [url], rendition, style, onLongPress }: Props) {
   const { t } = useTranslation();
@@ -40,11 +49,7 @@ export function Photo({ url, label, among = [url], rendition, style, onLongPress
           label={label}
           rendition={rendition}
           style={styles.image}
-          onLoad={
-            style
-              ? undefined
-              : ({ width, height }) => setShape({ aspectRatio: width / height, maxWidth: width })
-          }
+          onLoad={style ? undefined : (size) => setShape(shapeOf(size))}
         />
       </Touchable>
       {open && <ImagePreview urls={among} first={url} onClose={() => setOpen(false)} />}
