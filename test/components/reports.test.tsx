@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { ALL_STAFF } from '@domain/news/audience';
+
 import { saveFile } from '@/services/save-file';
 
 import { callCommand } from './fake-server';
@@ -72,6 +74,39 @@ test('the report draws its chart, goes back to a past day and shares that day’
   await waitFor(() => expect(saveFile).toHaveBeenCalledWith(file));
   const order = expect.objectContaining({ format: 'csv', asOf: expect.any(Number) });
   expect(callCommand).toHaveBeenCalledWith('reports.export', order, expect.any(Number));
+});
+
+test('an archived post leads to its report, which has no search for a few locations', async () => {
+  const post = {
+    ...wording,
+    id: 'p',
+    body: 'Stop',
+    imageUrls: [],
+    audience: ALL_STAFF,
+    requiresReceipt: true,
+    confirmBy: null,
+    publishAt: null,
+    status: 'archived',
+    authorId: 'me',
+    publishedAt: 1000,
+    archivedAt: 2000,
+    updatedAt: 2000,
+  };
+  await renderApp('/news/p', { ...server, records: { ...server.records, news: [post] } });
+  fireEvent.press(await screen.findByText('See who confirmed, and when'));
+  expect(await screen.findByText('Altona')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Find a location or region')).toBeNull();
+});
+
+test('among many locations a phone offers a search, whose results take the place of the figures', async () => {
+  const others = Array.from({ length: 10 }, (_, at) => ({ id: `shop${at}`, name: `Shop ${at}` }));
+  const places = [altona, ...others].map((place) => ({ ...place, ...progress }));
+  const report = { ...server.answers['reports.read']({}), regions: [{ ...progress, name: 'North', places }] };
+  await renderApp('/news/p/readers', { ...server, answers: { 'reports.read': () => report } });
+  fireEvent.changeText(await screen.findByLabelText('Find a location or region'), 'shop 9');
+  await waitFor(() => expect(screen.queryByText('Altona')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Shop 9')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/confirmed between/)).toBeNull();
 });
 
 test('a wording’s Markdown has roles, opens only safe links and loads no foreign image', async () => {
