@@ -81,8 +81,10 @@ test('a full device still reads, says why it cannot send, and keeps what was typ
   await expect(noRoom).toBeVisible();
   await page.evaluate(() => localStorage.removeItem('filler'));
   await button(page, 'Confirm read').click();
+  await expect.poll(() => fieldOf('receipts', 'userId')).toEqual([mia.id]);
+  // The emulator can keep a document from a listener that opened just as it was created.
+  await page.reload();
   await expect(confirmed(page)).toBeVisible();
-  expect(await fieldOf('receipts', 'userId')).toEqual([mia.id]);
 });
 
 test('damaged items cost only themselves, and the offline copy mends itself', async ({ backend, device }) => {
