@@ -42,6 +42,8 @@ export const user = directoryEntry.extend({
   formerStandings: z.array(formerStanding).default([]),
   /** How the latest invite mail fared; null once the person is in. */
   inviteState: z.enum(['queued', 'sent', 'failed']).nullable(),
+  /** When an invite mail last went out. */
+  inviteSentAt: instant.nullable().default(null),
   /** Raised once new claims are set, which tells the app to refresh its token. */
   claimsVersion: z.number(),
   /** The roles in those claims, which follow `roles` after a moment. */

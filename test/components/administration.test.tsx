@@ -3,6 +3,8 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { DAY } from '@domain/common/fields';
+
 import { App } from '@/app';
 import { DateField } from '@/components/ui/date-field';
 import { localFiles } from '@/services/local-files';
@@ -57,6 +59,15 @@ test.each([
 ])('%s shows “%s”', async (path, content) => {
   await open(path);
   expect(await screen.findByText(content)).toBeOnTheScreen();
+});
+
+test.each([
+  [13, /is not accepted yet/],
+  [14, /its link has expired/],
+])('an invitation that went out %i days ago says %s', async (days, message) => {
+  const users = [{ ...nora, inviteState: 'sent', inviteSentAt: Date.now() - days * DAY }];
+  await renderApp('/people/nora', { user, records: { ...records, users } });
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('the people list hands its export to the share sheet', async () => {

@@ -45,6 +45,7 @@ test('a link opened by scanners works two days later, and is spent only by activ
 test('a link expires after 14 days; resending and disabling void earlier ones', async () => {
   const { server, admin, userId, token, redeem } = await invited();
   const first = await token();
+  expect((await server.read(`users/${userId}`)).inviteSentAt.toMillis()).toBe(server.now());
   server.advance(14 * DAY - 1);
   await redeem(first);
   server.advance(1);

@@ -52,7 +52,8 @@ export const inviteMail = defineMail(
     return inviteLetter[to.locale](`${ctx.appUrl}/invite/${token}`);
   },
   async (ctx, to, inviteState) => {
-    await whileInvited(ctx, to, (tx, { id }) => tx.update(userRef(ctx, id), { inviteState }));
+    const outcome = { inviteState, ...(inviteState === 'sent' && { inviteSentAt: stamp(ctx.now()) }) };
+    await whileInvited(ctx, to, (tx, { id }) => tx.update(userRef(ctx, id), outcome));
   },
 );
 

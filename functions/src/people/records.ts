@@ -61,6 +61,7 @@ export function newPerson(ctx: Context, details: PersonDetails): User {
     activatedAt: null,
     formerStandings: [],
     inviteState: 'queued',
+    inviteSentAt: null,
     claimsVersion: 0,
     claimedRoles: [],
   };
@@ -68,13 +69,14 @@ export function newPerson(ctx: Context, details: PersonDetails): User {
 
 /** Writes a person's user document, address and directory entry together, with the fields that queries and rules rely on. */
 export function writePerson(ctx: Context, writer: Writer, person: User): void {
-  const { id, createdAt, activatedAt, ...fields } = person;
+  const { id, createdAt, activatedAt, inviteSentAt, ...fields } = person;
   const { displayName, photoUrl, roles, locationId, status, email } = person;
   const sortName = fold(displayName);
   writer.set(userRef(ctx, id), {
     ...fields,
     createdAt: stamp(createdAt),
     activatedAt: activatedAt === null ? null : stamp(activatedAt),
+    inviteSentAt: inviteSentAt === null ? null : stamp(inviteSentAt),
     formerStandings: person.formerStandings.map((former) => ({ ...former, until: stamp(former.until) })),
     sortName,
     searchKeys: searchKeys(displayName, email),

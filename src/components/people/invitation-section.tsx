@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { INVITE_DAYS } from '@domain/auth/credentials';
+import { DAY } from '@domain/common/fields';
 import { personDetails, type User } from '@domain/people/user';
 
 import { useAppNavigation } from '@/hooks/ui/use-app-navigation';
@@ -49,12 +50,19 @@ function CorrectAddressSheet({ person, onClose }: { person: User; onClose: () =>
   );
 }
 
+const ACCENTS = { queued: 'info', sent: 'info', expired: 'warning', failed: 'danger' } as const;
+
+function stateOf({ inviteState, inviteSentAt }: User): keyof typeof ACCENTS {
+  if (inviteState && inviteState !== 'sent') return inviteState;
+  return inviteSentAt !== null && inviteSentAt + INVITE_DAYS * DAY <= Date.now() ? 'expired' : 'sent';
+}
+
 /** How an open invite has fared, and what can be done about it. */
 export function InvitationSection({ person }: { person: User }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [correcting, setCorrecting] = useState(false);
-  const state = person.inviteState ?? 'sent';
+  const state = stateOf(person);
 
   async function resend() {
     await runCommand('people.resendInvite', { userId: person.id });
@@ -66,10 +74,7 @@ export function InvitationSection({ person }: { person: User }) {
   );
   return (
     <Section title={t('people.invitation.title')} icon={IconMail} aside={why}>
-      <Callout
-        accent={state === 'failed' ? 'danger' : 'info'}
-        message={t(`people.invitation.${state}`, { days: INVITE_DAYS })}
-      />
+      <Callout accent={ACCENTS[state]} message={t(`people.invitation.${state}`, { days: INVITE_DAYS })} />
       <Row wrap>
         <Button kind="secondary" icon={IconSend} label={t('people.resend.action')} onPress={resend} />
         <Button kind="secondary" label={t('people.invitation.correct')} onPress={() => setCorrecting(true)} />

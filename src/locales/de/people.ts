@@ -54,6 +54,8 @@ export const people: typeof english = {
     title: 'Einladung',
     queued: 'Die Einladung wartet auf den Versand.',
     sent: 'Die Einladung wurde gesendet, aber noch nicht angenommen. Ein Link gilt {{days}} Tage.',
+    expired:
+      'Die Einladung wurde {{days}} Tage lang nicht angenommen und ist abgelaufen. Senden Sie sie erneut.',
     failed: 'Die Einladung konnte nicht gesendet werden. Prüfen Sie die Adresse.',
     correct: 'Adresse korrigieren',
     resent: 'Eine neue Einladung ist unterwegs.',

@@ -52,6 +52,7 @@ export const people = {
     title: 'Invitation',
     queued: 'The invitation is waiting to be sent.',
     sent: 'The invitation was sent, but is not accepted yet. A link works for {{days}} days.',
+    expired: 'The invitation was not accepted within {{days}} days, and its link has expired. Resend it.',
     failed: 'The invitation could not be sent. Check the address.',
     correct: 'Correct address',
     resent: 'A new invitation is on its way.',
