@@ -15,6 +15,7 @@ export const authCommands = {
   }>(),
   'auth.requestReset': command('anyone', z.object({ email: emailAddress })).returns(),
   'auth.activate': command('invited', z.object({})).returns(),
+  'auth.forgetDevices': command('signedIn', z.object({})).returns(),
 };
 
 export type AuthRefusal = 'inviteUnknown' | 'inviteExpired' | 'inviteUsed';

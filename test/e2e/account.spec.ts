@@ -78,6 +78,11 @@ test('a forgotten password is replaced through the mailed link, and changed agai
   device,
 }) => {
   const member = await backend.addPerson({ displayName: 'Mia Keller' });
+  const lostPhone = { userId: member.id, pushToken: 'lost', platform: 'ios', updatedAt: new Date() };
+  const addLostPhone = () => backend.db.doc(`devices/lost_${member.id}`).set(lostPhone);
+  const pushedTo = async () =>
+    (await backend.db.collection('devices').get()).docs.map((one) => one.get('platform'));
+  await addLostPhone();
   const page = await device();
   await button(page, 'Forgot your password?').click();
   await expect(button(page, 'Send the link')).toBeVisible();
@@ -88,7 +93,9 @@ test('a forgotten password is replaced through the mailed link, and changed agai
   await field(page, 'New password').fill('the second password');
   await button(page, 'Set password and sign in').click();
   await expect(text(page, /Good .*, Mia Keller/)).toBeVisible();
+  await expect.poll(pushedTo).toEqual(['web']);
 
+  await addLostPhone();
   expectConsoleError(page, /status of 400.*signInWithPassword/);
   await tab(page, 'Profile').click();
   await button(page, 'Change password').click();
@@ -100,6 +107,7 @@ test('a forgotten password is replaced through the mailed link, and changed agai
   await field(page, 'Current password').fill('the second password');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(pushedTo).toEqual(['web']);
   await signOut(page);
   await signIn(page, { ...member, password: 'the third password' });
   await expect(tab(page, 'Home')).toBeVisible();

@@ -4,7 +4,7 @@ import { Refusal } from '@domain/refusal';
 
 import { spend } from '../core/allowance';
 import type { Handlers } from '../core/context';
-import { parseDoc, won } from '../core/documents';
+import { deletePage, parseDoc, won } from '../core/documents';
 import { sendMailSoon } from '../mail/delivery';
 import { changePerson } from '../people/change';
 import { findByEmail } from '../people/records';
@@ -33,6 +33,10 @@ export const authHandlers: Handlers<typeof authCommands> = {
       if (status !== 'invited' || !held?.redeemed) throw new Refusal('auth.refusals.inviteUnknown');
       return { status: 'active', activatedAt: ctx.now(), inviteState: null };
     }),
+
+  'auth.forgetDevices': async (ctx, _, caller) => {
+    await deletePage(ctx.db.collection('devices').where('userId', '==', caller.id));
+  },
 
   // The answer is the same for every address, also past the cap, so that it tells nobody who has an account.
   'auth.requestReset': async (ctx, { email }) => {

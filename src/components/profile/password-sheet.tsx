@@ -6,6 +6,7 @@ import { changePassword } from '@/api-client/auth';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { codeOf } from '@/lib/errors';
 import { showSuccess } from '@/lib/feedback';
+import { forgetOtherDevices } from '@/services/push/registration';
 
 import { NewPasswordField } from '../auth/new-password-field';
 import { FormSheet } from '../templates/form-sheet';
@@ -21,6 +22,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       if (!/invalid-credential|wrong-password/.test(codeOf(error))) throw error;
       return form.setError('current', { message: t('profile.password.wrong') }, { shouldFocus: true });
     }
+    await forgetOtherDevices();
     showSuccess(t('profile.password.changed'));
     onClose();
   });

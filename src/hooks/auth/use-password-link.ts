@@ -4,6 +4,7 @@ import { checkResetCode, logIn, setPassword } from '@/api-client/auth';
 import { callCommand } from '@/api-client/commands';
 import { usePreferences } from '@/lib/preferences';
 import { runCommand } from '@/services/commands';
+import { forgetOtherDevices } from '@/services/push/registration';
 
 import type { Loading } from '../data/use-live';
 
@@ -18,6 +19,7 @@ function usePasswordLink(
   secret: string,
   whose: () => Promise<string>,
   resetCode: () => Promise<string>,
+  onSignedIn?: () => unknown,
 ): PasswordLink {
   return {
     email: useQuery({
@@ -30,6 +32,7 @@ function usePasswordLink(
     async choose(email, password) {
       await setPassword(await resetCode(), password);
       await logIn(email, password);
+      onSignedIn?.();
     },
   };
 }
@@ -39,6 +42,7 @@ export const useResetLink = (code: string) =>
     code,
     () => checkResetCode(code),
     async () => code,
+    forgetOtherDevices,
   );
 
 export const useInviteLink = (token: string) =>

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { device } from '@domain/notifications/inbox';
 
+import { callCommand } from '@/api-client/commands';
 import { removeDevice, saveDevice } from '@/api-client/notifications';
 import { isOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -39,6 +40,10 @@ export async function registerDevice(gateway: PushGateway, userId: string): Prom
   await accountStorage.set(DEVICE_ID, id);
   await saveDevice({ id, userId, pushToken, platform: device.shape.platform.parse(Platform.OS) });
 }
+
+/** A new password signs the other devices out, so they must get no more pushes. This one registers again. */
+export const forgetOtherDevices = () =>
+  callCommand('auth.forgetDevices', {}).catch(console.warn).finally(recheckPush);
 
 /** Offline this cannot be done. The server then takes the token away when the next person saves it. */
 export async function unregisterDevice(): Promise<void> {
