@@ -195,3 +195,27 @@ test('a long chat opens at its end, pages back without jumping, and holds still 
   const order = (await shownTexts(page)).map((shown) => Number(/\d+/.exec(shown)));
   expect(order.slice(-40)).toEqual(Array.from({ length: 40 }, (_, index) => index + 8));
 });
+
+test('from further back than a browser draws at once, the arrow leads to the very end', async ({
+  backend,
+  device,
+}) => {
+  const { mia, jonas, conversationId, path } = await addPair(backend);
+  const numbered = Array.from({ length: 160 }, (_, index) => ({
+    senderId: jonas.id,
+    text: `Number ${index + 1}.`,
+    at: Date.now() - (200 - index) * 1000,
+  }));
+  await storeMessages(backend, conversationId, numbered);
+  const page = await device(mia, { path });
+  await page.getByTestId('messages').evaluate(async (list) => {
+    while (!list.innerText.includes('Number 1.')) {
+      list.scrollTop = -list.scrollHeight;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  const latest = messages(page).getByText('Number 160.');
+  await expect(latest).toHaveCount(0);
+  await button(page, 'Go to the latest message').click();
+  await expect(latest).toBeInViewport();
+});

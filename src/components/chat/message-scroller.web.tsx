@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space, TOUCH } from '@/constants/tokens';
@@ -49,12 +49,12 @@ export function MessageScroller({ ref, rows, renderItem, header, followsWithin, 
     return () => cancelAnimationFrame(frame);
   });
 
-  useImperativeHandle(ref, () => ({
-    toLatest() {
-      if (!reachesLatest) setDrawn({});
-      view.current?.scrollTo({ y: 0, animated: false });
-    },
-  }));
+  // The latest rows are drawn before the view moves, since the anchor would hold it at the end of the old ones.
+  const toEnd = () => view.current?.scrollTo({ y: 0, animated: false });
+  useImperativeHandle(ref, () => ({ toLatest: reachesLatest ? toEnd : () => setDrawn({}) }));
+  useLayoutEffect(() => {
+    if (!drawn.firstId) toEnd();
+  }, [drawn]);
 
   return (
     <ScrollAnchor
