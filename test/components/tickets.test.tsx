@@ -3,6 +3,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Refusal } from '@domain/refusal';
 
 import { accountStorage } from '@/services/account-storage';
+import { changeDraft } from '@/services/composer-drafts';
+import { commentDraftName } from '@/services/tickets/drafts';
 import { useConnection } from '@/stores/connection';
 
 import { press } from './press';
@@ -83,6 +85,18 @@ test('a refused move keeps the reply, and a note never becomes the reply', async
   await press(/resolve/i);
   expect(await screen.findByText(/^Someone else was quicker/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Fixed');
+});
+
+test('a file that is attached during a move stays in the composer', async () => {
+  let finish;
+  const answers = { 'tickets.ask': () => new Promise((resolve) => (finish = resolve)) };
+  const records = { tickets: [ticket({ creatorId: 'mia' })] };
+  await renderApp('/tickets/till', { user: agent, records, answers });
+  fireEvent.press(await screen.findByRole('button', { name: /^Ask/ }));
+  const attachments = [{ id: 'log', name: 'till.log', size: 1, image: false }];
+  await act(() => changeDraft(commentDraftName('till', false), { attachments }));
+  await act(async () => finish({}));
+  expect(screen.getByRole('button', { name: 'Remove till.log' })).toBeOnTheScreen();
 });
 
 describe('what was written offline and then refused', () => {

@@ -49,7 +49,7 @@ export function TicketComposer({ ticket, entries }: { ticket: Ticket; entries: C
         limits={{ characters: TEXT_MAX, files: ATTACHMENTS_MAX, takes: 'anything' }}
         amber={internal}
         // What is typed during a move would be cleared with the reply. `readOnly` would close the keyboard.
-        onChange={(changes) => busy || change(changes)}
+        onChange={(changes) => (busy && 'text' in changes) || change(changes)}
         onSend={() => send()}
       />
       {(seesNotes(parties) || moves.length > 0) && (

@@ -6,7 +6,7 @@ import { ATTACHMENTS_MAX, TEXT_MAX, type Comment, type Ticket } from '@domain/ti
 
 import { describeError, Problem } from '@/lib/errors';
 import { runCommand } from '@/services/commands';
-import { changeDraft, isBlank, NO_DRAFT, type ComposerDraft } from '@/services/composer-drafts';
+import { changeDraft, currentDraft, isBlank, type ComposerDraft } from '@/services/composer-drafts';
 import { enqueue } from '@/services/outbox/outbox';
 import { commentDraftName } from '@/services/tickets/drafts';
 import { queuedComment, threadOf } from '@/services/tickets/outbox';
@@ -22,7 +22,8 @@ export const useCommentDraft = (ticketId: string, internal: boolean) =>
 /** The reply or note that is being written. It leaves its draft only once it is safe in the outbox. */
 export function useComposer(ticket: Ticket, entries: Comment[], internal: boolean) {
   const me = useMe();
-  const draft = useCommentDraft(ticket.id, internal);
+  const draftName = commentDraftName(ticket.id, internal);
+  const draft = useComposerDraft(draftName);
   const [error, setError] = useState<unknown>(null);
 
   const text = draft.text.trim();
@@ -36,7 +37,7 @@ export function useComposer(ticket: Ticket, entries: Comment[], internal: boolea
   function change(fields: Partial<ComposerDraft>) {
     if (!filled || !whenBegun) setWhenBegun({ latestId: latest?.id });
     setError(null);
-    changeDraft(commentDraftName(ticket.id, internal), fields).catch(console.warn);
+    changeDraft(draftName, fields).catch(console.warn);
   }
 
   async function send(move?: 'ask' | 'resolve') {
@@ -46,15 +47,18 @@ export function useComposer(ticket: Ticket, entries: Comment[], internal: boolea
     const step = move && stepFrom(ticket);
     // The move comes first: if a colleague was quicker, the reply may no longer fit.
     if (step) await runCommand(`tickets.${move}`, step);
-    if (filled) {
+    // Files can be added or removed meanwhile. Those that were added stay in the draft.
+    const held = () => currentDraft(draftName).attachments;
+    const attachments = held().filter((file) => draft.attachments.includes(file));
+    if (!isBlank({ text, attachments })) {
       await enqueue(queuedComment, {
         id: step?.clientId ?? randomUUID(),
         thread: threadOf(ticket.id),
         payload: { ticketId: ticket.id, text, internal },
-        attachments: draft.attachments,
+        attachments,
       });
     }
-    change(NO_DRAFT);
+    change({ text: '', attachments: held().filter((file) => !attachments.includes(file)) });
   }
   const { press, busy } = usePress((move?: 'ask' | 'resolve') => send(move).catch(setError));
 
