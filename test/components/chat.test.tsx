@@ -76,6 +76,20 @@ test('offline a message waits with a clock, and on a full device it returns to t
   expect(accountStorage.list('outbox:')).toHaveLength(1);
 });
 
+test('signing out does not call a deleted message unsent', async () => {
+  useConnection.setState({ hasNetwork: false });
+  await renderApp('/chat/team', { records });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Wrong chat');
+  await press('Send');
+  fireEvent(await screen.findByText('Wrong chat'), 'longPress');
+  await press('Delete message');
+  await press('Delete');
+  await press('Back');
+  await press('Profile', 'tab');
+  await press('Sign out');
+  expect(await screen.findByText(/^Something that you deleted may already/)).toBeOnTheScreen();
+});
+
 test('a new group is made of the chosen people under a name', async () => {
   await renderApp('/chat/new', { records });
   await press('New group');

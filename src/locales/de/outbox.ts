@@ -11,6 +11,7 @@ export const outbox: typeof english = {
   deviceFull: 'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
   lostBySigningOut_one: '1 Eintrag wurde noch nicht gesendet und geht verloren.',
   lostBySigningOut_other: '{{count}} Einträge wurden noch nicht gesendet und gehen verloren.',
+  recallLost: 'Etwas, das Sie gelöscht haben, wurde vielleicht schon gesendet und bliebe dann bestehen.',
   composer: {
     used: '{{used, number}} von {{most, number}} Zeichen',
     tooLong: 'Es passen höchstens {{most, number}} Zeichen. Dieser Text hat {{used, number}}.',

@@ -9,6 +9,7 @@ export const outbox = {
   deviceFull: 'This device has no storage left. Free some space and try again.',
   lostBySigningOut_one: '1 item has not been sent yet and will be lost.',
   lostBySigningOut_other: '{{count}} items have not been sent yet and will be lost.',
+  recallLost: 'Something that you deleted may already have been sent, and would then stay.',
   composer: {
     used: '{{used, number}} of {{most, number}} characters',
     tooLong: 'There is room for at most {{most, number}} characters. This text has {{used, number}}.',

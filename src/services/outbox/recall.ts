@@ -1,4 +1,6 @@
-import type { OutboxKind } from './kind';
+import type { OutboxKind, Waiting } from './kind';
+
+const ENDING = '.recall';
 
 export interface RecallSetup {
   /** Resolves once the server has answered every write that was handed over so far. */
@@ -9,9 +11,11 @@ export interface RecallSetup {
 
 /** Names the recalls of a kind, for `useWaiting`. */
 export const recallsOf = <Payload>({ name, payload }: OutboxKind<Payload>) => ({
-  name: `${name}.recall`,
+  name: name + ENDING,
   payload,
 });
+
+export const isRecall = ({ kind }: Waiting) => kind.endsWith(ENDING);
 
 /**
  * What takes a deleted item's place. Its write may have timed out, lost its answer or left from another tab, and
