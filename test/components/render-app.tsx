@@ -45,6 +45,8 @@ export async function renderApp(path, { user = samplePerson(), records = {}, ans
     </App>,
   );
   await screen.findAllByRole('heading');
+  // Listeners start after the first frame.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 afterEach(async () => {
