@@ -1,6 +1,7 @@
 import './support/own-ports';
 
 import { rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { ports } from '../dev/emulator-env';
 import { findChromium } from '../dev/runner/checks';
@@ -34,9 +35,13 @@ runProgram(async () => {
   ]);
 
   const failed = [];
-  for (const [name, [command, ...own]] of chosen) {
-    await runTool(command, [...own, ...args]).catch(() => failed.push(name));
+  async function runInTurn(some) {
+    for (const [name, [command, ...own]] of some)
+      await runTool(command, [...own, ...args]).catch(() => failed.push(name));
   }
+  // The browser's tests come last and run one at a time, which leaves cores for the others.
+  const lanes = availableParallelism() >= 4 ? [chosen.slice(0, -1), chosen.slice(-1)] : [chosen];
+  await Promise.all(lanes.map(runInTurn));
   if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
   return failed.length > 0 ? 1 : 0;
 });
