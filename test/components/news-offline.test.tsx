@@ -5,7 +5,7 @@ import { postSource } from '@/api-client/news';
 import { accountStorage } from '@/services/account-storage';
 import { mirror } from '@/services/mirror';
 import { noteOpened, OLDER_POSTS } from '@/services/news/held';
-import { keepNewsOffline } from '@/services/news/offline';
+import { forgetWithdrawn, keepNewsOffline } from '@/services/news/offline';
 
 import { server } from './fake-server';
 import { samplePerson } from './render-app';
@@ -46,3 +46,17 @@ test.each([
   const kept = [...posts.slice(0, older), posts.at(-1)];
   expect(new Set(mirror.heldIds('news'))).toEqual(new Set(kept.map(({ id }) => id)));
 });
+
+test.each([
+  [true, ['post0', 'post2', 'post3']],
+  [false, ['post0', 'post2']],
+])(
+  'a post that has left the first page is forgotten without the server (more pages: %s)',
+  async (hasMore, kept) => {
+    const posts = [0, 1, 2, 3].map((age) => postOfAge(age, 'x'));
+    await accountStorage.open('me');
+    await mirror.writeList({ path: 'news', key: 'news?owed' }, posts);
+    await forgetWithdrawn({ data: [posts[0], posts[2]], hasMore });
+    expect(mirror.heldIds('news')).toEqual(kept);
+  },
+);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useSightings } from '@/services/news/held';
-import { keepNewsOffline } from '@/services/news/offline';
+import { forgetWithdrawn, keepNewsOffline } from '@/services/news/offline';
 import { useOnline } from '@/stores/connection';
 
 import { useMe } from '../auth/use-me';
@@ -14,6 +14,11 @@ export function useOfflineNews(): void {
   const [reader, online, sightings] = [useMe(), useOnline(), useSightings()];
   const { data: posts, hasMore: morePosts, confirmed: postsConfirmed } = useLiveFeed();
   const { data: reads, hasMore: moreReads, confirmed: readsConfirmed } = useLiveOwedReads();
+  // At once, since the connection may be gone before the rest is done.
+  useEffect(() => {
+    if (postsConfirmed && posts) forgetWithdrawn({ data: posts, hasMore: morePosts }).catch(console.warn);
+  }, [postsConfirmed, posts, morePosts]);
+
   const current = online && postsConfirmed && readsConfirmed;
   useEffect(() => {
     if (!current || !posts || !reads) return;

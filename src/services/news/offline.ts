@@ -112,6 +112,15 @@ async function forgetPosts(postIds: string[], keptImages: string[]): Promise<voi
   await newsNotes.write('images', keptImages);
 }
 
+/** Forgets the posts that belong on the feed's first page and are not there. It waits for no server. */
+export async function forgetWithdrawn(feed: Page<Post>): Promise<void> {
+  const held = await mirroredPosts();
+  const current = new Set([...feed.data, ...postsBeyond(feed, held)].map(({ id }) => id));
+  await Promise.all(
+    held.filter(({ id }) => !current.has(id)).map(({ id }) => mirror.writeDoc(postSource(id), null)),
+  );
+}
+
 /**
  * Makes the device hold the newest posts, every owed one and the older ones that it has shown, whole and as they are
  * now. It fetches only what it lacks.
