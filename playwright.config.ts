@@ -1,4 +1,4 @@
-import './test/support/own-ports';
+import { WORKER_OFFSETS } from './test/support/own-ports';
 
 import { defineConfig } from '@playwright/test';
 
@@ -8,8 +8,7 @@ import { chromiumOptions } from './dev/runner/chromium';
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: '.work/playwright',
-  // Every test starts from an empty project, and there is one project.
-  workers: 1,
+  workers: WORKER_OFFSETS.length,
   retries: 0,
   forbidOnly: true,
   timeout: 180_000,

@@ -22,9 +22,11 @@ export type Ports = typeof usual;
 export const portsAt = (offset: number) =>
   Object.fromEntries(Object.entries(usual).map(([name, port]) => [name, port + offset])) as Ports;
 
+export const offsetOf = (appPort: number) => appPort - usual.app;
+
 /** The app's settings for the emulators that go with the app on this host and port. */
 export function settingsFor(host: string, appPort: number) {
-  const ports = portsAt(appPort - usual.app);
+  const ports = portsAt(offsetOf(appPort));
   return {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'demo-key',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,

@@ -1,9 +1,8 @@
-import './support/own-ports';
+import { MANY_CORES, WORKER_OFFSETS } from './support/own-ports';
 
 import { rmSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 
-import { ports } from '../dev/emulator-env';
+import { portsAt } from '../dev/ports';
 import { findChromium } from '../dev/runner/checks';
 import { runProgram } from '../dev/runner/processes';
 import { bundleDevFunctions, checkMachine, startStack } from '../dev/runner/stack';
@@ -24,23 +23,26 @@ const suites = {
 runProgram(async () => {
   const chosen = Object.entries(suites).filter(([name]) => which === 'all' || which === name);
   const inBrowser = which !== 'server';
-  await checkMachine();
+  const stacks = WORKER_OFFSETS.slice(0, inBrowser ? undefined : 1).map(portsAt);
+  for (const ports of stacks) await checkMachine(ports);
   if (inBrowser) findChromium();
 
   rmSync(FOLDER, { recursive: true, force: true });
   console.log(`Starting the servers; their logs are in ${FOLDER}.`);
-  await Promise.all([
-    startStack(FOLDER, inBrowser ? await bundleDevFunctions() : undefined),
-    inBrowser && exportWeb('dev').then((folder) => serveFolder(folder, ports.app)),
+  const functions = inBrowser ? await bundleDevFunctions() : undefined;
+  const [web] = await Promise.all([
+    inBrowser && exportWeb('dev'),
+    ...stacks.map((ports, index) => startStack(`${FOLDER}/${index + 1}`, functions, [], ports)),
   ]);
+  if (web) for (const ports of stacks) await serveFolder(web, ports.app);
 
   const failed = [];
   async function runInTurn(some) {
     for (const [name, [command, ...own]] of some)
       await runTool(command, [...own, ...args]).catch(() => failed.push(name));
   }
-  // The browser's tests come last and run one at a time, which leaves cores for the others.
-  const lanes = availableParallelism() >= 4 ? [chosen.slice(0, -1), chosen.slice(-1)] : [chosen];
+  // The browser's tests, which come last, spend much of their time waiting.
+  const lanes = MANY_CORES ? [chosen.slice(0, -1), chosen.slice(-1)] : [chosen];
   await Promise.all(lanes.map(runInTurn));
   if (failed.length > 0) console.error(`Failed: ${failed.join(', ')}`);
   return failed.length > 0 ? 1 : 0;

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-import { LOOPBACK, PROJECT_ID, type Ports } from '../ports';
+import { LOOPBACK, offsetOf, PROJECT_ID, type Ports } from '../ports';
 import { atExit, startService } from './processes';
 
 /** Keeps the Firebase CLI, and the Google libraries under it, from calling anything outside this machine. */
@@ -83,7 +83,7 @@ export async function startEmulators({
       `auth,firestore${functions ? ',functions' : ''}`,
       ...args,
     ],
-    env: offlineFirebase(ports),
+    env: { ...offlineFirebase(ports), BRANCHLINE_PORT_OFFSET: String(offsetOf(ports.app)) },
     cwd: root,
     log,
     isReady: async () => (await readFile(log, 'utf8')).includes('All emulators ready'),

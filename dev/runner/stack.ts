@@ -4,19 +4,19 @@ import { join } from 'node:path';
 import { context } from 'esbuild';
 
 import { functionsBundle } from '../../scripts/bundle-functions';
-import { ports } from '../emulator-env';
+import { ports as ownPorts } from '../emulator-env';
 import { LOOPBACK } from '../ports';
 import { requireFreePort, requireProgram } from './checks';
 import { startEmulators } from './emulators';
 import { answers, atExit, startService } from './processes';
 
-export async function checkMachine(): Promise<void> {
+export async function checkMachine(ports = ownPorts): Promise<void> {
   requireProgram(['firebase'], 'Install the Firebase CLI: npm install --global firebase-tools@14');
   requireProgram(['java'], 'The Firestore emulator needs Java 17 or later.');
   for (const [use, port] of Object.entries(ports)) await requireFreePort(LOOPBACK, port, use);
 }
 
-export function startMailServer(folder: string): Promise<void> {
+export function startMailServer(folder: string, ports = ownPorts): Promise<void> {
   const mail = join(folder, 'mail');
   mkdirSync(mail, { recursive: true });
   return startService({
@@ -48,9 +48,14 @@ export async function bundleDevFunctions({ watch = false } = {}): Promise<string
 }
 
 /** Starts the emulators and the mail server, with their logs and mails in `folder`. */
-export async function startStack(folder: string, functions?: string, args?: string[]): Promise<void> {
+export async function startStack(
+  folder: string,
+  functions?: string,
+  args?: string[],
+  ports = ownPorts,
+): Promise<void> {
   await Promise.all([
-    startMailServer(folder),
+    startMailServer(folder, ports),
     startEmulators({ ports, functions, args, log: join(folder, 'emulators.log') }),
   ]);
 }
