@@ -55,6 +55,8 @@ test('an invited member sets a password and reaches an empty Home; roles and acc
   await button(admin, 'Disable account').click();
   await button(dialog, 'Disable account').click();
   await expect(button(member, 'Sign in')).toBeVisible();
+  // The button changes its label before the command has answered, and takes no tap until then.
+  await expect(button(admin, 'Enable account')).not.toHaveAttribute('aria-busy', 'true');
   await button(admin, 'Enable account').click();
   await expect
     .poll(async () => (await backend.ctx.auth.getUserByEmail(nora.email)).toJSON())
