@@ -4,7 +4,7 @@ import { rmSync } from 'node:fs';
 
 import { portsAt } from '../dev/ports';
 import { findChromium } from '../dev/runner/checks';
-import { runProgram } from '../dev/runner/processes';
+import { atExit, runProgram } from '../dev/runner/processes';
 import { bundleDevFunctions, checkMachine, startStack } from '../dev/runner/stack';
 import { exportWeb, serveFolder } from '../dev/runner/web-build';
 import { runTool } from '../scripts/run-tool';
@@ -36,10 +36,14 @@ runProgram(async () => {
   ]);
   if (web) for (const ports of stacks) await serveFolder(web, ports.app);
 
+  // Or a suite that Ctrl-C has ended would be followed by the next.
+  const run = new AbortController();
+  atExit(() => run.abort());
+
   const failed = [];
   async function runInTurn(some) {
     for (const [name, [command, ...own]] of some)
-      await runTool(command, [...own, ...args]).catch(() => failed.push(name));
+      await runTool(command, [...own, ...args], { signal: run.signal }).catch(() => failed.push(name));
   }
   // The browser's tests, which come last, spend much of their time waiting.
   const lanes = MANY_CORES ? [chosen.slice(0, -1), chosen.slice(-1)] : [chosen];
